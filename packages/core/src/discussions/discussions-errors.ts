@@ -1,0 +1,17 @@
+import { defineErrors } from '../errors/app-error.ts'
+
+export const createDiscussionsError = defineErrors('discussions', {
+  notFound: 'not_found',
+  removed: 'conflict',
+  notAuthor: 'forbidden',
+  displayNameRequired: 'forbidden',
+  termsRequired: 'forbidden',
+  suspended: 'forbidden',
+  tooManyPosts: 'rate_limited',
+  tooManyReports: 'rate_limited',
+  resourceUnavailable: 'invalid',
+  pollLocked: 'conflict',
+  pollChanged: 'conflict',
+  ownAccount: 'invalid',
+  memberNotFound: 'not_found',
+})

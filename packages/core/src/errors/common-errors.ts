@@ -2,6 +2,7 @@ import { defineErrors } from './app-error.ts'
 
 export const createCommonError = defineErrors('common', {
   invalidInput: 'invalid',
+  invalidCharacter: 'invalid',
   deviceIdRequired: 'invalid',
   signInRequired: 'unauthenticated',
   editorsOnly: 'forbidden',

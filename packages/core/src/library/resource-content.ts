@@ -40,10 +40,22 @@ export interface ResourceContent {
   officialUrl?: string
   /** The day a notification or order starts, where it is not the day of issue. */
   effectiveFrom?: IsoDate
+  /** The last day of a rate entry, or of a document that lapses by its own terms. */
+  effectiveTo?: IsoDate
+  /** Set by an editor when no held document withdraws the resource. */
+  isWithdrawn?: boolean
   /** True for a record whose text is not held. */
   isReferenceOnly?: boolean
   /** True when the text came from OCR. */
   isMachineRead?: boolean
   provision?: ProvisionDetail
   caseDetail?: CaseDetail
+}
+
+/** What editors changed by hand. A later import leaves all of it in place. */
+export interface EditorOverrides {
+  fields: Array<Exclude<keyof ResourceContent, 'links'>>
+  addedLinks: Array<OutgoingLink>
+  removedLinks: Array<OutgoingLink>
+  isUnpublished: boolean
 }

@@ -32,6 +32,7 @@ export type DisplayStatus =
   | ResourceStatus
   | 'omitted'
   | 'not_in_force'
+  | 'ended'
   | 'unverified'
   | 'dated'
   | 'reversed'

@@ -1,0 +1,1 @@
+export const readerStrings = {} as const

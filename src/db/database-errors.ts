@@ -1,0 +1,26 @@
+import pg from 'pg'
+
+/** Finds PostgreSQL's own error under the wrapper that Drizzle adds. */
+export function findPostgresError(
+  error: unknown,
+): pg.DatabaseError | undefined {
+  if (error instanceof pg.DatabaseError) return error
+  return error instanceof Error ? findPostgresError(error.cause) : undefined
+}
+
+// SQLSTATE classes 08, 53 and 57: connection, resource and shutdown failures.
+const UNAVAILABLE_CODE =
+  /^(08|53|57)...$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/
+// node-postgres gives these failures no code.
+const UNAVAILABLE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/
+
+export function isDatabaseUnavailable(error: unknown): boolean {
+  if (!(error instanceof Error)) return false
+  const code = 'code' in error ? String(error.code) : ''
+  return (
+    UNAVAILABLE_CODE.test(code) ||
+    UNAVAILABLE_MESSAGE.test(error.message) ||
+    isDatabaseUnavailable(error.cause)
+  )
+}

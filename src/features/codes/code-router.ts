@@ -1,0 +1,6 @@
+import { createRouter } from '#/integrations/trpc/procedures.ts'
+import type { Dependencies } from '#/dependencies.ts'
+
+export function createCodeRouter(_dependencies: Dependencies) {
+  return createRouter({})
+}

@@ -1,0 +1,6 @@
+import type { Dependencies } from '#/dependencies.ts'
+import type { JobDefinitions } from '#/integrations/jobs/job-definitions.ts'
+
+export function createLibraryJobs(_dependencies: Dependencies): JobDefinitions {
+  return {}
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto'
+import { Logger, runOnce } from 'graphile-worker'
+import { onTestFinished } from 'vitest'
+import { createLocalBackend } from '../../dev/local-backend.ts'
+import { createTestClock } from './test-clock.ts'
+import { clearDatabase } from './test-database.ts'
+import { getWorkerDatabaseName } from './worker-databases.ts'
+import type { RequestCredentials } from '#/create-backend.ts'
+import type { LocalBackendOptions } from '../../dev/local-backend.ts'
+
+export interface TestBackendOptions extends Omit<
+  LocalBackendOptions,
+  'databaseName'
+> {
+  /** Keeps the rows written so far, which makes this a second copy of the server. */
+  keepData?: boolean
+}
+
+/** Call inside a test or `beforeEach`. Gives the real backend on an empty database, and disconnects after the test. */
+export async function createTestBackend({
+  keepData = false,
+  environment,
+  overrides,
+}: TestBackendOptions = {}) {
+  const clock = createTestClock()
+  const backend = await createLocalBackend({
+    databaseName: getWorkerDatabaseName(),
+    environment,
+    overrides: { clock, ...overrides },
+  })
+  const { pool, database } = backend.dependencies
+  onTestFinished(() => pool.end())
+  if (!keepData) await clearDatabase(pool)
+
+  /** Returns an in-process API client: a guest on a new device unless `credentials` says otherwise. */
+  function createCaller(credentials: Partial<RequestCredentials> = {}) {
+    const allCredentials = {
+      deviceId: randomUUID(),
+      clientAddress: '127.0.0.1',
+      ...credentials,
+    }
+    return backend.router.createCaller(() =>
+      backend.createContext(allCredentials),
+    )
+  }
+
+  /** Runs queued jobs until none is due, and rethrows the first failure. */
+  async function runJobs() {
+    const errors: Array<unknown> = []
+    const tasks = Object.entries(backend.jobs).map(([name, job]) => [
+      name,
+      async (payload: unknown) => {
+        await job.run(payload).catch((error: unknown) => errors.push(error))
+      },
+    ])
+    await runOnce({
+      pgPool: pool,
+      taskList: Object.fromEntries(tasks),
+      noHandleSignals: true,
+      logger: new Logger(() => () => undefined),
+    })
+    if (errors.length > 0) throw errors[0]
+  }
+
+  return { ...backend, database, clock, createCaller, runJobs }
+}
+
+export type TestBackend = Awaited<ReturnType<typeof createTestBackend>>

@@ -9,6 +9,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import type { Topic } from '@kardhara/core/library/topics.ts'
+import type { Appearance } from '@kardhara/core/shell/appearance.ts'
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -17,9 +18,9 @@ export const users = pgTable('users', {
   /** Null until the member has chosen one. */
   displayName: text(),
   isEditor: boolean().notNull().default(false),
+  topics: text().array().$type<Array<Topic>>().notNull().default([]),
   /** Null until a device has saved them, so that a guest's choice is adopted at sign-in. */
-  topics: text().array().$type<Array<Topic>>(),
-  readingSettings: jsonb(),
+  readingSettings: jsonb().$type<Appearance>(),
   termsAcceptedAt: timestamp({ withTimezone: true }),
   suspendedAt: timestamp({ withTimezone: true }),
   createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),

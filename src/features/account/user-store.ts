@@ -39,8 +39,7 @@ export async function findUserByEmail(
   return user
 }
 
-/** Serializes one member's writes with each other and with the account's deletion. */
-export async function lockUser(
+export async function findUserForUpdate(
   transaction: Database,
   userId: string,
 ): Promise<User | undefined> {

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { APPEARANCE_CHOICES } from '../shell/appearance.ts'
 import { createLineSchema } from './member-text.ts'
 
 export const CODE_LENGTH = 6
@@ -26,4 +27,10 @@ export const displayNameInput = z.object({
     'account:validation.displayName',
     // Display names are public, and autofill often offers the e-mail address.
   ).refine((name) => !name.includes('@'), 'account:validation.nameIsEmail'),
+})
+
+export const appearanceInput = z.object({
+  textSize: z.enum(APPEARANCE_CHOICES.textSize),
+  typeface: z.enum(APPEARANCE_CHOICES.typeface),
+  theme: z.enum(APPEARANCE_CHOICES.theme),
 })

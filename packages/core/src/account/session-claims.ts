@@ -1,16 +1,15 @@
-import { z } from 'zod'
-
 /**
  * The payload of a session token. Clients use it only to decide what to draw;
  * the server reads the editor flag from the database on every call.
  */
-export const sessionClaimsSchema = z.object({
+export type SessionClaims = {
   /** The member's id. */
-  sub: z.uuid(),
+  sub: string
   /** The session's id. */
-  sid: z.uuid(),
-  name: z.string().nullable(),
-  is_editor: z.boolean(),
-})
-
-export type SessionClaims = z.infer<typeof sessionClaimsSchema>
+  sid: string
+  name: string | null
+  is_editor: boolean
+  /** Issue and expiry times, in seconds since the Unix epoch. */
+  iat: number
+  exp: number
+}

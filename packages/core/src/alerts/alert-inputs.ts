@@ -1,7 +1,7 @@
 import { z } from 'zod'
 import { TOPICS } from '../library/topics.ts'
 
-export const topicsSchema = z
+const topicsSchema = z
   .array(z.enum(TOPICS))
   .max(TOPICS.length * 2)
   .overwrite((topics) => TOPICS.filter((topic) => topics.includes(topic)))
@@ -42,4 +42,9 @@ export const registerInput = z.object({
   topics: topicsSchema,
 })
 
-export const topicsInput = z.object({ topics: topicsSchema })
+/** A change rather than the whole set, so that two devices cannot undo each other. */
+export const topicChangeInput = z.object({
+  topics: topicsSchema,
+  isEnabled: z.boolean(),
+})
+export type TopicChange = z.infer<typeof topicChangeInput>

@@ -1,0 +1,2 @@
+ALTER TABLE "users" ALTER COLUMN "topics" SET DEFAULT '{}';--> statement-breakpoint
+ALTER TABLE "users" ALTER COLUMN "topics" SET NOT NULL;

@@ -1,0 +1,8 @@
+export const APPEARANCE_CHOICES = {
+  textSize: ['small', 'medium', 'large', 'largest'],
+  typeface: ['serif', 'sans'],
+  theme: ['system', 'light', 'dark'],
+} as const
+
+type Choices = typeof APPEARANCE_CHOICES
+export type Appearance = { [TName in keyof Choices]: Choices[TName][number] }

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list'
+import { useQueryClient } from '@tanstack/react-query'
+import { useTransition } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native-css/components'
+import { Button } from '@/components/ui/button.tsx'
+import { Notice } from '@/components/ui/notice.tsx'
+import { StatePlaceholder } from './screen-state-view.tsx'
+import type { ScreenState } from '@kardhara/client/state/screen-state.ts'
+import type { ReactNode } from 'react'
+
+interface PagedListProps<TItem> {
+  state: ScreenState<ReadonlyArray<TItem>>
+  getKey: (item: TItem) => string
+  renderItem: (item: TItem, index: number) => ReactNode
+  /** Scrolls with the rows and stays mounted in every state. */
+  header?: ReactNode
+  footer?: ReactNode
+  empty?: ReactNode
+  hasMore?: boolean
+  isLoadingMore?: boolean
+  loadMore?: () => void
+  loadMoreError?: string | null
+}
+
+/** The bottom padding clears a floating button. */
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 96 }
+
+/** A virtualised list for `<Screen isScrollable={false}>`. Rows are recycled, so keep their state outside them. */
+export function PagedList<TItem>({
+  state,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  empty,
+  hasMore,
+  isLoadingMore,
+  loadMore,
+  loadMoreError,
+}: PagedListProps<TItem>) {
+  const { t } = useTranslation()
+  const queryClient = useQueryClient()
+  const [isRefreshing, startRefresh] = useTransition()
+  const isReady = state.status === 'ready'
+  return (
+    <FlashList
+      data={isReady ? state.data : []}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View className="pb-2">{renderItem(item, index)}</View>
+      )}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshing={isRefreshing}
+      onRefresh={() =>
+        startRefresh(() => queryClient.refetchQueries({ type: 'active' }))
+      }
+      ListHeaderComponent={
+        <View className={header ? 'gap-2 py-2' : 'h-2'}>{header}</View>
+      }
+      ListEmptyComponent={<StatePlaceholder state={state} empty={empty} />}
+      ListFooterComponent={
+        <View className="gap-3 pt-2">
+          {loadMoreError ? (
+            <Notice role="alert" tone="danger" message={loadMoreError} />
+          ) : null}
+          {isReady && hasMore && loadMore && (
+            <Button
+              variant="secondary"
+              label={t('actions.showMore')}
+              isPending={isLoadingMore}
+              onPress={loadMore}
+            />
+          )}
+          {footer}
+        </View>
+      }
+    />
+  )
+}

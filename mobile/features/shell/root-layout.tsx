@@ -1,0 +1,15 @@
+import { Stack } from 'expo-router'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { ToastHost } from '@/components/ui/toast.tsx'
+import { ThemeProvider } from '@/theme/theme-provider.tsx'
+
+export function RootLayout() {
+  return (
+    <GestureHandlerRootView>
+      <ThemeProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+        <ToastHost />
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  )
+}

@@ -1,4 +1,5 @@
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
+import type { EntryRestatement } from '@kardhara/core/rates/rate-review.ts'
 import type { RateEntry } from '@kardhara/core/rates/rate-version.ts'
 
 /** Schedule, serial, item and option index identify an entry within its table. */
@@ -52,5 +53,7 @@ export class EditMismatchError extends Error {
 export interface TableKind<TTable, TEdit> {
   /** Returns a new table, or throws `EditMismatchError`. */
   applyEdit: (table: TTable, edit: TEdit) => TTable
+  /** Returns a new table with an editor's restatement made, or throws `EditMismatchError`. */
+  restateEntry: (table: TTable, restatement: EntryRestatement) => TTable
   listEntries: (table: TTable) => Array<TableEntry>
 }

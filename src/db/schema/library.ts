@@ -12,10 +12,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
-import type {
-  AmendmentNote,
-  NoteAction,
-} from '@kardhara/core/library/amendment-notes.ts'
+import type { NoteAction } from '@kardhara/core/library/amendment-notes.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type {
   AppealOutcome,
@@ -77,6 +74,8 @@ export const resources = pgTable(
       .$type<Partial<Record<ResourceType, number>>>()
       .notNull()
       .default({}),
+    /** The targets of the citation spans in `blocks`. */
+    citedPaths: text().array().notNull().default([]),
     contentHash: text().notNull(),
     /** Incremented by every change, so that an editor cannot overwrite one unseen. */
     revision: integer().notNull().default(1),
@@ -139,10 +138,7 @@ export const editions = pgTable(
   {
     resourceId: createResourceReference(),
     editionDate: date().notNull(),
-    title: text().notNull(),
-    provision: jsonb().$type<ProvisionDetail>().notNull(),
-    blocks: jsonb().$type<Array<Block>>().notNull(),
-    amendmentNotes: jsonb().$type<Array<AmendmentNote>>().notNull(),
+    content: jsonb().$type<ResourceContent>().notNull(),
     sourceFileId: uuid().references(() => sourceFiles.id),
   },
   (table) => [primaryKey({ columns: [table.resourceId, table.editionDate] })],

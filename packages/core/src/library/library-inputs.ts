@@ -39,3 +39,5 @@ export const updatesInput = z.object({
   topic: z.enum(TOPICS).optional(),
   page: pageSchema,
 })
+
+export const summariesInput = z.object({ ids: z.array(z.guid()).max(100) })

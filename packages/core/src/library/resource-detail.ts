@@ -46,8 +46,25 @@ export interface ResourceDetail extends ResourceSummary {
   appealTree: AppealTree | null
   statusCauses: Array<StatusCause>
   laterAmendments: Array<LaterAmendment>
+  /** Notifications that changed the Rules after this rule's edition date, and so are not in its text. */
+  unconsolidatedAmendments: Array<ResourceSummary>
   relatedCounts: Partial<Record<ResourceType, number>>
   previous: ResourceSummary | null
   next: ResourceSummary | null
   updatedAt: string
+}
+
+export interface OutlineProvision extends ResourceSummary {
+  clauses: Array<{ anchor: string; label: string; excerpt: string }>
+}
+
+export interface OutlineChapter {
+  label: string
+  title: string
+  provisions: Array<OutlineProvision>
+}
+
+export interface StatuteOutline {
+  editionDate: IsoDate | null
+  chapters: Array<OutlineChapter>
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "editions" ADD COLUMN "content" jsonb NOT NULL;

@@ -1,0 +1,71 @@
+import { createLibraryError } from '@kardhara/core/library/library-errors.ts'
+import { findStoredByPaths } from './content-store.ts'
+import { applyNewestEdition, isProvisionContent } from './edition-selection.ts'
+import { listStatuteEditions } from './edition-store.ts'
+import type { Database } from '#/db/database.ts'
+import type { ProvisionEdition } from './edition-selection.ts'
+import type { Edition } from './edition-store.ts'
+import type { StoredResource } from './stored-resource.ts'
+
+const MAX_MISSING_SHARE = 0.1
+const MIN_REFUSED_MISSING_COUNT = 3
+
+/** A file cut short would otherwise blank every provision after the cut. */
+function assertEditionComplete(
+  editionsByPath: Map<string, Map<string, ProvisionEdition>>,
+  editionDate: string,
+) {
+  const missingCount = [...editionsByPath.values()].filter(
+    (editionsByDate) => !editionsByDate.has(editionDate),
+  ).length
+  if (
+    missingCount < MIN_REFUSED_MISSING_COUNT ||
+    missingCount <= editionsByPath.size * MAX_MISSING_SHARE
+  )
+    return
+  throw createLibraryError(
+    'incompleteEdition',
+    `The edition of ${editionDate} lacks ${missingCount} of the statute's ${editionsByPath.size} provisions, so the file looks incomplete.`,
+    { missingCount },
+  )
+}
+
+/**
+ * Returns every provision of a statute as it stands once `newEditions` are added.
+ * `storedByPath` holds the provisions that `newEditions` belong to.
+ */
+export async function mergeStatuteEditions(
+  database: Database,
+  statutePath: string,
+  newEditions: Array<Edition>,
+  storedByPath: Map<string, StoredResource>,
+): Promise<Array<StoredResource>> {
+  const editionsByPath = new Map<string, Map<string, ProvisionEdition>>()
+  let statuteDate = ''
+  for (const { content, editionDate, sourceFileId } of [
+    ...(await listStatuteEditions(database, statutePath)),
+    ...newEditions,
+  ]) {
+    if (!isProvisionContent(content)) continue
+    const editionsByDate =
+      editionsByPath.get(content.path) ?? new Map<string, ProvisionEdition>()
+    editionsByPath.set(
+      content.path,
+      editionsByDate.set(editionDate, { content, sourceFileId }),
+    )
+    if (editionDate > statuteDate) statuteDate = editionDate
+  }
+  if (newEditions.some((edition) => edition.editionDate === statuteDate))
+    assertEditionComplete(editionsByPath, statuteDate)
+
+  const otherPaths = [...editionsByPath.keys()].filter(
+    (path) => !storedByPath.has(path),
+  )
+  const othersByPath = await findStoredByPaths(database, otherPaths)
+  return [...editionsByPath].flatMap(([path, editionsByDate]) => {
+    const stored = storedByPath.get(path) ?? othersByPath.get(path)
+    return stored
+      ? [applyNewestEdition(stored, [...editionsByDate.values()], statuteDate)]
+      : []
+  })
+}

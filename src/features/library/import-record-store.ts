@@ -1,0 +1,65 @@
+import { and, eq, isNotNull, isNull } from 'drizzle-orm'
+import { buildUpsertSet, matchAny, splitIntoBatches } from '#/db/batches.ts'
+import { resourceImports } from '#/db/schema/library.ts'
+import type { Database } from '#/db/database.ts'
+
+export type ImportRecord = typeof resourceImports.$inferInsert
+
+/** Returns the hashes of the imports that were applied to these resources, or that an editor discarded. */
+export async function findSettledImportHashes(
+  database: Database,
+  resourceIds: Array<string>,
+): Promise<Set<string>> {
+  const rows = await database
+    .select({ importHash: resourceImports.importHash })
+    .from(resourceImports)
+    .where(
+      and(
+        matchAny(resourceImports.resourceId, resourceIds),
+        isNull(resourceImports.pendingContent),
+      ),
+    )
+  return new Set(rows.map((row) => row.importHash))
+}
+
+export async function upsertImportRecords(
+  database: Database,
+  records: Array<ImportRecord>,
+) {
+  for (const batch of splitIntoBatches(records)) {
+    await database
+      .insert(resourceImports)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [resourceImports.resourceId, resourceImports.importHash],
+        set: buildUpsertSet(resourceImports, ['pendingContent']),
+      })
+  }
+}
+
+/** Oldest first. */
+export function listPendingImports(
+  database: Database,
+  resourceIds: Array<string>,
+) {
+  return database
+    .select()
+    .from(resourceImports)
+    .where(
+      and(
+        matchAny(resourceImports.resourceId, resourceIds),
+        isNotNull(resourceImports.pendingContent),
+      ),
+    )
+    .orderBy(resourceImports.createdAt)
+}
+
+export async function discardPendingImports(
+  database: Database,
+  resourceId: string,
+) {
+  await database
+    .update(resourceImports)
+    .set({ pendingContent: null })
+    .where(eq(resourceImports.resourceId, resourceId))
+}

@@ -1,5 +1,6 @@
 import { formatDate } from '../format/dates.ts'
 import { findStatute } from '../library/statutes.ts'
+import { SERIES_NAMES, parseSeries } from './series-names.ts'
 import type { ResourceSummary, ResourceType } from '../library/resource.ts'
 
 export type CitableResource = Pick<
@@ -52,4 +53,25 @@ export function formatCitation(
           date && `dated ${date}`,
         ]
   return parts.filter(Boolean).join(', ')
+}
+
+/** Names a cited path from the path alone, for a target that the library may not hold. */
+export function describePath(path: string, clauseRef = ''): string {
+  const [, collection, series = '', first = '', number] = path.split('/')
+  const statute = findStatute(path)
+  if (statute) {
+    const [, ordinal] = first.split('-')
+    const name = first.startsWith('schedule')
+      ? `Schedule ${'I'.repeat(Number(ordinal ?? 0))}`.trim()
+      : `${collection === 'rules' ? 'Rule' : 'Section'} ${first.toUpperCase()}`
+    return `${name}${clauseRef}, ${statute.shortTitle}`
+  }
+  if (collection === 'circulars') {
+    return `Circular ${first}${series === 'cgst' ? '' : ` (${series.toUpperCase()})`}`
+  }
+  const knownSeries = parseSeries(series.replaceAll('-', ' '))
+  const seriesName = knownSeries
+    ? SERIES_NAMES[knownSeries]
+    : series.toUpperCase()
+  return `${collection === 'orders' ? 'Order' : 'Notification'} ${number}/${first}-${seriesName}`
 }

@@ -1,0 +1,106 @@
+import { MAX_IMPACT, forEachPosting, getPassageIdRange } from './postings.ts'
+import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { PostingRow } from './index-store.ts'
+import type { QueryTerm } from './query-analysis.ts'
+
+export interface KeywordScores {
+  getPassageScore: (passageId: number) => number
+  /** BM25 with each term taken from the resource's best passage for it. */
+  getResourceScore: (firstPassageId: number) => number
+  hasPassageTerm: (passageId: number, term: string) => boolean
+  hasResourceTerm: (firstPassageId: number, term: string) => boolean
+  /** Returns the best `limit` resources of `type`, each as its matching passage ids, best first. */
+  listTopResources: (type: ResourceType, limit: number) => Array<Array<number>>
+}
+
+/** Sums exact BM25 scores over `postingRows`, in arrays indexed by passage id. */
+export function computeKeywordScores(
+  terms: ReadonlyArray<QueryTerm>,
+  postingRows: ReadonlyArray<PostingRow>,
+): KeywordScores {
+  const { start, end } = getPassageIdRange(
+    postingRows.map(({ segment }) => segment),
+  )
+  const passageScores = new Float32Array(end - start)
+  const passageMasks = new Int32Array(end - start)
+  // A resource's values are stored at the index of its first passage.
+  const resourceScores = new Float32Array(end - start)
+  const bestPassageScores = new Float32Array(end - start)
+  const resourceMasks = new Int32Array(end - start)
+  const lastOrdinals = new Uint16Array(end - start)
+  const resourcesByType = new Map<ResourceType, Array<number>>()
+  const bitsByTerm = new Map(terms.map(({ term }, index) => [term, 1 << index]))
+  const factorsByTerm = new Map(
+    terms.map(({ term, weight, idf }) => [term, (weight * idf) / MAX_IMPACT]),
+  )
+
+  for (const row of postingRows) {
+    const bit = bitsByTerm.get(row.term) ?? 0
+    const factor = factorsByTerm.get(row.term) ?? 0
+    const matchedResources = resourcesByType.get(row.type) ?? []
+    resourcesByType.set(row.type, matchedResources)
+    let bestImpact = 0
+    forEachPosting(row, (firstPassageId, ordinal, impact) => {
+      const resource = firstPassageId - start
+      const passage = resource + ordinal
+      const resourceMask = resourceMasks[resource] ?? 0
+      if (resourceMask === 0) matchedResources.push(resource)
+      if ((resourceMask & bit) === 0) bestImpact = 0
+      if (impact > bestImpact) {
+        resourceScores[resource] =
+          (resourceScores[resource] ?? 0) + (impact - bestImpact) * factor
+        bestImpact = impact
+      }
+      const score = (passageScores[passage] ?? 0) + impact * factor
+      passageScores[passage] = score
+      passageMasks[passage] = (passageMasks[passage] ?? 0) | bit
+      resourceMasks[resource] = resourceMask | bit
+      if (score > (bestPassageScores[resource] ?? 0))
+        bestPassageScores[resource] = score
+      if (ordinal > (lastOrdinals[resource] ?? 0))
+        lastOrdinals[resource] = ordinal
+    })
+  }
+
+  const getPassageScore = (passageId: number) =>
+    passageScores[passageId - start] ?? 0
+  const getSelectionScore = (resource: number) =>
+    (bestPassageScores[resource] ?? 0) + (resourceScores[resource] ?? 0) / 2
+  const hasTerm = (masks: Int32Array) => (passageId: number, term: string) =>
+    ((masks[passageId - start] ?? 0) & (bitsByTerm.get(term) ?? 0)) !== 0
+
+  function listTopResources(type: ResourceType, limit: number) {
+    const matchedResources = resourcesByType.get(type) ?? []
+    // A typed array sorts without a comparator, which is several times faster.
+    const minScore =
+      new Float64Array(matchedResources.map(getSelectionScore))
+        .sort()
+        .at(-limit) ?? 0
+    return matchedResources
+      .filter((resource) => getSelectionScore(resource) >= minScore)
+      .sort(
+        (left, right) =>
+          getSelectionScore(right) - getSelectionScore(left) || left - right,
+      )
+      .slice(0, limit)
+      .map((resource) =>
+        Array.from(
+          { length: (lastOrdinals[resource] ?? 0) + 1 },
+          (_, ordinal) => start + resource + ordinal,
+        )
+          .filter((passageId) => getPassageScore(passageId) > 0)
+          .sort(
+            (left, right) => getPassageScore(right) - getPassageScore(left),
+          ),
+      )
+  }
+
+  return {
+    getPassageScore,
+    getResourceScore: (firstPassageId) =>
+      resourceScores[firstPassageId - start] ?? 0,
+    hasPassageTerm: hasTerm(passageMasks),
+    hasResourceTerm: hasTerm(resourceMasks),
+    listTopResources,
+  }
+}

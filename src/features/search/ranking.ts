@@ -1,0 +1,114 @@
+import { findStatute } from '@kardhara/core/library/statutes.ts'
+import type {
+  DisplayStatus,
+  ResourceSummary,
+  ResourceType,
+} from '@kardhara/core/library/resource.ts'
+import type { StatutePath } from '@kardhara/core/library/statutes.ts'
+
+/** Each signal runs from 0 to 1. */
+export const SIGNAL_WEIGHTS = {
+  passageScore: 1,
+  resourceScore: 0.4,
+  passageCoverage: 0.3,
+  resourceCoverage: 0.1,
+  titleCoverage: 0.15,
+  titlePrecision: 0.15,
+  similarity: 1,
+  linkSupport: 0.1,
+}
+
+export type RankingSignals = Record<keyof typeof SIGNAL_WEIGHTS, number>
+
+export const TYPE_AUTHORITY: Record<ResourceType, number> = {
+  act_section: 1.1,
+  rule: 1.05,
+  circular: 1,
+  faq: 1,
+  notification: 0.97,
+  rate_entry: 0.95,
+  hsn_sac: 0.93,
+  case_law: 0.92,
+  order: 0.9,
+  news: 0.85,
+}
+
+export const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
+  unverified: 0.95,
+  not_in_force: 0.95,
+  superseded: 0.88,
+  withdrawn: 0.88,
+  reversed: 0.88,
+  omitted: 0.8,
+}
+
+/** These Acts largely repeat the CGST Act for a narrower field. */
+export const STATUTE_AUTHORITY: Partial<Record<StatutePath, number>> = {
+  '/acts/utgst': 0.88,
+  '/acts/compensation': 0.95,
+}
+
+/** A result's score is multiplied by these once for each earlier result of its type, and of its tariff heading. */
+export const REPEAT_FACTORS = { type: 0.93, heading: 0.8 }
+
+export function computeScore(
+  resource: ResourceSummary,
+  signals: RankingSignals,
+): number {
+  const signalNames = Object.keys(SIGNAL_WEIGHTS) as Array<keyof RankingSignals>
+  const relevance = signalNames.reduce(
+    (total, name) => total + SIGNAL_WEIGHTS[name] * signals[name],
+    0,
+  )
+  const statute = findStatute(resource.path)
+  return (
+    relevance *
+    TYPE_AUTHORITY[resource.type] *
+    (STATUS_AUTHORITY[resource.displayStatus] ?? 1) *
+    ((statute && STATUTE_AUTHORITY[statute.path]) ?? 1)
+  )
+}
+
+interface Scored {
+  resource: ResourceSummary
+  score: number
+}
+
+export function sortByScore<TMatch extends Scored>(
+  matches: ReadonlyArray<TMatch>,
+): Array<TMatch> {
+  return matches.toSorted(
+    (left, right) =>
+      right.score - left.score ||
+      (left.resource.path < right.resource.path ? -1 : 1),
+  )
+}
+
+function discountRepeats<TMatch extends Scored>(
+  matches: ReadonlyArray<TMatch>,
+  getGroup: (resource: ResourceSummary) => string,
+  factor: number,
+): Array<TMatch> {
+  const countsByGroup = new Map<string, number>()
+  return sortByScore(
+    matches.map((match) => {
+      const group = getGroup(match.resource)
+      const repeatCount = countsByGroup.get(group) ?? 0
+      countsByGroup.set(group, repeatCount + 1)
+      return { ...match, score: match.score * factor ** Math.sqrt(repeatCount) }
+    }),
+  )
+}
+
+/** Reorders `matches`, given best first, so that neither one type nor the codes of one heading fill a page. */
+export function diversifyMatches<TMatch extends Scored>(
+  matches: ReadonlyArray<TMatch>,
+): Array<TMatch> {
+  const getHeading = ({ path }: ResourceSummary) =>
+    /^\/codes\/\d{4}/.exec(path)?.[0] ?? path
+  return discountRepeats(
+    discountRepeats(matches, getHeading, REPEAT_FACTORS.heading),
+    ({ type }) => type,
+    REPEAT_FACTORS.type,
+  )
+}

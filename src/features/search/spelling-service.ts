@@ -1,0 +1,139 @@
+import { CONCEPT_ENTRIES } from '@kardhara/core/search/concepts.ts'
+import { isContentToken } from '@kardhara/core/search/text-analysis.ts'
+import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
+import { distance } from 'fastest-levenshtein'
+import { listTermFrequencies, listWords } from './search-store.ts'
+import { countPassages } from './term-statistics.ts'
+import type { Database } from '#/db/database.ts'
+import type { TermFrequency } from './search-store.ts'
+
+const MAX_CORRECTION_COUNT = 4
+const MAX_WORD_LENGTH = 24
+/** Scanned documents hold typing errors of their own, so a word this rare may still be one. */
+const MAX_MISSPELLING_PASSAGE_COUNT = 3
+/** How many times more common than such a word its correction must be. */
+const MIN_FREQUENCY_RATIO = 100
+const TWO_EDIT_WORD_LENGTH = 9
+
+const GLOSSARY_STEMS = new Set(
+  tokenizeText(CONCEPT_ENTRIES.join('\n')).map(({ stem }) => stem),
+)
+
+function isTransposition(typed: string, word: string): boolean {
+  const index = [...typed].findIndex(
+    (letter, position) => letter !== word[position],
+  )
+  return (
+    word ===
+    `${typed.slice(0, index)}${typed[index + 1]}${typed[index]}${typed.slice(index + 2)}`
+  )
+}
+
+function countEdits(typed: string, word: string): number {
+  const editCount = distance(typed, word)
+  return editCount === 2 && isTransposition(typed, word) ? 1 : editCount
+}
+
+async function sortByFrequency(
+  database: Database,
+  words: Array<{ word: string; term: string }>,
+) {
+  const frequencies = await listTermFrequencies(
+    database,
+    words.map(({ term }) => term),
+  )
+  return words
+    .map(({ word, term }) => ({
+      word,
+      passageCount: countPassages(frequencies, term),
+    }))
+    .filter(({ passageCount }) => passageCount > 0)
+    .sort(
+      (left, right) =>
+        right.passageCount - left.passageCount ||
+        left.word.length - right.word.length,
+    )
+}
+
+async function findCorrection(
+  database: Database,
+  typed: string,
+  typedPassageCount: number,
+): Promise<string | undefined> {
+  const maxEditCount = typed.length >= TWO_EDIT_WORD_LENGTH ? 2 : 1
+  const words = await listWords(database, {
+    prefix: typed.slice(0, 1),
+    minLength: typed.length - maxEditCount,
+    maxLength: typed.length + maxEditCount,
+  })
+  const candidates = await sortByFrequency(
+    database,
+    words.filter(({ word }) => countEdits(typed, word) <= maxEditCount),
+  )
+  return candidates
+    .filter(
+      ({ passageCount }) =>
+        passageCount > typedPassageCount * MIN_FREQUENCY_RATIO,
+    )
+    .sort(
+      (left, right) =>
+        countEdits(typed, left.word) - countEdits(typed, right.word),
+    )[0]?.word
+}
+
+/** Replaces each word that the library lacks with the commonest one that is an edit or two away. */
+export async function correctSpelling(
+  database: Database,
+  query: string,
+  frequencies: ReadonlyArray<TermFrequency>,
+): Promise<string> {
+  const suspects = tokenizeText(query)
+    .filter(
+      (token) =>
+        /^[a-z]{5,24}$/.test(token.word) &&
+        isContentToken(token) &&
+        !GLOSSARY_STEMS.has(token.stem) &&
+        countPassages(frequencies, token.stem) <= MAX_MISSPELLING_PASSAGE_COUNT,
+    )
+    .slice(0, MAX_CORRECTION_COUNT)
+
+  let corrected = query
+  for (const { word, stem, start, end } of suspects.toReversed()) {
+    const correction = await findCorrection(
+      database,
+      word,
+      countPassages(frequencies, stem),
+    )
+    if (correction)
+      corrected = corrected.slice(0, start) + correction + corrected.slice(end)
+  }
+  return corrected
+}
+
+/** Completes the last word of `query`, unless it is already a word of the library. */
+export async function completeLastWord(
+  database: Database,
+  query: string,
+): Promise<string> {
+  const token = tokenizeText(query).at(-1)
+  if (
+    token?.end !== query.length ||
+    !/^[a-z]{3,24}$/.test(token.word) ||
+    !isContentToken(token)
+  )
+    return query
+  const words = await listWords(database, {
+    prefix: token.word,
+    minLength: token.word.length,
+    maxLength: MAX_WORD_LENGTH,
+  })
+  const candidates = await sortByFrequency(database, words)
+  const typedPassageCount =
+    candidates.find(({ word }) => word === token.word)?.passageCount ?? 0
+  const [commonest] = candidates
+  return commonest &&
+    commonest.passageCount > typedPassageCount * MIN_FREQUENCY_RATIO &&
+    !GLOSSARY_STEMS.has(token.stem)
+    ? query.slice(0, token.start) + commonest.word
+    : query
+}

@@ -1,0 +1,45 @@
+import { splitAnchor } from '@kardhara/core/citations/paths.ts'
+import cgstActTopics from './topics/cgst-act.json'
+import cgstRuleTopics from './topics/cgst-rules.json'
+import documentTopics from './topics/documents.json'
+import goodsTopics from './topics/goods.json'
+import otherActTopics from './topics/other-acts.json'
+import serviceTopics from './topics/services.json'
+
+/** What people call a provision, code or document. Topics are searched and never shown. */
+export interface Topic {
+  path: string
+  /** The clause that the phrases describe, or null for the whole resource. */
+  anchor: string | null
+  phrases: Array<string>
+}
+
+/** Parent path, then the last path segment with an optional anchor, then phrases joined by "; ". */
+type TopicFile = Record<string, Record<string, string>>
+
+const TOPIC_FILES: ReadonlyArray<TopicFile> = [
+  cgstActTopics,
+  otherActTopics,
+  cgstRuleTopics,
+  goodsTopics,
+  serviceTopics,
+  documentTopics,
+]
+
+export const TOPICS: ReadonlyArray<Topic> = TOPIC_FILES.flatMap((file) =>
+  Object.entries(file),
+).flatMap(([parentPath, phrasesBySegment]) =>
+  Object.entries(phrasesBySegment).map(([segment, phrases]) => ({
+    ...splitAnchor(`${parentPath}/${segment}`),
+    phrases: phrases.split('; '),
+  })),
+)
+
+const topicsByPath = new Map<string, Array<Topic>>()
+for (const topic of TOPICS) {
+  topicsByPath.set(topic.path, [...findTopics(topic.path), topic])
+}
+
+export function findTopics(path: string): Array<Topic> {
+  return topicsByPath.get(path) ?? []
+}

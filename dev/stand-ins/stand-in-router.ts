@@ -1,6 +1,7 @@
 import cors from 'cors'
 import { Router } from 'express'
 import { renderMailboxPage } from './mailbox-page.tsx'
+import { bundleBrowserPushService } from './website-push.ts'
 import type { PushMessage } from '@kardhara/core/ports/push-channel.ts'
 import type { MemoryMailer } from './memory-mailer.ts'
 import type { MemoryPushChannel } from './memory-push-channel.ts'
@@ -20,6 +21,13 @@ export function createStandInRouter({ mailer, pushChannel }: StandIns) {
 
   router.get('/mailbox/:email/code', (request, response) => {
     response.json({ code: mailer.findLatestCode(request.params.email) ?? null })
+  })
+
+  let pushServiceScript: Promise<string> | undefined
+  router.get('/push/browser-push-service.js', async (_request, response) => {
+    response
+      .type('js')
+      .send(await (pushServiceScript ??= bundleBrowserPushService()))
   })
 
   // The phone app's browser preview calls from another origin.

@@ -10,6 +10,7 @@ import {
   memberProcedure,
   publicProcedure,
 } from '#/integrations/trpc/procedures.ts'
+import { deleteAccount } from './account-deletion-service.ts'
 import { getProfile } from './profile-service.ts'
 import { endSession, renewSession } from './session-service.ts'
 import { createCodeSender, verifyCode } from './sign-in-service.ts'
@@ -54,6 +55,10 @@ export function createAccountRouter(dependencies: Dependencies) {
 
     signOut: memberProcedure.mutation(({ ctx }) =>
       endSession(dependencies, ctx.user.sessionId),
+    ),
+
+    delete: memberProcedure.mutation(({ ctx }) =>
+      deleteAccount(dependencies, ctx.user.id),
     ),
   })
 }

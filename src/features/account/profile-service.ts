@@ -9,7 +9,7 @@ import {
 import type { Database } from '#/db/database.ts'
 import type { User } from './user-store.ts'
 
-export { findUser, listSuspendedUsers, updateUser } from './user-store.ts'
+export { findUser, updateUser } from './user-store.ts'
 
 function requireUser(user: User | undefined): User {
   if (!user) {

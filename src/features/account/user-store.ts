@@ -1,4 +1,4 @@
-import { desc, eq, isNotNull } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 import { users } from '#/db/schema/account.ts'
 import type { Database } from '#/db/database.ts'
 
@@ -61,12 +61,4 @@ export async function updateUser(
 
 export async function deleteUser(database: Database, userId: string) {
   await database.delete(users).where(eq(users.id, userId))
-}
-
-export function listSuspendedUsers(database: Database): Promise<Array<User>> {
-  return database
-    .select()
-    .from(users)
-    .where(isNotNull(users.suspendedAt))
-    .orderBy(desc(users.suspendedAt))
 }

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto'
 import { TOPICS } from '@kardhara/core/library/topics.ts'
 import { addDays, addSeconds } from 'date-fns'
 import { z } from 'zod'
+import { splitIntoBatches } from '#/db/batches.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
-import { isResourcePublished } from './push-queue-store.ts'
+import { findSummariesByIds } from '#/features/library/summary-store.ts'
 import type { PushContent } from '@kardhara/core/ports/push-channel.ts'
 import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
@@ -77,8 +78,7 @@ export async function fanOutPush(
   const subscriberIds = await pushChannel.listSubscribers(message.topic)
 
   await database.transaction(async (transaction) => {
-    for (let start = 0; start < subscriberIds.length; start += BATCH_SIZE) {
-      const deviceIds = subscriberIds.slice(start, start + BATCH_SIZE)
+    for (const deviceIds of splitIntoBatches(subscriberIds, BATCH_SIZE)) {
       await enqueueJob(transaction, DELIVERY_JOB, {
         message,
         deviceIds,
@@ -102,8 +102,10 @@ export async function deliverPush(
     return
   }
   // An editor may have unpublished the resource while the batch waited.
-  const { resourceId } = message
-  if (resourceId && !(await isResourcePublished(database, resourceId))) return
+  if (message.resourceId) {
+    const [resource] = await findSummariesByIds(database, [message.resourceId])
+    if (!resource) return
+  }
 
   const receipt = await pushChannel.publish(message, deviceIds)
   if (receipt.retryDeviceIds.length === 0) return

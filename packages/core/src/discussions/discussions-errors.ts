@@ -1,7 +1,6 @@
 import { defineErrors } from '../errors/app-error.ts'
 
 export const createDiscussionsError = defineErrors('discussions', {
-  notFound: 'not_found',
   removed: 'conflict',
   notAuthor: 'forbidden',
   displayNameRequired: 'forbidden',
@@ -13,5 +12,4 @@ export const createDiscussionsError = defineErrors('discussions', {
   pollLocked: 'conflict',
   pollChanged: 'conflict',
   ownAccount: 'invalid',
-  memberNotFound: 'not_found',
 })

@@ -1,3 +1,4 @@
+import type { PollInput } from './discussion-inputs.ts'
 import type { Poll, PollOption } from './discussion.ts'
 
 export function countVotes(poll: Poll): number {
@@ -21,4 +22,8 @@ export function applyVote(poll: Poll, optionId: string): Poll {
         Number(option.id === poll.selectedOptionId),
     })),
   }
+}
+
+export function extractPollInput({ question, options }: Poll): PollInput {
+  return { question, options: options.map((option) => option.label) }
 }

@@ -6,3 +6,9 @@ export const APPEARANCE_CHOICES = {
 
 type Choices = typeof APPEARANCE_CHOICES
 export type Appearance = { [TName in keyof Choices]: Choices[TName][number] }
+
+export const DEFAULT_APPEARANCE: Appearance = {
+  textSize: 'medium',
+  typeface: 'serif',
+  theme: 'system',
+}

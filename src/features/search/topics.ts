@@ -2,7 +2,10 @@ import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import cgstActTopics from './topics/cgst-act.json'
 import cgstRuleTopics from './topics/cgst-rules.json'
 import documentTopics from './topics/documents.json'
-import goodsTopics from './topics/goods.json'
+import foodTopics from './topics/goods-01-24.json'
+import materialTopics from './topics/goods-25-49.json'
+import textileAndMetalTopics from './topics/goods-50-83.json'
+import equipmentTopics from './topics/goods-84-98.json'
 import otherActTopics from './topics/other-acts.json'
 import serviceTopics from './topics/services.json'
 
@@ -21,7 +24,10 @@ const TOPIC_FILES: ReadonlyArray<TopicFile> = [
   cgstActTopics,
   otherActTopics,
   cgstRuleTopics,
-  goodsTopics,
+  foodTopics,
+  materialTopics,
+  textileAndMetalTopics,
+  equipmentTopics,
   serviceTopics,
   documentTopics,
 ]

@@ -3,7 +3,9 @@ import path from 'node:path'
 import { createCanvas } from '@napi-rs/canvas'
 import tesseract from 'tesseract.js'
 import { FileRefusedError } from '../imported-resource.ts'
+import { repairOrdinals } from './ocr-repair.ts'
 import { openPdfDocument } from './pdf-decoder.ts'
+import { eraseScanRulings } from './scan-rulings.ts'
 import type { Canvas } from '@napi-rs/canvas'
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
 import type { PdfPage, TextItem } from './source-file.ts'
@@ -56,8 +58,13 @@ function isBlank(canvas: Canvas): boolean {
 }
 
 function createTextItems(line: tesseract.Line, scale: number): Array<TextItem> {
-  return line.words.map(({ text, bbox }) => ({
-    text: `${text} `,
+  // Table borders and the paper's edge are read as bars.
+  const words = line.words.filter((word) => !/^[|_~]+$/.test(word.text))
+  const texts = repairOrdinals(words.map((word) => word.text).join(' ')).split(
+    ' ',
+  )
+  return words.map(({ bbox }, index) => ({
+    text: `${texts[index]} `,
     x: bbox.x0 / scale,
     y: (line.baseline.y0 + line.baseline.y1) / 2 / scale,
     width: (bbox.x1 - bbox.x0) / scale,
@@ -72,7 +79,12 @@ async function recognizeItems(
   scale: number,
 ): Promise<Array<TextItem>> {
   const image = await canvas.encode('jpeg', 95)
-  const { data } = await worker.recognize(image, {}, { blocks: true })
+  // Requesting `debug` output keeps Tesseract's diagnostics off the console.
+  const { data } = await worker.recognize(
+    image,
+    {},
+    { blocks: true, debug: true },
+  )
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines)
@@ -106,8 +118,9 @@ export async function recognizeScannedPages(
         langPath: languageDataDirectory,
         cacheMethod: 'none',
       })
+      const rulings = eraseScanRulings(canvas, scale)
       const items = await recognizeItems(worker, canvas, scale)
-      const recognizedPage = { ...page, items, isMachineRead: true }
+      const recognizedPage = { ...page, items, rulings, isMachineRead: true }
       if (hasTextLayer(recognizedPage)) {
         recognizedPages[pageIndex] = recognizedPage
       }

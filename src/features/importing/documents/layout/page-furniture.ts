@@ -1,0 +1,69 @@
+import { groupIntoLines } from '../../source/pdf-lines.ts'
+import { isPageNumber } from '../../source/pdf-tables.ts'
+import { countValues } from './statistics.ts'
+import type { TextLine } from '../../source/pdf-lines.ts'
+import type { PageLine } from '../../source/pdf-tables.ts'
+import type { PdfPage } from '../../source/source-file.ts'
+
+const MARGIN_FRACTION = 0.12
+const MIN_REPEAT_SHARE = 0.4
+const MAX_STAMP_ITEM_COUNT = 12
+
+const PAGE_MARK_PATTERNS = [
+  /^(?:.{0,60} )?p ?a ?g ?e ?[\dl]{1,3} ?of ?\w{1,3}$/i,
+  /^\d{1,3} ?\| ?p ?a ?g ?e$|^page ?\|? ?\d{0,3}$/i,
+  /^scanned (?:with|by) \w+$/i,
+  /^(?:\d+ )?THE GAZETTE OF INDIA ?: ?EXTRAORDINARY/,
+  // A browser's print header and footer.
+  /^\d{1,2}\/\d{1,2}\/\d{2,4}, \d{1,2}:\d\d/,
+  /^https?:\/\/\S+ \d+\/\d+$/,
+]
+
+/** True for a page count, scanner stamp or similar mark, wherever it stands. */
+export function isPageMark(text: string): boolean {
+  return PAGE_MARK_PATTERNS.some((pattern) => pattern.test(text))
+}
+
+/** Courts stamp a signature over the finished page, so its items come last and overlap the text. */
+export function removeSignatureStamp(page: PdfPage): PdfPage {
+  const stampIndex = page.items.findIndex((item) =>
+    /^(?:Signature Not Verified|Digitally signed)/i.test(item.text),
+  )
+  const hasStamp =
+    stampIndex !== -1 && page.items.length - stampIndex <= MAX_STAMP_ITEM_COUNT
+  return hasStamp ? { ...page, items: page.items.slice(0, stampIndex) } : page
+}
+
+function isInMargin({ y }: { y: number }, page: PdfPage): boolean {
+  const margin = page.height * MARGIN_FRACTION
+  return y < margin || y > page.height - margin
+}
+
+function getRepeatKey(line: TextLine, page: PdfPage): string {
+  const side = line.y < page.height / 2 ? 'top' : 'bottom'
+  return `${side} ${line.text.replaceAll(' ', '')}`
+}
+
+/**
+ * Returns a test for page numbers and running headers and footers. The first
+ * page keeps its header, which is often the only place with a circular's number.
+ */
+export function createFurnitureTest(pages: ReadonlyArray<PdfPage>) {
+  const repeatCounts = countValues(
+    pages.flatMap((page) =>
+      groupIntoLines(page.items.filter((item) => isInMargin(item, page))).map(
+        (line) => getRepeatKey(line, page),
+      ),
+    ),
+  )
+  const minRepeatCount = Math.max(2, pages.length * MIN_REPEAT_SHARE)
+  return (line: PageLine, page: PdfPage): boolean => {
+    if (isPageNumber(line, page) || isPageMark(line.text)) return true
+    const isFirstHeader = line.pageIndex === 0 && line.y < page.height / 2
+    return (
+      !isFirstHeader &&
+      isInMargin(line, page) &&
+      (repeatCounts.get(getRepeatKey(line, page)) ?? 0) >= minRepeatCount
+    )
+  }
+}

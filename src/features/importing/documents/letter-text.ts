@@ -17,7 +17,8 @@ export interface LetterText extends DocumentText {
 }
 
 const MAX_SUBJECT_LINE_COUNT = 8
-const SUBJECT_LABEL = /^sub(?:ject)? ?(?:[.:;–—-] ?){1,3}|^subject /i
+const SUBJECT_LABEL =
+  /^(?!sub ?[–-] ?(?:section|rule|clause|heading|para|item))sub(?:ject)? ?(?:[.:;–—-] ?){1,3}|^subject (?!to |matter)/i
 const SUBJECT_CLOSING =
   /(?:[\s,.]{0,2}[–—-]{1,2} ?reg(?:arding|d)?| reg| regarding\.)[ .]{0,3}$/i
 

@@ -12,12 +12,13 @@ import {
   UNREADABLE_DATE,
   createReview,
 } from './review-reasons.ts'
+import type { OutgoingLink } from '@kardhara/core/library/links.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 import type { DocumentText } from './instrument-text.ts'
 
 const ORDER_NUMBER =
   /^(?:removalofdifficult\w+?)?order\n?no\W{0,3}(\d{1,3})\/(20\d\d)\W{0,3}(.*)/im
-const REMOVAL_OF_DIFFICULTIES = /removal ?of ?difficult(?:y|ies)\)? ?order/i
+const REMOVAL_OF_DIFFICULTIES = /remov(?:al ?of|e) ?(?:the ?)?difficult/i
 
 /**
  * The Board's orders and the Removal of Difficulties orders are numbered apart under one
@@ -28,6 +29,13 @@ function toRemovalOrderPath(path: string): string {
     /^\/orders\/(?:gst|central-tax)\//,
     '/orders/removal-of-difficulties/',
   )
+}
+
+/** An order changes only orders, but cites them by a bare number that reads as a notification's. */
+function getTargetPath({ relation, path }: OutgoingLink): string {
+  return relation === 'related'
+    ? path
+    : path.replace(/^\/notifications\//, '/orders/')
 }
 
 export function readOrder(
@@ -48,7 +56,10 @@ export function readOrder(
   const effects = readInstrumentEffects(text.body, '/orders', series)
   const links = mergeLinks(
     path,
-    effects.links.map((link) => ({ ...link, path: convertPath(link.path) })),
+    effects.links.map((link) => ({
+      ...link,
+      path: convertPath(getTargetPath(link)),
+    })),
   )
   const issuedOn = readMastheadDate(text.masthead)
   return {

@@ -7,7 +7,7 @@ const DECISION = String.raw`(?:rulings?|orders?|judge?ments?|decision)`
 const PARTIAL_RESULT = new RegExp(
   [
     String.raw`\b(?:partly|partially) (?:allow|set aside|modif|upheld|uphold)`,
-    String.raw`allowed in part|with (?:some |the above |this )?modification`,
+    String.raw`allowed in part|\bwe expunge|with (?:some |the above |this )?modification`,
     String.raw`\bmodify (?:\w+ ){0,3}${DECISION}|${DECISION}[^\n]{0,160}\b(?:is|stands),? (?:hereby,? )?modified`,
     String.raw`\b(?:uphold|confirm|affirm) [^\n]{0,220}\bexcept\b`,
   ].join('|'),

@@ -103,8 +103,11 @@ export function readJudgment({
   const closingIndex =
     signatureIndex > lines.length / 2 ? signatureIndex : lines.length
   const issuedOn = readDecisionDate(heading, lines.slice(closingIndex))
-  const number = NEUTRAL_CITATION.exec(heading)?.[0] ?? findCaseNumber(heading)
-  const slug = number ? createNumberSlug(number) : createTextDigest(body)
+  const neutralCitation = NEUTRAL_CITATION.exec(heading)?.[0]
+  const number = neutralCitation ?? findCaseNumber(heading)
+  const slug =
+    neutralCitation?.toLowerCase().replaceAll(' ', '-') ??
+    (number ? createNumberSlug(number) : createTextDigest(body))
   const path = buildJudgmentPath(court, issuedOn, slug)
 
   const isAppeal =

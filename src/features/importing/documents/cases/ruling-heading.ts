@@ -55,6 +55,7 @@ export function readRulingDate(text: string): IsoDate | undefined {
 function takeName(text: string): string {
   const words: Array<string> = []
   for (const word of text.split(' ').slice(0, MAX_NAME_WORD_COUNT)) {
+    if (/^(?:[–—]|Appellant:?|Applicant:?)$/.test(word)) continue
     if (!/^(?:[A-Z]|\([A-Z][a-z]+\)|&$|and$)/.test(word)) break
     words.push(word.replace(/[,’]+$/, ''))
     if (COMPANY_SUFFIX.test(word) || word.endsWith(',')) break
@@ -62,7 +63,16 @@ function takeName(text: string): string {
   return words.join(' ').replace(/(?: and| &|\.)$/, '')
 }
 
-/** The heading's table interleaves the name with its labels, so the spelling that the text repeats wins. */
+/** Takes the most frequent name and, since OCR loses spaces, its spelling with the most words. */
+function chooseSpelling(names: Array<string>): string | undefined {
+  const removeSpaces = (name: string) => name.replaceAll(' ', '')
+  const letters = findMode(names.map(removeSpaces))
+  return names
+    .filter((name) => removeSpaces(name) === letters)
+    .sort((a, b) => b.length - a.length)[0]
+}
+
+/** The heading's table interleaves the name with its labels, so every mention in `text` is compared. */
 export function readApplicant(text: string): string | undefined {
   const names = [
     ...text.matchAll(
@@ -73,7 +83,7 @@ export function readApplicant(text: string): string | undefined {
     .filter((name) => name.length > 2 && !/^M\/s/.test(name))
   const firstWord = names[0]?.replace(/^The /, '').slice(0, 5)
   if (firstWord)
-    return findMode(names.filter((name) => name.includes(firstWord)))
+    return chooseSpelling(names.filter((name) => name.includes(firstWord)))
   const labelled =
     /name (?:and address )?of (?:the )?(?:appellant|applicant)\W{1,5}(.{3,120})/i.exec(
       text,

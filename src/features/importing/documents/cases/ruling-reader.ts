@@ -33,8 +33,8 @@ const STATE_SLUG_WORD_COUNT = 4
 
 const OPENING_LINE =
   /^(?:\d\W{1,3})?(?:at the outset|the (?:present|instant) (?:appeal|application|order))/i
-const LOWER_RULING =
-  /(?:ruling|order|ruling order)(?: bearing)? ?no\.? ?([A-Z\d][\w /.–—-]{2,36}?\d) ?,? (?:dated|dt\.?) ?(.{8,24})/gi
+const RULING_MENTION =
+  /(?:[Rr]uling|[Oo]rder|Advance|filed)(?: [Bb]earing)?(?: ?N[Oo]\.?)?(?: and(?: Date)?)?\W{0,6}([A-Z\d][A-Z\d /.–—-]{2,36}?\d) ?,? (?:[Dd]ated|DATED|dt\.?) ?(.{8,24})/g
 /** Sections 96 to 106 constitute the authorities and govern every application and appeal. */
 const PROCEDURAL_PATHS = /^\/acts\/cgst\/(?:9[6-9]|10[0-6])$/
 
@@ -47,40 +47,35 @@ function getForum(state: State | undefined, isAppellate: boolean) {
   return { name: state ? `${name}, ${state}` : name, path: `/cases/${slug}` }
 }
 
-/** The first ruling that the text cites by number and date is the one under appeal. */
+function findRulingMentions(text: string) {
+  return [...text.matchAll(RULING_MENTION)]
+    .map(([, number = '', dateText = '']) => ({
+      number: normalizeRulingNumber(number).replace(/(?<=\d) (?=\d)/g, ''),
+      decidedOn: parseDate(dateText),
+    }))
+    .filter(
+      ({ number }) => /[A-Z]/.test(number) && !/AAAR|APPEAL|\d{5}/.test(number),
+    )
+}
+
+/** The first ruling cited is the one under appeal. Its repeated mentions outvote OCR errors. */
 function findLowerRuling(
   text: string,
   state: State | undefined,
 ): Omit<LowerDecision, 'outcome'> | undefined {
-  const mentions = [...text.matchAll(LOWER_RULING)].flatMap(
-    ([, number = '', dateText = '']) => {
-      const decidedOn = parseDate(dateText)
-      return decidedOn
-        ? [
-            {
-              number: normalizeRulingNumber(number).replace(
-                /(?<=\d) (?=\d)/g,
-                '',
-              ),
-              decidedOn,
-            },
-          ]
-        : []
-    },
+  const allMentions = findRulingMentions(text)
+  const slug = createNumberSlug(allMentions[0]?.number ?? '')
+  if (!slug) return undefined
+  const mentions = allMentions.filter(
+    ({ number }) => createNumberSlug(number) === slug,
   )
-  const decidedOn = mentions[0]?.decidedOn
-  const number = findMode(
-    mentions
-      .filter((each) => each.decidedOn === decidedOn)
-      .map((each) => each.number),
-  )
-  if (!number || !decidedOn) return undefined
   const forum = getForum(state, false)
   return {
-    path: `${forum.path}/${createNumberSlug(number)}`,
+    path: `${forum.path}/${slug}`,
     forum: forum.name,
-    number,
-    decidedOn,
+    number: findMode(mentions.map(({ number }) => number)) ?? null,
+    decidedOn:
+      findMode(mentions.flatMap(({ decidedOn }) => decidedOn ?? [])) ?? null,
   }
 }
 

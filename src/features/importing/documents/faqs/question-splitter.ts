@@ -5,7 +5,7 @@ import {
   getLineText,
   joinLineTexts,
 } from '../layout/document-layout.ts'
-import type { DocumentLine, DocumentPart } from '../layout/document-layout.ts'
+import type { DocumentPart } from '../layout/document-layout.ts'
 import type { FaqEntry } from './faq-book.ts'
 
 interface QuestionSection {
@@ -21,8 +21,28 @@ const CHAPTER_NUMBER = /^\d{1,2}\.(\d{1,2})?\.? ?(?=[A-Z])/
 const MIN_HEADING_SCALE = 1.12
 const MAX_QUESTION_LINE_COUNT = 8
 
-function isHeadingLine(part: DocumentPart): part is DocumentLine {
+function isLargeLine(part: DocumentPart): boolean {
   return part.kind === 'line' && part.fontScale >= MIN_HEADING_SCALE
+}
+
+/** A chapter's heading is set large. A sub-chapter's is only bold, and extends the chapter's number. */
+function matchChapterHeading(part: DocumentPart, chapterHeading = '') {
+  if (part.kind === 'table') return null
+  const match = CHAPTER_NUMBER.exec(part.text)
+  const isSubchapter =
+    match?.[1] &&
+    part.isEmphasized &&
+    Number.parseInt(part.text) === Number.parseInt(chapterHeading)
+  return isSubchapter || isLargeLine(part) ? match : null
+}
+
+function continuesHeading(
+  part: DocumentPart,
+  heading: string | undefined,
+): boolean {
+  return (
+    heading !== undefined && (isLargeLine(part) || /\([^)]*$/.test(heading))
+  )
 }
 
 /** Without a "Q", a numbered line is a question only if it has the next number and asks something. */
@@ -51,7 +71,7 @@ function splitSections(parts: Array<DocumentPart>): Array<QuestionSection> {
     const question = hasMarkers
       ? MARKED_QUESTION.exec(text)
       : matchNumberedQuestion(parts, index, sections.length + 1)
-    const chapter = isHeadingLine(part) && CHAPTER_NUMBER.exec(text)
+    const chapter = matchChapterHeading(part, headings[0])
     if (question && part.kind === 'line') {
       const firstLine = { ...part, text: text.slice(question[0].length) }
       section = { number: Number(question[1]), headings, parts: [firstLine] }
@@ -61,7 +81,7 @@ function splitSections(parts: Array<DocumentPart>): Array<QuestionSection> {
       section = undefined
     } else if (section) {
       section.parts.push(part)
-    } else if (headings.length > 0 && isHeadingLine(part)) {
+    } else if (continuesHeading(part, headings.at(-1))) {
       headings = headings.with(-1, `${headings.at(-1)} ${text}`)
     }
   })

@@ -5,7 +5,7 @@ import type { TextLine } from '../../source/pdf-lines.ts'
 import type { PageLine } from '../../source/pdf-tables.ts'
 import type { PdfPage } from '../../source/source-file.ts'
 
-const MARGIN_FRACTION = 0.12
+const MARGIN_FRACTION = 0.15
 const MIN_REPEAT_SHARE = 0.4
 const MAX_STAMP_ITEM_COUNT = 12
 

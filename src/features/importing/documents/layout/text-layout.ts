@@ -5,7 +5,7 @@ import type { DocumentLayout, DocumentLine } from './document-layout.ts'
 
 /** Character counts only approximate widths, so a line must fall well short. */
 const SHORT_LINE_FRACTION = 0.7
-const MIN_SCAN_MARK_COUNT = 3
+const MIN_SCAN_MARK_COUNT = 2
 
 /** A page number, or what OCR made of a stamp or a number in the gutter. */
 function isFragment(text: string): boolean {

@@ -37,6 +37,30 @@ const GAZETTE_RUNS: ReadonlyArray<GazetteRun> = [
     lastNumber: 17,
     firstGazetteNumber: 690,
   },
+  {
+    series: 'union-territory-tax-rate',
+    firstNumber: 11,
+    lastNumber: 17,
+    firstGazetteNumber: 702,
+  },
+  {
+    series: 'compensation-cess-rate',
+    firstNumber: 2,
+    lastNumber: 2,
+    firstGazetteNumber: 709,
+  },
+  {
+    series: 'union-territory-tax-rate',
+    firstNumber: 1,
+    lastNumber: 10,
+    firstGazetteNumber: 710,
+  },
+  {
+    series: 'compensation-cess-rate',
+    firstNumber: 1,
+    lastNumber: 1,
+    firstGazetteNumber: 720,
+  },
 ]
 
 /** Resolves the principal rate notifications that `text` names by G.S.R. number and date. */

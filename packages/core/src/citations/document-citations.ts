@@ -22,6 +22,8 @@ interface DocumentMention {
   suffix: Suffix | undefined
   /** True when the mention continues a list, as the second of "Nos. 1/2017 and 2/2017". */
   isListed: boolean
+  /** True for a circular's three-part number, "183/15/2022". */
+  hasSerial: boolean
 }
 
 const FIRST_GST_YEAR = 2017
@@ -29,13 +31,13 @@ const FIRST_GST_YEAR = 2017
 const FIRST_UNSHARED_CIRCULAR = 10
 
 const NUMBER =
-  /(?<![\d/])(\d{1,4})(?:(\s?\/\s?\d{1,3})?\s{0,2}(?:\/|\sof\s)\s{0,2}((?:19|20)\d\d)|\s?\/\s?([12]\d))?(?![\d/]|\.\d)/g
+  /(?<![\d/])(\d{1,4})(?:(\s?\/\s?\d{1,3}| \d\d(?=\/20\d\d\s?[-–]\s?GST))?(?:\s{0,2}(?:\/\/?|\sof\s)\s{0,2}((?:19|20)\d\d)|\s?\/\s?([12]\d)))?(?![\d/]|\.\d)/g
 const KEYWORD =
   /\b(?:(notifications?|notfn|notifn?|notn|noti|ntf|n\/n|nn)|(circulars?|circ|cir)|(orders?|rod))\.?[\s:,-]{0,3}(?:(?:bearing\s)?(?:nos?|numbers?)\s?\.?[\s:.–-]{0,3})?$/i
 const LEADING_SERIES =
   /\b(?:(?:central|integrated|union territory) tax|compensation cess|[ci]gst|utgst|cess)(?: \(?rate\)?)?\s$/i
-const SUFFIX_SEPARATOR = /\s{0,3}[-–—‐‑−,(]{0,2}\s{0,3}/y
-const GST_SUFFIX = /gst(?![a-z])/iy
+const SUFFIX_SEPARATOR = /(?:\s{0,3}[-–—‐‑−,(]){0,2}\s{0,3}/y
+const GST_SUFFIX = /(?:gst|dor|tru)(?![a-z])/iy
 const OUTSIDE_SUFFIX =
   /(?:customs?|cus|service\s?tax|s\.?\s?t|central\s?excise|c\.?\s?e|cx|state\s?tax|sgst|income[\s-]tax|vat|ftp|dgft)(?![a-z])/iy
 const LIST_GAP =
@@ -84,7 +86,10 @@ function readMention(
   const year = fullYear ?? (shortYear && `20${shortYear}`)
   const numberEnd = match.index + matched.length
   const keyword = matchBefore(KEYWORD, text, match.index, 40)
-  if (!year && !keyword?.[2]) return undefined
+  // In "this circular. 3. Difficulty", the number starts the next paragraph.
+  const isBareCircular =
+    keyword?.[2] && !/circulars?[.:,]\s*$/i.test(keyword[0])
+  if (!year && !isBareCircular) return undefined
   // A file number ("F. No. 354/17/2018-GST") has the shape of a circular's number.
   if (
     matchBefore(
@@ -118,24 +123,28 @@ function readMention(
     end: trailing?.end ?? numberEnd,
     number: Number(number),
     // The second part of "circular 183/15" is its serial in the year.
-    year: year && (fullYear || kind !== 'circular') ? Number(year) : undefined,
+    year:
+      year && (fullYear || serial || kind !== 'circular')
+        ? Number(year)
+        : undefined,
     suffix: trailing?.suffix ?? (leading ? parseSeries(leading[0]) : undefined),
     isListed,
+    hasSerial: serial !== undefined,
   }
 }
 
-function resolveCircular({ number, suffix }: DocumentMention): CitationTarget {
+function resolveCircular(mention: DocumentMention): CitationTarget {
+  const { number, suffix, year, hasSerial } = mention
   const series = suffix && CIRCULAR_SERIES_BY_SUFFIX[suffix]
-  if (series || number >= FIRST_UNSHARED_CIRCULAR) {
-    return {
-      resolution: 'matched',
-      paths: [buildCircularPath(series ?? 'cgst', number)],
-    }
-  }
-  return {
-    resolution: 'ambiguous',
-    paths: CIRCULAR_SERIES.map((each) => buildCircularPath(each, number)),
-  }
+  const paths = CIRCULAR_SERIES.filter((each) =>
+    series
+      ? each === series
+      : each === 'cgst' || number < FIRST_UNSHARED_CIRCULAR,
+  ).map((each) => buildCircularPath(each, number))
+  // "Circular No. 16/2021" is how Customs numbers its circulars.
+  const mayBeCustoms = !series && year !== undefined && !hasSerial
+  const isCertain = paths.length === 1 && !mayBeCustoms
+  return { resolution: isCertain ? 'matched' : 'ambiguous', paths }
 }
 
 function resolveTarget(mention: DocumentMention): CitationTarget {

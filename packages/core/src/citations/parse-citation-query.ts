@@ -17,30 +17,51 @@ export interface CitationQuery {
   remainder: string
 }
 
+const SERIES = String.raw`(?:central|integrated|union|comp|cess|[ci]t|utt?|[ci]gst|utgst)(?: ?\(?(?:territory|ensation|tax|cess|rate|r)\)?){0,3}`
+
 /** Typed shorthand that would be unsafe to read as a citation in running text. */
 const SHORTHAND_EXPANSIONS: ReadonlyArray<[RegExp, string]> = [
   [/(?<![\w/'’.-])(?:s|ss|sect|secn)[.\s-]{0,2}(?=\d)/gi, 'section '],
-  [/(?<![\w/'’.(-])r[.\s-]{0,2}(?=\d{1,3}(?![\d/]))/gi, 'rule '],
+  // Practitioners say "R1" for GSTR-1.
+  [/(?<![\w/'’.(-])r(?!1\b)[.\s-]{0,2}(?=\d{1,3}(?![\d/]))/gi, 'rule '],
   [/\bsch(?:ed)?[.\s-]{0,2}(?=(?:i{1,3}|[123])\b)/gi, 'schedule '],
   [/\b([123])(?:st|nd|rd) schedule\b/gi, 'schedule $1'],
+  [/\b(sub[ -]?(?:section|rule)) (\d{1,2}[a-z]?)(?= of\b)/gi, '$1 ($2)'],
+  [
+    /\b(?:(?:first|second|third) )?(?:proviso|explanation) (?:to|of) (?=s[eu]|rule)/gi,
+    '',
+  ],
   [
     /\b((?:section|sec|rule)\.? ?\d{1,3}) ([a-h])(?=$| ?\(| of\b| \w+gst\b)/gi,
     '$1$2',
   ],
   [
+    /(?<=[\d)][a-z]? of (?:the )?)gst(?: law)?(?! ?(?:act|rules|\(?comp))\b/gi,
+    'CGST',
+  ],
+  [
+    /\b(?:compensation )?cess(?= sec)|(?<=\bsec[a-z. ]{0,5}\d{1,2}a? (?:of )?)(?:compensation )?cess$/gi,
+    'Cess Act',
+  ],
+  [
     /^((?:[ci]gst |utgst )(?:act )?)?(?=\d{1,3}[a-z]{0,2} ?\(\w{1,4}\))/i,
     '$1section ',
   ],
+  [/^((?:[ci]gst|utgst) (?:act )?)(?=\d{1,3}[a-z]?$)/i, '$1section '],
   [
-    /\b(not(?:ification|fn|n|i)?\.? ?(?:no\.? ?)?)(\d{1,3})[ -](20\d\d)\b/gi,
-    'notification $2/$3',
+    /\bnot(?:ification|fn|n|i)?\.? ?(?:no\.? ?)?(\d{1,3})[ /-](20\d\d)\b/gi,
+    'notification $1/$2',
   ],
   [
-    /^(?:notification )?((?:central|integrated|union|comp|cess|[ci]t|utt?|[ci]gst|utgst)(?: ?\(?(?:territory|ensation|tax|cess|rate|r)\)?){0,3}) (?:no\.? ?)?(\d{1,3} ?\/ ?20\d\d)$/i,
+    new RegExp(
+      String.raw`^(?:notification )?(${SERIES}) (?:not[a-z]*\.? )?(?:no\.? ?)?(\d{1,3} ?\/ ?20\d\d)$`,
+      'i',
+    ),
     '$2 $1',
   ],
   [/^(?:no\.? ?)?(?=\d{1,3} ?\/ ?\d{1,2} ?\/ ?20\d\d)/i, 'circular '],
   [/^(?:not?\.? ?)?(?=\d{1,3} ?\/ ?20\d\d)/i, 'notification '],
+  [/,? (?:dated|dt\.?) ?\d{1,2}[./-]\d{1,2}[./-]\d{4}$/i, ''],
 ]
 
 const CODE = /\d{2}(?:[ .]?\d{2}){0,3}|\d{3,7}/.source
@@ -53,7 +74,8 @@ const EMBEDDED_CODE = new RegExp(
   String.raw`\b(${CODE_KEYWORD})(${CODE})(?![\d%])`,
   'i',
 )
-const FILLER_WORDS = /^(?:of|the|under|in|to|no|gst|act|dated|[^a-z]*)$/i
+const FILLER_WORDS =
+  /^(?:of|the|under|in|to|no|c?gst|cbic|cess|act|dated|[^a-z]*)$/i
 
 function cleanRemainder(text: string): string {
   const words = text.split(' ').filter(Boolean)

@@ -20,6 +20,7 @@ const ACT_PATHS = STATUTES.filter(
 const MAX_CONNECTOR_LENGTH = 90
 const CONNECTOR_WORDS =
   /\b(?:and|or|read|with|r\/w|under|the|of|to|in|as|case|may|be|first|second|third|provisos?|explanation|sub|sections?|rules?|clauses?)\b|\(\w{1,4}\)|[\s,&/–-]/gi
+const READ_WITH = /read\s{1,3}with|r\/w/i
 const GAZETTE_PART = /part\s?[-–]?\s?(?:ii|11)\s?[,—–-]?\s*$/i
 
 function areJoined(
@@ -41,16 +42,30 @@ function readQualifiers(
   const qualifiers = new Map<ProvisionMention, Qualifier | undefined>()
   let next: ProvisionMention | undefined
   for (const mention of [...mentions].reverse()) {
-    const isChained = next && areJoined(text, mention, next)
-    qualifiers.set(
-      mention,
-      next && isChained
-        ? qualifiers.get(next)
-        : readQualifier(text, mention.end),
-    )
+    if (next && areJoined(text, mention, next)) {
+      const inherited = qualifiers.get(next)
+      const isDoubtful = READ_WITH.test(text.slice(mention.end, next.start))
+      qualifiers.set(
+        mention,
+        inherited && isDoubtful ? { ...inherited, isDoubtful } : inherited,
+      )
+    } else {
+      qualifiers.set(mention, readQualifier(text, mention.end))
+    }
     next = mention
   }
   return qualifiers
+}
+
+/** The CGST Act and the CGST Rules both give "cgst". */
+const getTax = (statutePath: string) => statutePath.split('/').at(-1)
+
+function conflictsWithContext(
+  { reference, isDoubtful }: Qualifier,
+  { statutePath }: CitationContext,
+): boolean {
+  if (!isDoubtful || !statutePath || reference === 'outside') return false
+  return getTax(reference) !== getTax(statutePath)
 }
 
 function buildPath(mention: ProvisionMention, statutePath: StatutePath) {
@@ -109,8 +124,9 @@ export function findProvisionCitations(
 
   function resolveStatute(mention: ProvisionMention) {
     if (matchBefore(GAZETTE_PART, text, mention.start, 16)) return 'outside'
+    const qualifier = qualifiers.get(mention)
     const reference =
-      qualifiers.get(mention)?.reference ?? readLeadingName(text, mention.start)
+      qualifier?.reference ?? readLeadingName(text, mention.start)
     const antecedent = findAntecedent(mention)
     if (reference === 'antecedent') {
       return antecedent?.reference ?? context.statutePath
@@ -118,10 +134,23 @@ export function findProvisionCitations(
     if (reference === 'own') {
       return antecedent?.isDefined ? antecedent.reference : context.statutePath
     }
+    if (qualifier && conflictsWithContext(qualifier, context)) return undefined
     if (reference) return reference
     return mention.kind === 'schedule' && context.hasOwnSchedules
       ? 'outside'
       : context.statutePath
+  }
+
+  // After "section 73 of the Finance Act", a bare "section 73" may mean that one again.
+  const lastStatutes = new Map<string, ReturnType<typeof resolveStatute>>()
+  function resolveRepeatedStatute(mention: ProvisionMention) {
+    const statute = resolveStatute(mention)
+    const key = `${mention.kind} ${mention.number}`
+    if (qualifiers.get(mention)) lastStatutes.set(key, statute)
+    const last = lastStatutes.get(key)
+    return last && statute && getTax(last) !== getTax(statute)
+      ? undefined
+      : statute
   }
 
   return mentions.map((mention) => ({
@@ -131,6 +160,6 @@ export function findProvisionCitations(
     qualifiedEnd: qualifiers.get(mention)?.end ?? mention.end,
     clauseRef: mention.clauseRef,
     isImplied: mention.isImplied,
-    ...resolveTarget(mention, resolveStatute(mention)),
+    ...resolveTarget(mention, resolveRepeatedStatute(mention)),
   }))
 }

@@ -3,12 +3,15 @@ import type { NotificationSeries } from '../library/resource.ts'
 
 const TAX_NAMES = [
   ['central-tax', String.raw`central\s*-?tax(?:es)?|cgst|c\.?\s?t\.?`],
-  ['integrated-tax', String.raw`integrated\s*-?tax|igst|i\.?\s?t\.?`],
+  ['integrated-tax', String.raw`inter?grated\s*-?tax|igst|i\.?\s?t\.?`],
   [
     'union-territory-tax',
     String.raw`union\s*ter+itory(?:\s*tax)?|utgst|u\.?t\.?\s?(?:tax|t\.?)?`,
   ],
-  ['compensation-cess', String.raw`(?:comp(?:ensation|\.)?\s*)?cess|cc`],
+  [
+    'compensation-cess',
+    String.raw`(?:comp(?:ensation|\.)?\s*)?cess|cc|goods\sand\sservices\stax\s\(?compensation\)?`,
+  ],
 ] as const
 
 const RATE_SUFFIX = String.raw`[\s,–-]{0,3}[([]\s?r(?:ates?)?\.?\s?[)\]]|[\s-]?rate|r`

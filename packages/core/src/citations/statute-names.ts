@@ -10,20 +10,25 @@ export type StatuteReference = StatutePath | 'outside' | 'own' | 'antecedent'
 export interface Qualifier {
   reference: StatuteReference
   end: number
+  /** True when it reaches the citation across "read with", which may join two statutes. */
+  isDoubtful?: boolean
 }
 
-const GST = String.raw`(?:goods?\s*(?:and|&)\s*services?\s*tax(?:es)?|gst)`
+const GST = String.raw`(?:goods?\s{0,3}(?:(?:and|&)\s{0,3})?services?(?:\s{0,3}tax(?:es)?)?|gst)`
 const STATE_GST = String.raw`[a-z]{1,3}gst`
 const CGST = String.raw`central\s*${GST}|(?:${STATE_GST}\s?(?:\/|&|and)\s?)?c\.?g\.?s\.?t\.?(?:\s?(?:\/|&|and)\s?${STATE_GST})?`
 const ABBREVIATION = String.raw`(?:\s?\([a-z]{3,5}\))?`
 const YEAR = String.raw`(?:\s?[,'’-]?\s?2017)?`
 
 const TAX_NAMES: ReadonlyArray<[StatutePath, string]> = [
-  ['/acts/igst', String.raw`integrated\s*${GST}|i\.?g\.?s\.?t\.?`],
+  [
+    '/acts/igst',
+    String.raw`integrated\s*(?:${GST}|tax(?=\sact))|i\.?g\.?s\.?t\.?`,
+  ],
   ['/acts/utgst', String.raw`union\s*territory\s*${GST}|ut\s?gst`],
   [
     '/acts/compensation',
-    String.raw`(?:${GST}\s*)?\(?\s?compensation(?:\s*to\s*(?:the\s)?states?|\s*cess)?\s?\)?`,
+    String.raw`(?:${GST}\s*)?\(?\s?compensation(?:\s*to\s*(?:the\s)?states?|\s*cess)?\s?\)?|cess(?=\sact)`,
   ],
   ['/acts/cgst', `${CGST}|${GST}`],
 ]
@@ -40,6 +45,8 @@ const PREPOSITION =
 const ANTECEDENT =
   /(?:(?:said|aforesaid|above|that|same)\s{1,3}(?:act|rules)|ibid|thereof)\b/iy
 const OWN = /(?:(?:this|these|principal)\s{1,3})?(?:act|rules)\b/iy
+/** In "interest under section 50 of such tax", no statute follows "of". */
+const ORDINARY_WORD = /(?:such|any|an?|his|its|which|tax|goods|rs)\b(?! act)/iy
 const SAID = /(?:said|aforesaid)\s{1,3}/iy
 const AMENDING_TITLE = /\s?\([a-z ]{0,30}(?:amendment|extension)/iy
 const OTHER_INSTRUMENT =
@@ -90,6 +97,7 @@ export function readQualifier(
   }
   const relative = readAs(ANTECEDENT, 'antecedent') ?? readAs(OWN, 'own')
   if (relative) return relative
+  if (matchAt(ORDINARY_WORD, text, start)) return undefined
   if (preposition.toLowerCase() !== 'of') {
     return readAs(OTHER_SHORT_TITLE, 'outside')
   }

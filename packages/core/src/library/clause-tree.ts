@@ -25,8 +25,9 @@ interface Placement {
   skippedCount: number
 }
 
+const MAX_DEPTH = 8
 const WHOLE_PROVISION_SCOPE =
-  /^.{0,40}\bpurposes? of (?:this (?:section|chapter|act|rule|schedule)|these rules)/i
+  /^.{0,40}\bpurposes? of (?:this (?:section|chapter|act|rule|schedule)|these rules|sub-sections|(?:clause \(\w+\) of )?paragraph)/i
 
 const isNumeric = (reading?: LabelReading) =>
   reading?.style === 'number' || reading?.style === 'paragraph'
@@ -71,11 +72,21 @@ function choosePlacement(
 
   const [reading] = readings
   if (!reading) return undefined
+  // A sub-section printed out of order leaves no gap.
+  if (isNumeric(reading) && isNumeric(stack[0]?.reading)) {
+    return { level: 0, reading, skippedCount: 0 }
+  }
   return {
     level: isNumeric(reading) ? 0 : stack.length,
     reading,
     skippedCount: reading.ordinal - (reading.suffix ? 0 : 1),
   }
+}
+
+/** Tests whether `block` is an omission, or has the label before `reading` within its text. */
+function fillsGap(block: ParagraphBlock, reading: LabelReading): boolean {
+  const missingLabel = formatLabel(reading.style, reading.ordinal - 1)
+  return block.isOmitted ?? block.text.includes(` ${missingLabel} `)
 }
 
 /** Gives the omissions that directly precede a gap the labels that are missing. */
@@ -95,6 +106,20 @@ function labelOmissions(
   })
 }
 
+/** Moves an Explanation "for the purposes of this section", and its unnumbered successors, to the top level. */
+function raiseGeneralExplanations(nodes: Array<ClauseNode>): void {
+  let formerParent: ClauseNode | undefined
+  for (const node of nodes) {
+    const { kind, text } = node.block
+    if (kind === 'explanation' && WHOLE_PROVISION_SCOPE.test(text)) {
+      formerParent = node.parent
+    }
+    if (node.parent !== formerParent) continue
+    if (node.label) formerParent = undefined
+    else node.parent = undefined
+  }
+}
+
 /**
  * Nests a provision's blocks. A proviso or Explanation has no label to place it,
  * so it belongs to the clause before the next label, or at the end to the last sub-section.
@@ -108,6 +133,7 @@ export function buildClauseTree(
   }))
   const labels = blocks.flatMap((block) => block.label ?? [])
   let labelIndex = 0
+  let lastLabelledIndex = 0
   let stack: Array<ClauseNode> = []
   let unplaced: Array<{ node: ClauseNode; level: number }> = []
 
@@ -122,15 +148,19 @@ export function buildClauseTree(
     const placement =
       node.label && choosePlacement(stack, node.label, labels[++labelIndex])
     if (placement) {
-      const { level, reading, skippedCount } = placement
+      const { reading, skippedCount } = placement
+      const level = Math.min(placement.level, MAX_DEPTH)
       if (level < stack.length) closeLevel(level, stack[level])
       stack = stack.slice(0, level)
       node.reading = reading
       if (skippedCount > 0) {
-        const preceding = nodes.slice(Math.max(0, index - skippedCount), index)
+        const preceding = nodes.slice(lastLabelledIndex, index)
         labelOmissions(preceding, placement, stack.at(-1))
-        node.followsGap = !nodes[index - 1]?.block.isOmitted
+        node.followsGap = !preceding.some(({ block }) =>
+          fillsGap(block, reading),
+        )
       }
+      lastLabelledIndex = index
     } else {
       if (stack.length > 0 && !stack.at(-1)?.reading) stack.pop()
       unplaced.push({ node, level: stack.length })
@@ -148,11 +178,6 @@ export function buildClauseTree(
     outermost ? stack.indexOf(outermost) : 0,
     endsInSubSection ? outermost : undefined,
   )
-  for (const node of nodes) {
-    const { kind, text } = node.block
-    if (kind === 'explanation' && WHOLE_PROVISION_SCOPE.test(text)) {
-      node.parent = undefined
-    }
-  }
+  raiseGeneralExplanations(nodes)
   return nodes
 }

@@ -11,7 +11,7 @@ const QUOTATION_START = new RegExp(
 )
 /** What a note goes on to say after quoting. */
 const CONTINUATION = new RegExp(
-  String.raw`(?:${QUOTE}|\n)[\s.,;(-]{0,5}(?=by (?:s\b|section \d{1,3} of the Fin|the (?:Fin|CGST)|notif)|vide notif|w\.?e\.?f|with effect from \d|brought into force|this amendment|issued under|which was ins|prior to its)`,
+  String.raw`(?:(?!^)(?:${QUOTE})|\n)[\s.,;(-]{0,5}(?=by (?:s\b|section \d{1,3} of the Fin|the (?:Fin|CGST)|notif)|omitted,? by|vide notif|w\.?e\.?f|with effect from \d|brought into force|this amendment|issued under|which was ins|prior to its)`,
   'gi',
 )
 const OUTER_QUOTES = new RegExp(

@@ -107,7 +107,7 @@ export function readIndiaCodeLayout(
 ): Array<RawProvision> {
   const { bodyLines, notes } = readPages(pages)
   const lines = groupIntoParagraphs(bodyLines, MAX_LINE_SPACING).map(
-    ({ text }) => normalizeLine(text),
+    normalizeLine,
   )
   const firstIndex = lines.findIndex((line) => ENACTING_FORMULA.test(line)) + 1
   const resolveIbid = createIbidResolver()

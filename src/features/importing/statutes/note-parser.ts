@@ -31,7 +31,8 @@ const EFFECT_PHRASE = /(?:w\.? ?e\.? ?f|with effect from(?: the)?)[ .]{0,3}$/i
 const COMMENCEMENT_PHRASE = /into force (?:on|w\.?e\.?f)[ .]{0,3}$/i
 const INSTRUMENT_DATE_PHRASE = /\b(?:dated|dt)[ .(]{0,3}$|\d{4}dated ?$/i
 /** A remark on the history of the former wording, with dates of its own. */
-const EARLIER_HISTORY = /which was ins|prior to its/i
+const EARLIER_HISTORY =
+  /\(which was ins[^)]*\)|(?:which was ins|prior to its)[^]*/i
 
 function readAction(statement: string): NoteAction {
   const [first] = ACTION_PATTERNS.map(([action, pattern]) => ({
@@ -78,25 +79,31 @@ function readSource(statement: string, instrumentDate: IsoDate | undefined) {
     }
   }
   // The likeliest series is Central Tax, the only one that amends these statutes.
-  const sourcePath = citation?.paths[0] ?? null
+  const citedPath = citation?.paths[0]
+  // A number whose year disagrees with its date is a misprint, and would link to another notification.
+  const isConsistent =
+    !instrumentDate || citedPath?.includes(`/${instrumentDate.slice(0, 4)}/`)
   const otherSource =
     /\bby (?:the )?(.{5,90}?Order, 20\d\d|Corrigendum[^,]{0,20})/.exec(
       statement,
     )
   return {
-    sourcePath,
+    sourcePath: (isConsistent && citedPath) || null,
     sourceLabel:
-      (sourcePath ? describePath(sourcePath) : otherSource?.[1]) ?? null,
+      (citedPath ? describePath(citedPath) : otherSource?.[1]) ?? null,
     madeOn: instrumentDate ?? null,
   }
 }
 
 export function parseNote(note: string, editionDate: IsoDate): ParsedNote {
   const { before, after, formerWording } = splitFormerWording(note)
-  const statement = `${before} ${after.split(EARLIER_HISTORY)[0] ?? ''}`
+  const statement = `${before} ${after.replace(EARLIER_HISTORY, '')}`
   const action = readAction(statement)
   const isAmendment = action !== 'commenced' && action !== 'other'
-  const replacesWording = action === 'substituted' || action === 'omitted'
+  const replacesWording =
+    action === 'substituted' ||
+    action === 'omitted' ||
+    /\bfor\W{0,3}$/.test(before)
   const { effectiveFrom, instrumentDate } = readDates(statement)
   const { amendingAct, madeOn, ...source } = readSource(
     isAmendment ? statement : note,

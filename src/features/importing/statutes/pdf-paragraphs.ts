@@ -3,11 +3,6 @@ import { joinLines } from '../source/pdf-lines.ts'
 import { MARKER } from './raw-statute.ts'
 import type { PageLine } from '../source/pdf-tables.ts'
 
-export interface PdfParagraph {
-  text: string
-  fontSize: number
-}
-
 /** A line that ends this many points short of the margin was not wrapped. */
 const SHORT_LINE_SLACK = 90
 const CLAUSE_END = /(?:[.:;,—–\]"-]|[;,] (?:and|or))$/
@@ -17,13 +12,10 @@ const OPENING_MARKERS = new RegExp(
 const OPENING_WORD =
   /^(?:Provided|Explanation|Illustration|(?:Section |Rule ?)?\d{1,3} ?[A-Z]{0,2} ?\.|CHAPTER|SCHEDULE)/
 
-function startsParagraphOnNewPage(
-  line: PageLine,
-  previous: PageLine,
-  rightMargin: number,
-): boolean {
-  if (previous.right < rightMargin - SHORT_LINE_SLACK) return true
-  if (Math.abs(previous.fontSize - line.fontSize) > 1) return true
+const OMISSION_LINE = /^[^a-z]{0,12}\* \* \* \*[^a-z]*$/i
+
+/** Decides by wording where the gap cannot: at a page break, or in a tightly set passage. */
+function startsClause(line: PageLine, previous: PageLine): boolean {
   const text = line.text.replace(OPENING_MARKERS, '')
   return (
     CLAUSE_END.test(previous.text) &&
@@ -35,23 +27,33 @@ function startsParagraphOnNewPage(
 export function groupIntoParagraphs(
   lines: ReadonlyArray<PageLine>,
   maxLineSpacing: number,
-): Array<PdfParagraph> {
+): Array<string> {
   const rightEdges = lines.map((line) => line.right).sort((a, b) => a - b)
   const rightMargin = rightEdges[Math.floor(rightEdges.length * 0.9)] ?? 0
+
+  function startsParagraph(line: PageLine, previous: PageLine) {
+    if (OMISSION_LINE.test(line.text) || OMISSION_LINE.test(previous.text))
+      return true
+    const followsShortLine = previous.right < rightMargin - SHORT_LINE_SLACK
+    if (line.pageIndex === previous.pageIndex) {
+      const isIndented = line.x > previous.x + line.fontSize
+      return (
+        line.y - previous.y > line.fontSize * maxLineSpacing ||
+        ((followsShortLine || isIndented) && startsClause(line, previous))
+      )
+    }
+    const changesFont = Math.abs(previous.fontSize - line.fontSize) > 1
+    return followsShortLine || changesFont || startsClause(line, previous)
+  }
 
   const groups: Array<Array<PageLine>> = []
   lines.forEach((line, index) => {
     const previous = lines[index - 1]
-    const startsParagraph =
-      !previous ||
-      (line.pageIndex === previous.pageIndex
-        ? line.y - previous.y > line.fontSize * maxLineSpacing
-        : startsParagraphOnNewPage(line, previous, rightMargin))
-    if (startsParagraph) groups.push([])
+    // A line that straddles a page break is printed on both pages.
+    if (previous?.text === line.text && previous.pageIndex < line.pageIndex)
+      return
+    if (!previous || startsParagraph(line, previous)) groups.push([])
     groups.at(-1)?.push(line)
   })
-  return groups.map((group) => ({
-    text: joinLines(group),
-    fontSize: group[0]?.fontSize ?? 0,
-  }))
+  return groups.map(joinLines)
 }

@@ -28,9 +28,7 @@ export function readPortalPdfLines(pages: Array<PdfPage>): Array<string> {
   const paragraphs: Array<Array<string>> = []
   let lines: Array<PageLine> = []
   const flushLines = () => {
-    paragraphs.push(
-      groupIntoParagraphs(lines, MAX_LINE_SPACING).map(({ text }) => text),
-    )
+    paragraphs.push(groupIntoParagraphs(lines, MAX_LINE_SPACING))
     lines = []
   }
 

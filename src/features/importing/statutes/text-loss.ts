@@ -1,4 +1,5 @@
 import { formatBlock, formatBody } from '@kardhara/core/library/blocks.ts'
+import { OMISSION } from '@kardhara/core/library/parse-clauses.ts'
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { ProvisionDetail } from '@kardhara/core/library/resource-content.ts'
@@ -29,10 +30,28 @@ function isMissing(block: Block, newerLetters: string): boolean {
 /** Tests whether `note` is on `block`, on a clause that holds it, or on the whole provision. */
 function accountsFor(note: AmendmentNote, block: Block): boolean {
   const clauseRef = block.kind === 'table' ? '' : (block.clauseRef ?? '')
+  // The portal sometimes calls a substitution an insertion.
+  if (note.action === 'inserted')
+    return note.clauseRef === clauseRef && clauseRef !== ''
   if (note.clauseRef === '')
     return note.anchors.length === 0 || clauseRef === ''
   return (
     clauseRef.startsWith(note.clauseRef) || note.clauseRef.startsWith(clauseRef)
+  )
+}
+
+/** Tests for a note of omission that neither quotes the words nor marks them in a labelled clause. */
+function isUnlocatedOmission(
+  note: AmendmentNote,
+  blocks: Array<Block>,
+): boolean {
+  const locatesOmission = (block: Block) =>
+    note.anchors.includes(block.anchor ?? '') &&
+    formatBlock(block).indexOf(OMISSION) > 0
+  return (
+    note.action === 'omitted' &&
+    !note.formerWording &&
+    !blocks.some(locatesOmission)
   )
 }
 
@@ -49,9 +68,12 @@ export function detectTextLoss(
   const olderNoteKeys = new Set(older.amendmentNotes.map(getNoteKey))
   const laterNotes = newer.amendmentNotes.filter(
     (note) =>
-      (note.action === 'omitted' || note.action === 'substituted') &&
+      ['omitted', 'substituted', 'inserted'].includes(note.action) &&
       !olderNoteKeys.has(getNoteKey(note)),
   )
+  if (laterNotes.some((note) => isUnlocatedOmission(note, newer.blocks))) {
+    return 'none'
+  }
   const newerLetters = toLetters(
     formatBody(newer.blocks) +
       newer.amendmentNotes.map((note) => note.formerWording ?? '').join(''),

@@ -60,6 +60,7 @@ export const shellStrings = {
     placeholder: 'A citation like s 16(2), a page, or any words',
     library: 'In the library',
     recent: 'Recently opened',
+    citation: 'Citation',
     pages: 'Pages',
     searchFor: 'Search the library for “{{query}}”',
     keys: '↑ ↓ to move · Enter to open · Esc to close',

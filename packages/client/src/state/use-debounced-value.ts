@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react'
+
+/** Returns `value` once it has stayed unchanged for `delayMs`. */
+export function useDebouncedValue<TValue>(
+  value: TValue,
+  delayMs = 200,
+): TValue {
+  const [debouncedValue, setDebouncedValue] = useState(value)
+
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs)
+    return () => clearTimeout(timer)
+  }, [value, delayMs])
+
+  return debouncedValue
+}

@@ -1,0 +1,185 @@
+import { GitCompareArrows } from 'lucide-react'
+import { Fragment } from 'react'
+import { useTranslation } from 'react-i18next'
+import {
+  useEdition,
+  useEditionComparison,
+} from '@kardhara/client/library/use-history.ts'
+import { ReaderNotices } from '../reader/reader-notices.tsx'
+import { ResourceSource } from '../reader/resource-footer.tsx'
+import { ResourceText } from '../reader/resource-text.tsx'
+import { getDepthStyle } from '../reader/text-row.tsx'
+import type { ComparedParagraph } from '@kardhara/client/library/edition-comparison.ts'
+import type {
+  HistoryParams,
+  ProvisionHistory,
+} from '@kardhara/client/library/use-history.ts'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type { SelectProps } from '#/components/ui/select.tsx'
+import { EmptyState } from '#/components/data/empty-state.tsx'
+import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
+import { Badge } from '#/components/ui/badge.tsx'
+import { Card } from '#/components/ui/card.tsx'
+import { Field } from '#/components/ui/field.tsx'
+import { Select } from '#/components/ui/select.tsx'
+import { SkeletonLines } from '#/components/ui/skeleton.tsx'
+
+interface EditionViewProps {
+  resource: ResourceDetail
+  history: ProvisionHistory
+  onChange: (params: HistoryParams) => void
+}
+
+const SHEET_CLASSES = 'flex flex-col gap-5 sm:px-10 sm:py-8'
+
+function EditionSelect({
+  label,
+  ...props
+}: SelectProps<string> & { label: string }) {
+  return (
+    <Field label={label} className="max-w-56 grow basis-36">
+      {(controlProps) => <Select {...controlProps} {...props} />}
+    </Field>
+  )
+}
+
+export function EditionReader({
+  resource,
+  history,
+  onChange,
+}: EditionViewProps) {
+  const { t } = useTranslation('reader')
+  const state = useEdition(resource, history.editionDate)
+
+  return (
+    <>
+      <div className="flex">
+        <EditionSelect
+          label={t('history.edition')}
+          options={history.editionOptions}
+          value={history.editionDate}
+          onChange={(edition) => onChange({ edition })}
+        />
+      </div>
+      <Card className={SHEET_CLASSES}>
+        <ScreenStateView state={state} loading={<SkeletonLines />}>
+          {(edition) => (
+            <>
+              <ReaderNotices notices={edition.notices} />
+              <h2 className="font-serif text-xl font-semibold">
+                {edition.resource.title}
+              </h2>
+              <ResourceText
+                key={history.editionDate}
+                resource={edition.resource}
+                text={edition.text}
+              />
+              <ResourceSource resource={edition.resource} />
+            </>
+          )}
+        </ScreenStateView>
+      </Card>
+    </>
+  )
+}
+
+function ComparedText({
+  paragraphs,
+}: {
+  paragraphs: Array<ComparedParagraph>
+}) {
+  return (
+    <div className="law-text">
+      {paragraphs.map(({ depth, spans }, paragraphIndex) => (
+        <p
+          key={paragraphIndex}
+          className="law-row"
+          style={getDepthStyle(depth)}
+        >
+          {spans.map(({ kind, text }, spanIndex) => (
+            <Fragment key={spanIndex}>
+              {kind === 'same' && text}
+              {kind === 'removed' && (
+                <del className="bg-danger-tint text-danger decoration-danger/60">
+                  {text}
+                </del>
+              )}
+              {kind === 'added' && (
+                <ins className="bg-success-tint text-success decoration-success/40 underline-offset-4">
+                  {text}
+                </ins>
+              )}
+            </Fragment>
+          ))}
+        </p>
+      ))}
+    </div>
+  )
+}
+
+export function EditionComparisonView({
+  resource,
+  history,
+  onChange,
+}: EditionViewProps) {
+  const { t } = useTranslation('reader')
+  const { editionOptions, fromDate, toDate } = history
+  const state = useEditionComparison(resource.path, fromDate, toDate)
+  if (editionOptions.length < 2)
+    return (
+      <EmptyState icon={GitCompareArrows} title={t('history.singleEdition')} />
+    )
+
+  return (
+    <>
+      <div className="flex flex-wrap gap-3">
+        <EditionSelect
+          label={t('history.from')}
+          options={editionOptions}
+          value={fromDate}
+          onChange={(from) => onChange({ from })}
+        />
+        <EditionSelect
+          label={t('history.to')}
+          options={editionOptions}
+          value={toDate}
+          onChange={(to) => onChange({ to })}
+        />
+      </div>
+      <Card className={SHEET_CLASSES}>
+        <ScreenStateView state={state} loading={<SkeletonLines />}>
+          {({
+            period,
+            isIdentical,
+            removedCount,
+            addedCount,
+            notices,
+            paragraphs,
+          }) => (
+            <>
+              <div className="flex flex-wrap items-center gap-2 border-b pb-4">
+                <h2 className="mr-auto text-base font-semibold">{period}</h2>
+                {isIdentical && <Badge>{t('history.identical')}</Badge>}
+                {removedCount > 0 && (
+                  <Badge tone="danger">
+                    {t('history.wordsRemoved', { count: removedCount })}
+                  </Badge>
+                )}
+                {addedCount > 0 && (
+                  <Badge tone="success">
+                    {t('history.wordsAdded', { count: addedCount })}
+                  </Badge>
+                )}
+                <p className="w-full text-xs text-muted">
+                  {t('history.method')}
+                </p>
+              </div>
+              <ReaderNotices notices={notices} />
+              <ComparedText paragraphs={paragraphs} />
+            </>
+          )}
+        </ScreenStateView>
+      </Card>
+    </>
+  )
+}

@@ -1,10 +1,12 @@
 import { and, eq, inArray, isNull, max, ne, or, sql } from 'drizzle-orm'
+import { matchAny } from '#/db/batches.ts'
 import { links, resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
   searchPassages,
   searchPostings,
 } from '#/db/schema/search.ts'
+import { isPublished } from '#/features/library/summary-store.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Database } from '#/db/database.ts'
 import type { IndexableResource } from './document-analysis.ts'
@@ -32,7 +34,7 @@ export function formatVector(vector: Float32Array): string {
 /** A server without the model leaves existing vectors alone, so that it never competes with one that has it. */
 function isPending({ analyzerVersion, modelId }: IndexVersion) {
   return and(
-    ne(resources.status, 'draft'),
+    isPublished,
     or(
       isNull(searchDocuments.resourceId),
       ne(searchDocuments.contentHash, resources.contentHash),
@@ -92,7 +94,7 @@ export function listPublishedResources(
   database: Database,
 ): Promise<Array<IndexableResource>> {
   return selectIndexableResources(database)
-    .where(ne(resources.status, 'draft'))
+    .where(isPublished)
     .orderBy(resources.path)
 }
 
@@ -114,7 +116,7 @@ export function deleteDocuments(
 ) {
   return database
     .delete(searchDocuments)
-    .where(sql`${searchDocuments.resourceId} = any(${sql.param(resourceIds)})`)
+    .where(matchAny(searchDocuments.resourceId, resourceIds))
     .returning()
 }
 

@@ -1,4 +1,5 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm'
+import { and, eq, inArray, sql } from 'drizzle-orm'
+import { matchAny } from '#/db/batches.ts'
 import { links, resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
@@ -7,6 +8,10 @@ import {
   searchVectors,
   searchWords,
 } from '#/db/schema/search.ts'
+import {
+  isPublished,
+  summaryColumns,
+} from '#/features/library/summary-store.ts'
 import { formatVector } from './index-store.ts'
 import { POSTING_BYTE_LENGTH } from './postings.ts'
 import type {
@@ -16,19 +21,6 @@ import type {
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 import type { PostingRow } from './index-store.ts'
-
-const summaryColumns = {
-  id: resources.id,
-  path: resources.path,
-  type: resources.type,
-  number: resources.number,
-  title: resources.title,
-  issuedOn: resources.issuedOn,
-  issuer: resources.issuer,
-  status: resources.status,
-  displayStatus: resources.displayStatus,
-}
-const isPublished = ne(resources.status, 'draft')
 
 export interface TermFrequency {
   term: string
@@ -47,7 +39,7 @@ export function listTermFrequencies(
       passageCount: sql<number>`(sum(length(${searchPostings.entries})) / ${POSTING_BYTE_LENGTH})::int`,
     })
     .from(searchPostings)
-    .where(sql`${searchPostings.term} = any(${sql.param(terms)})`)
+    .where(matchAny(searchPostings.term, terms))
     .groupBy(searchPostings.term, searchPostings.type)
 }
 
@@ -133,7 +125,7 @@ export function listCandidatePassages(
     .leftJoin(searchVectors, eq(searchVectors.passageId, searchPassages.id))
     .where(
       and(
-        sql`${searchPassages.id} = any(${sql.param(passageIds)})`,
+        matchAny(searchPassages.id, passageIds),
         isPublished,
         within && eq(resources.parentPath, within),
       ),

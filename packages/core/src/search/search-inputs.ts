@@ -1,8 +1,7 @@
 import { z } from 'zod'
 import { pageSchema, resourceTypeSchema } from '../library/library-inputs.ts'
 import { STATUTE_PATHS } from '../library/statutes.ts'
-
-export const MAX_QUERY_LENGTH = 300
+import { MAX_QUERY_LENGTH } from './search-limits.ts'
 
 export const suggestInput = z.object({
   query: z.string().trim().min(1).max(MAX_QUERY_LENGTH),

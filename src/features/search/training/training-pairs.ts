@@ -1,0 +1,142 @@
+import { CONCEPTS } from '@kardhara/core/search/concepts.ts'
+import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
+import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { TrainingPair } from '#/integrations/embeddings/contrastive-trainer.ts'
+import type { Random } from '#/integrations/embeddings/seeded-random.ts'
+import type { Terms, TrainingDocument } from './training-corpus.ts'
+
+interface PairSource {
+  share: number
+  samplePair: () => TrainingPair
+}
+
+export const SAMPLING = {
+  batchSize: 192,
+  tariffShare: 0.3,
+  dropout: 0.2,
+  noise: 0.5,
+  topic: 3,
+  title: 2,
+  excerpt: 4,
+  citation: 1,
+  synonym: 0.5,
+}
+
+const TARIFF_TYPES: ReadonlyArray<ResourceType> = ['hsn_sac', 'rate_entry']
+const MIN_QUERY_LENGTH = 3
+const MAX_QUERY_LENGTH = 14
+
+/** Returns a function that draws batches. A batch is all law or all tariff, which makes its negatives harder. */
+export function createBatchSampler(
+  documents: ReadonlyArray<TrainingDocument>,
+  random: Random,
+): () => Array<TrainingPair> {
+  const documentsByPath = new Map(
+    documents.map((document) => [document.path, document]),
+  )
+
+  /** Dropping terms keeps the model from relying on any single one. */
+  function dropTerms(terms: Terms): Terms {
+    const kept = terms.filter(() => random.nextFloat() >= SAMPLING.dropout)
+    return kept.length > 0 ? kept : terms
+  }
+
+  function pickExcerpt(terms: Terms): Terms {
+    const length =
+      MIN_QUERY_LENGTH + random.nextInteger(MAX_QUERY_LENGTH - MIN_QUERY_LENGTH)
+    const start = random.nextInteger(Math.max(terms.length - length, 0) + 1)
+    return terms.slice(start, start + length)
+  }
+
+  /** Half of the time the passage loses the query's own terms, so that only related terms can match. */
+  function createPair(
+    group: string,
+    query: Terms,
+    passage: Terms,
+  ): TrainingPair {
+    const queryTerms = dropTerms(query)
+    const hiddenTerms = new Set(
+      queryTerms.filter(() => random.nextFloat() < SAMPLING.noise),
+    )
+    return {
+      group: /^\/codes\/\d{4}/.exec(group)?.[0] ?? group,
+      queryTerms,
+      passageTerms: dropTerms(passage.filter((term) => !hiddenTerms.has(term))),
+    }
+  }
+
+  function createSource<TItem>(
+    share: number,
+    items: ReadonlyArray<TItem>,
+    toPair: (item: TItem) => TrainingPair,
+  ): Array<PairSource> {
+    return items.length > 0
+      ? [{ share, samplePair: () => toPair(random.pickItem(items)) }]
+      : []
+  }
+
+  function createSources(
+    subset: ReadonlyArray<TrainingDocument>,
+  ): Array<PairSource> {
+    // Long documents are drawn more often, but far less than in proportion.
+    const weighted = subset.flatMap((document) =>
+      Array<TrainingDocument>(Math.ceil(document.passages.length ** 0.6)).fill(
+        document,
+      ),
+    )
+    const phrases = subset.flatMap(({ path, topics }) =>
+      topics.flatMap((topic) =>
+        topic.phrases.map((phrase) => ({ path, topic, phrase })),
+      ),
+    )
+    const citations = subset.flatMap(
+      ({ type, title, citations: documentCitations }) =>
+        documentCitations.flatMap(({ path, context }) => {
+          const cited = documentsByPath.get(path)
+          return cited
+            ? { cited, context: type === 'faq' ? title : context }
+            : []
+        }),
+    )
+    return [
+      ...createSource(SAMPLING.topic, phrases, ({ path, topic, phrase }) =>
+        createPair(path, phrase, random.pickItem([topic.clause, topic.whole])),
+      ),
+      ...createSource(SAMPLING.title, weighted, ({ path, title, passages }) =>
+        createPair(path, title, random.pickItem(passages).body),
+      ),
+      ...createSource(SAMPLING.excerpt, weighted, ({ path, passages }) => {
+        const { whole } = random.pickItem(passages)
+        return createPair(path, pickExcerpt(whole), whole)
+      }),
+      ...createSource(SAMPLING.citation, citations, ({ cited, context }) =>
+        createPair(cited.path, context, random.pickItem(cited.passages).whole),
+      ),
+      ...createSource(SAMPLING.synonym, CONCEPTS, ({ term, synonyms, hints }) =>
+        createPair(
+          term,
+          extractTerms(random.pickItem([...synonyms, ...hints])),
+          extractTerms(random.pickItem(synonyms)),
+        ),
+      ),
+    ]
+  }
+
+  const tariffSources = createSources(
+    documents.filter(({ type }) => TARIFF_TYPES.includes(type)),
+  )
+  const lawSources = createSources(
+    documents.filter(({ type }) => !TARIFF_TYPES.includes(type)),
+  )
+  return () => {
+    const sources =
+      random.nextFloat() < SAMPLING.tariffShare ? tariffSources : lawSources
+    const totalShare = sources.reduce((total, { share }) => total + share, 0)
+    return sources.flatMap(({ share, samplePair }) =>
+      Array.from(
+        { length: Math.round((SAMPLING.batchSize * share) / totalShare) },
+        samplePair,
+      ),
+    )
+  }
+}

@@ -6,7 +6,13 @@ import { serveUntilSignal } from '#/http/serve-until-signal.ts'
 import { runEntryPoint } from '#/startup-error.ts'
 import { getConfiguredDatabaseName } from './database-server.ts'
 import { createLocalBackend } from './local-backend.ts'
+import { SAMPLE_NOTICE, seedSampleLibrary } from './seed/sample-library.ts'
+import { seedTestLogins } from './seed/test-logins.ts'
 import { createStandInRouter } from './stand-ins/stand-in-router.ts'
+import {
+  addPushStandIn,
+  createWebPushEnvironment,
+} from './stand-ins/website-push.ts'
 import type { Website } from '#/http/http-app.ts'
 import type { WebsiteEntry } from '#/http/website-context.ts'
 
@@ -17,8 +23,16 @@ await runEntryPoint(async () => {
     databaseName:
       getConfiguredDatabaseName() ??
       (isEmpty ? 'kardhara_dev_empty' : 'kardhara_dev'),
-    environment: { PUBLIC_URL: `http://localhost:${port}`, ...process.env },
+    environment: {
+      PUBLIC_URL: `http://localhost:${port}`,
+      ...createWebPushEnvironment(),
+      ...process.env,
+    },
   })
+  const { dependencies } = backend
+  await seedTestLogins(dependencies.database)
+  if (!isEmpty && (await seedSampleLibrary(dependencies)))
+    dependencies.settings.SITE_NOTICE = SAMPLE_NOTICE
 
   const app = express()
   const server = createServer(app)
@@ -26,7 +40,7 @@ await runEntryPoint(async () => {
     appType: 'custom',
     // Servers on different ports would overwrite each other's dependency cache.
     cacheDir: `node_modules/.vite/${port}`,
-    server: { middlewareMode: true, hmr: { server } },
+    server: { middlewareMode: true, ws: { server } },
   })
   const website: Website = {
     serveAssets: vite.middlewares,
@@ -38,11 +52,13 @@ await runEntryPoint(async () => {
     },
   }
   app.use('/dev', createStandInRouter(backend))
-  app.use(createHttpApp(backend, website))
+  app.use(createHttpApp(backend, addPushStandIn(website)))
 
   // Open hot-reload sockets would hold up the shutdown.
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.once(signal, () => void vite.close())
-  console.log(`Website: http://localhost:${port}`)
+  console.log(
+    `Website: http://localhost:${port}\nSign-in codes: http://localhost:${port}/dev/mailbox`,
+  )
   await serveUntilSignal(server, backend)
 })

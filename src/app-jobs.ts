@@ -2,6 +2,7 @@ import { createAccountJobs } from '#/features/account/account-jobs.ts'
 import { createAlertJobs } from '#/features/alerts/alert-jobs.ts'
 import { createAssistantJobs } from '#/features/assistant/assistant-jobs.ts'
 import { createDeadlineJobs } from '#/features/deadlines/deadline-jobs.ts'
+import { createEditorialJobs } from '#/features/editorial/editorial-jobs.ts'
 import { createImportJobs } from '#/features/importing/import-jobs.ts'
 import { createLibraryJobs } from '#/features/library/library-jobs.ts'
 import { createRateJobs } from '#/features/rates/rate-jobs.ts'
@@ -16,6 +17,7 @@ export function createAppJobs(dependencies: Dependencies): JobDefinitions {
     ...createAlertJobs(dependencies),
     ...createAssistantJobs(dependencies),
     ...createDeadlineJobs(dependencies),
+    ...createEditorialJobs(dependencies),
     ...createImportJobs(dependencies),
     ...createLibraryJobs(dependencies),
     ...createRateJobs(dependencies),

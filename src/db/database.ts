@@ -59,3 +59,24 @@ export async function acquireTransactionLock(
     sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
   )
 }
+
+class RollbackSignal<TResult> extends Error {
+  constructor(readonly result: TResult) {
+    super('Rolled back on purpose')
+  }
+}
+
+/** Returns the result of `action` and undoes its writes. */
+export async function runAndRollBack<TResult>(
+  database: Database,
+  action: (transaction: Database) => Promise<TResult>,
+): Promise<TResult> {
+  try {
+    return await database.transaction(async (transaction) => {
+      throw new RollbackSignal(await action(transaction))
+    })
+  } catch (error) {
+    if (error instanceof RollbackSignal) return error.result as TResult
+    throw error
+  }
+}

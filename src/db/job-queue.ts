@@ -5,6 +5,8 @@ export interface JobOptions {
   runAt?: Date
   /** A waiting job with the same key is replaced. */
   jobKey?: string
+  /** Jobs of one queue run one at a time. */
+  queueName?: string
   maxAttempts?: number
 }
 
@@ -19,6 +21,7 @@ export async function enqueueJob(
     select graphile_worker.add_job(
       ${name}::text,
       ${JSON.stringify(payload)}::json,
+      queue_name => ${options.queueName ?? null}::text,
       run_at => ${options.runAt ?? null}::timestamptz,
       max_attempts => ${options.maxAttempts ?? null}::int,
       job_key => ${options.jobKey ?? null}::text

@@ -3,7 +3,9 @@ import cors from 'cors'
 import express from 'express'
 import { pingDatabase } from '#/db/database.ts'
 import { createApiHandler } from './api-handler.ts'
+import { createDiscoveryRoutes } from './discovery-routes.ts'
 import { createErrorHandler } from './error-handler.ts'
+import { createFileRoutes } from './file-routes.ts'
 import { createConcurrencyLimit, createRateLimit } from './request-limits.ts'
 import { createRequestLog } from './request-log.ts'
 import { createSecurityHeaders } from './security-headers.ts'
@@ -16,6 +18,7 @@ export interface Website extends WebsiteEntry {
   serveAssets: RequestHandler
 }
 
+const WEBSITE_PATHS = /^(?!\/api\/)/
 const MAX_BODY_SIZE = '512kb'
 // An editor saves a whole judgment in one call.
 const MAX_EDITORIAL_BODY_SIZE = '12mb'
@@ -37,7 +40,7 @@ export function createHttpApp(backend: Backend, website: Website): Express {
       model: embedder?.modelId ?? null,
     })
   })
-  app.get(/^(?!\/api\/)/, website.serveAssets)
+  app.get(WEBSITE_PATHS, website.serveAssets)
 
   app.use(createRequestLog(logger))
   app.use(createConcurrencyLimit(settings.MAX_CONCURRENT_REQUESTS))
@@ -51,7 +54,9 @@ export function createHttpApp(backend: Backend, website: Website): Express {
     express.text({ type: '*/*', limit: MAX_BODY_SIZE }),
     createApiHandler(backend),
   )
-  app.get(/^(?!\/api\/)/, createWebsiteHandler(backend, website))
+  app.use(createFileRoutes(backend))
+  app.use(createDiscoveryRoutes(backend.dependencies))
+  app.get(WEBSITE_PATHS, createWebsiteHandler(backend, website))
   app.use(createErrorHandler(backend))
   return app
 }

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto'
 import { Logger, runOnce } from 'graphile-worker'
 import { onTestFinished } from 'vitest'
 import { createLocalBackend } from '../../dev/local-backend.ts'
+import { createCallerFactory } from './test-caller.ts'
 import { createTestClock } from './test-clock.ts'
 import { clearDatabase } from './test-database.ts'
 import { getWorkerDatabaseName } from './worker-databases.ts'
-import type { RequestCredentials } from '#/create-backend.ts'
 import type { LocalBackendOptions } from '../../dev/local-backend.ts'
 
 export interface TestBackendOptions extends Omit<
@@ -32,17 +31,7 @@ export async function createTestBackend({
   onTestFinished(() => pool.end())
   if (!keepData) await clearDatabase(pool)
 
-  /** Returns an in-process API client: a guest on a new device unless `credentials` says otherwise. */
-  function createCaller(credentials: Partial<RequestCredentials> = {}) {
-    const allCredentials = {
-      deviceId: randomUUID(),
-      clientAddress: '127.0.0.1',
-      ...credentials,
-    }
-    return backend.router.createCaller(() =>
-      backend.createContext(allCredentials),
-    )
-  }
+  const createCaller = createCallerFactory(backend)
 
   /** Runs queued jobs until none is due, and rethrows the first failure. */
   async function runJobs() {

@@ -1,9 +1,6 @@
-import type { ResourceContent } from '@kardhara/core/library/resource-content.ts'
+import type { ReviewedContent } from '#/features/library/resource-save-service.ts'
 
-export interface ImportedResource extends ResourceContent {
-  /** Lists the resource for an editor. `blocksPublishing` keeps it a draft until then. */
-  review?: { reason: string; blocksPublishing: boolean }
-}
+export type ImportedResource = ReviewedContent
 
 /** Thrown by a decoder or reader to refuse a file. The message names the cause. */
 export class FileRefusedError extends Error {

@@ -1,6 +1,6 @@
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { formatBody } from '@kardhara/core/library/blocks.ts'
-import { eq, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import {
   buildUpsertSet,
   insertRows,
@@ -17,7 +17,6 @@ import {
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
 import type { CaseDetail } from '@kardhara/core/library/cases.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
-import type { SQL } from 'drizzle-orm'
 import type { Database } from '#/db/database.ts'
 import type { StoredResource } from './stored-resource.ts'
 
@@ -45,10 +44,11 @@ const caseDetailJson = sql<CaseDetail | null>`(
       from appeals appeal where appeal.resource_id = resources.id))
   from case_details detail where detail.resource_id = resources.id)`
 
-async function findStoredResources(
+/** Includes drafts. */
+export async function findStoredByPaths(
   database: Database,
-  condition: SQL,
-): Promise<Array<StoredResource>> {
+  paths: ReadonlyArray<string>,
+): Promise<Map<string, StoredResource>> {
   const results = await database
     .select({
       row: resources,
@@ -57,70 +57,60 @@ async function findStoredResources(
       caseDetail: caseDetailJson,
     })
     .from(resources)
-    .where(condition)
+    .where(matchAny(resources.path, paths))
 
-  return results.map(({ row, notes, outgoingLinks, caseDetail }) => ({
-    id: row.id,
-    contentHash: row.contentHash,
-    listedTitle: row.listedTitle,
-    sourceFileId: row.sourceFileId,
-    reviewReason: row.reviewReason,
-    overrides: row.overrides,
-    revision: row.revision,
-    publishedAt: row.publishedAt,
-    content: {
-      path: row.path,
-      type: row.type,
-      number: row.number,
-      title: row.title,
-      blocks: row.blocks,
-      issuedOn: row.issuedOn,
-      issuer: row.issuer,
-      links: outgoingLinks,
-      amendmentNotes: notes,
-      series: row.series ?? undefined,
-      parentPath: row.parentPath ?? undefined,
-      sortOrder: row.sortOrder ?? undefined,
-      contextHeadings: row.contextHeadings,
-      officialUrl: row.officialUrl ?? undefined,
-      effectiveFrom: row.effectiveFrom ?? undefined,
-      effectiveTo: row.effectiveTo ?? undefined,
-      isWithdrawn: row.isWithdrawn,
-      isReferenceOnly: row.isReferenceOnly,
-      isMachineRead: row.isMachineRead,
-      provision: row.provision ?? undefined,
-      caseDetail: caseDetail ?? undefined,
-    },
-  }))
-}
-
-/** Includes drafts. */
-export async function findStoredByPaths(
-  database: Database,
-  paths: ReadonlyArray<string>,
-) {
-  const storedResources = await findStoredResources(
-    database,
-    matchAny(resources.path, paths),
+  const storedResources = results.map(
+    ({ row, notes, outgoingLinks, caseDetail }) => ({
+      id: row.id,
+      contentHash: row.contentHash,
+      listedTitle: row.listedTitle,
+      sourceFileId: row.sourceFileId,
+      reviewReason: row.reviewReason,
+      overrides: row.overrides,
+      revision: row.revision,
+      publishedAt: row.publishedAt,
+      content: {
+        path: row.path,
+        type: row.type,
+        number: row.number,
+        title: row.title,
+        blocks: row.blocks,
+        issuedOn: row.issuedOn,
+        issuer: row.issuer,
+        links: outgoingLinks,
+        amendmentNotes: notes,
+        series: row.series ?? undefined,
+        parentPath: row.parentPath ?? undefined,
+        sortOrder: row.sortOrder ?? undefined,
+        contextHeadings: row.contextHeadings,
+        officialUrl: row.officialUrl ?? undefined,
+        effectiveFrom: row.effectiveFrom ?? undefined,
+        effectiveTo: row.effectiveTo ?? undefined,
+        isWithdrawn: row.isWithdrawn,
+        isReferenceOnly: row.isReferenceOnly,
+        isMachineRead: row.isMachineRead,
+        provision: row.provision ?? undefined,
+        caseDetail: caseDetail ?? undefined,
+      },
+    }),
   )
   return new Map(storedResources.map((stored) => [stored.content.path, stored]))
 }
 
-/** Includes drafts. */
-export async function findStoredById(
-  database: Database,
-  id: string,
-): Promise<StoredResource | undefined> {
-  const [stored] = await findStoredResources(database, eq(resources.id, id))
-  return stored
-}
-
-function buildResourceRow({ content, ...state }: StoredResource, now: Date) {
+function buildResourceRow(stored: StoredResource, now: Date) {
+  const { content } = stored
   const spans = content.blocks.flatMap((block) =>
     block.kind === 'table' ? [] : (block.citations ?? []),
   )
   return {
-    ...state,
+    id: stored.id,
+    contentHash: stored.contentHash,
+    listedTitle: stored.listedTitle,
+    sourceFileId: stored.sourceFileId,
+    reviewReason: stored.reviewReason,
+    overrides: stored.overrides,
+    revision: stored.revision,
+    publishedAt: stored.publishedAt,
     path: content.path,
     type: content.type,
     number: content.number,

@@ -1,4 +1,4 @@
-import { createLibraryError } from '@kardhara/core/library/library-errors.ts'
+import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
 import { findStoredByPaths } from './content-store.ts'
 import { applyNewestEdition, isProvisionContent } from './edition-selection.ts'
 import { listStatuteEditions } from './edition-store.ts'
@@ -23,7 +23,7 @@ function assertEditionComplete(
     missingCount <= editionsByPath.size * MAX_MISSING_SHARE
   )
     return
-  throw createLibraryError(
+  throw createEditorialError(
     'incompleteEdition',
     `The edition of ${editionDate} lacks ${missingCount} of the statute's ${editionsByPath.size} provisions, so the file looks incomplete.`,
     { missingCount },

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm'
+import { and, isNotNull, isNull, or, sql } from 'drizzle-orm'
 import { buildUpsertSet, matchAny, splitIntoBatches } from '#/db/batches.ts'
 import { resourceImports } from '#/db/schema/library.ts'
 import type { Database } from '#/db/database.ts'
@@ -37,6 +37,19 @@ export async function upsertImportRecords(
   }
 }
 
+/** An edition of a statute is accepted or discarded whole, so one of its provisions stands for all. */
+function matchPendingImports(resourceIds: Array<string>) {
+  return and(
+    isNotNull(resourceImports.pendingContent),
+    or(
+      matchAny(resourceImports.resourceId, resourceIds),
+      sql`${resourceImports.sourceFileId} in (
+        select own.source_file_id from resource_imports own
+        where ${matchAny(sql`own.resource_id`, resourceIds)} and own.pending_content -> 'provision' is not null)`,
+    ),
+  )
+}
+
 /** Oldest first. */
 export function listPendingImports(
   database: Database,
@@ -45,12 +58,7 @@ export function listPendingImports(
   return database
     .select()
     .from(resourceImports)
-    .where(
-      and(
-        matchAny(resourceImports.resourceId, resourceIds),
-        isNotNull(resourceImports.pendingContent),
-      ),
-    )
+    .where(matchPendingImports(resourceIds))
     .orderBy(resourceImports.createdAt)
 }
 
@@ -61,5 +69,5 @@ export async function discardPendingImports(
   await database
     .update(resourceImports)
     .set({ pendingContent: null })
-    .where(eq(resourceImports.resourceId, resourceId))
+    .where(matchPendingImports([resourceId]))
 }

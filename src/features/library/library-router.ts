@@ -22,7 +22,7 @@ import {
   buildPlainResource,
   buildPreview,
 } from './resource-views.ts'
-import { findSummariesByIds } from './summary-store.ts'
+import { findDatedSummariesByIds } from './summary-store.ts'
 import { listUpdates } from './update-store.ts'
 import type { Dependencies } from '#/dependencies.ts'
 
@@ -93,6 +93,6 @@ export function createLibraryRouter(dependencies: Dependencies) {
     /** Omits ids that are unknown or unpublished. */
     summaries: publicProcedure
       .input(summariesInput)
-      .query(({ input }) => findSummariesByIds(database, input.ids)),
+      .query(({ input }) => findDatedSummariesByIds(database, input.ids)),
   })
 }

@@ -12,7 +12,11 @@ import {
   runLibraryTransaction,
   writeResources,
 } from './resource-write-service.ts'
-import { createDraftResource, hashValue } from './stored-resource.ts'
+import {
+  createDraftResource,
+  hasPublishedText,
+  hashValue,
+} from './stored-resource.ts'
 import type { ResourceContent } from '@kardhara/core/library/resource-content.ts'
 import type { Edition } from './edition-store.ts'
 import type { ImportRecord } from './import-record-store.ts'
@@ -36,7 +40,15 @@ export interface SavedResource {
   /** `pending`: the resource is published, and the change waits for an editor. */
   change: 'created' | 'updated' | 'pending' | 'unchanged'
   isPublished: boolean
+  /** False also for a reference-only record, whose text is new to readers. */
   wasPublished: boolean
+}
+
+interface PlanOptions extends SaveOptions {
+  settledHashes: Set<string>
+  /** True when an edition waits for an editor. Its new provisions wait with it, or they would outdate the published ones. */
+  isEditionPending: boolean
+  now: Date
 }
 
 interface SavePlan {
@@ -49,12 +61,7 @@ interface SavePlan {
 function planResource(
   plan: SavePlan,
   { review, ...content }: ReviewedContent,
-  {
-    publish,
-    sourceFileId,
-    settledHashes,
-    now,
-  }: SaveOptions & { settledHashes: Set<string>; now: Date },
+  { publish, sourceFileId, settledHashes, isEditionPending, now }: PlanOptions,
 ): StoredResource {
   const stored =
     plan.resourcesByPath.get(content.path) ?? createDraftResource(content)
@@ -68,8 +75,9 @@ function planResource(
   if (sourceFileId) {
     const importHash = hashValue(content)
     if (settledHashes.has(importHash)) return { ...stored, publishedAt }
-    const isPending =
-      stored.publishedAt !== null && !mayPublish && !content.isReferenceOnly
+    const isPending = content.provision
+      ? isEditionPending
+      : stored.publishedAt !== null && !mayPublish && !content.isReferenceOnly
     plan.recordsByHash.set(importHash, {
       resourceId: stored.id,
       importHash,
@@ -130,7 +138,17 @@ export function saveResources(
       database,
       [...storedByPath.values()].map((stored) => stored.id),
     )
-    const planOptions = { ...options, settledHashes, now: clock.now() }
+    const isEditionPending =
+      !options.publish &&
+      [...storedByPath.values()].some(
+        (stored) => stored.publishedAt && stored.content.provision,
+      )
+    const planOptions = {
+      ...options,
+      settledHashes,
+      isEditionPending,
+      now: clock.now(),
+    }
 
     const plan: SavePlan = {
       resourcesByPath: new Map(storedByPath),
@@ -179,7 +197,7 @@ export function saveResources(
       path,
       change: changesById.get(id) ?? 'unchanged',
       isPublished: publishedAt !== null,
-      wasPublished: Boolean(storedByPath.get(path)?.publishedAt),
+      wasPublished: hasPublishedText(storedByPath.get(path)),
     }))
   })
 }

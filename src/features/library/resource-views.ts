@@ -3,6 +3,7 @@ import {
   formatBody,
   getBlockAnchor,
 } from '@kardhara/core/library/blocks.ts'
+import { pickSummary } from '@kardhara/core/library/pick-summary.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { ProvisionDetail } from '@kardhara/core/library/resource-content.ts'
 import type {
@@ -20,30 +21,6 @@ function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text
   const wordEnd = text.lastIndexOf(' ', maxLength)
   return `${text.slice(0, wordEnd > 0 ? wordEnd : maxLength)}…`
-}
-
-function pickSummary({
-  id,
-  path,
-  type,
-  number,
-  title,
-  issuedOn,
-  issuer,
-  status,
-  displayStatus,
-}: ResourceSummary): ResourceSummary {
-  return {
-    id,
-    path,
-    type,
-    number,
-    title,
-    issuedOn,
-    issuer,
-    status,
-    displayStatus,
-  }
 }
 
 /** The reply of `library.get`: the resource with its text as one string. */

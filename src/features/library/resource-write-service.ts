@@ -1,4 +1,4 @@
-import { createLibraryError } from '@kardhara/core/library/library-errors.ts'
+import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
 import { acquireTransactionLock } from '#/db/database.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
 import { isInAppealCycle } from './appeal-store.ts'
@@ -53,7 +53,7 @@ export async function writeResources(
       content.caseDetail?.appealedFrom.length &&
       (await isInAppealCycle(database, content.path))
     ) {
-      throw createLibraryError(
+      throw createEditorialError(
         'appealCycle',
         `${content.path} would be an appeal from itself.`,
       )
@@ -69,4 +69,12 @@ export async function writeResources(
   await rebuildRelatedResources(database, ids)
   await renewLibraryVersion(database)
   await enqueueJob(database, 'search.index', {}, { jobKey: 'search.index' })
+  if (
+    storedResources.some(
+      ({ content }) =>
+        content.type === 'notification' && content.series?.endsWith('-rate'),
+    )
+  ) {
+    await enqueueJob(database, 'rates.replay', {}, { jobKey: 'rates.replay' })
+  }
 }

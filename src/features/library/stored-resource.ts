@@ -52,3 +52,7 @@ export function hashValue(value: unknown): string {
 export function isSameValue(first: unknown, second: unknown): boolean {
   return hashValue(first) === hashValue(second)
 }
+
+export function hasPublishedText(stored: StoredResource | undefined): boolean {
+  return Boolean(stored?.publishedAt && !stored.content.isReferenceOnly)
+}

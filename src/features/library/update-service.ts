@@ -1,28 +1,10 @@
-import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
-import { TOPICS_BY_TYPE } from '@kardhara/core/library/topics.ts'
 import { enqueuePush } from '#/features/alerts/push-queue-service.ts'
 import { insertUpdate } from './update-store.ts'
-import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { PushContent } from '@kardhara/core/ports/push-channel.ts'
 import type { Database } from '#/db/database.ts'
 import type { Update } from './update-store.ts'
 
 export type { Update }
-
-export function buildResourceUpdate(
-  resource: Pick<ResourceSummary, 'id' | 'path' | 'type' | 'number' | 'title'>,
-  kind: Update['kind'],
-): Update {
-  const { id, path, type, title } = resource
-  return {
-    topic: TOPICS_BY_TYPE[type],
-    kind,
-    resourceId: id,
-    path,
-    heading: formatResourceHeading(resource),
-    title,
-  }
-}
 
 export function buildPushContent({
   topic,
@@ -49,11 +31,19 @@ export async function recordUpdate(
   await insertUpdate(transaction, update)
 }
 
+/** Queues the push for `update` without listing it. */
+export async function pushUpdate(
+  transaction: Database,
+  update: Update,
+): Promise<void> {
+  await enqueuePush(transaction, buildPushContent(update))
+}
+
 /** Lists `update` and queues its push. Call it in the transaction that makes the change. */
 export async function announceUpdate(
   transaction: Database,
   update: Update,
 ): Promise<void> {
-  await insertUpdate(transaction, update)
-  await enqueuePush(transaction, buildPushContent(update))
+  await recordUpdate(transaction, update)
+  await pushUpdate(transaction, update)
 }

@@ -48,21 +48,29 @@ export const deviceProcedure = publicProcedure.use(({ ctx, next }) => {
   return next({ ctx: { deviceId: ctx.deviceId } })
 })
 
-export const memberProcedure = publicProcedure.use(async ({ ctx, next }) => {
-  const user = await ctx.getUser()
+export async function requireUser(context: RequestContext) {
+  const user = await context.getUser()
   if (!user)
     throw createCommonError(
       'signInRequired',
       'The authorization header must hold a valid session token.',
     )
-  return next({ ctx: { user } })
-})
+  return user
+}
 
-export const editorProcedure = memberProcedure.use(({ ctx, next }) => {
-  if (!ctx.user.isEditor)
+export function assertEditor(user: { isEditor: boolean }): void {
+  if (!user.isEditor)
     throw createCommonError(
       'editorsOnly',
-      'This procedure requires the editor flag.',
+      'This call requires the editor flag.',
     )
+}
+
+export const memberProcedure = publicProcedure.use(async ({ ctx, next }) =>
+  next({ ctx: { user: await requireUser(ctx) } }),
+)
+
+export const editorProcedure = memberProcedure.use(({ ctx, next }) => {
+  assertEditor(ctx.user)
   return next()
 })

@@ -1,0 +1,2 @@
+export const MAX_FILE_MEGABYTES = 50
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024

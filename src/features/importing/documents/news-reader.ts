@@ -1,7 +1,7 @@
+import { createSlug } from '@kardhara/core/format/slug.ts'
 import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { createTextDigest } from './document-paths.ts'
 import { buildBlocks } from './layout/block-builder.ts'
-import { createSlug } from './layout/text-cleaning.ts'
 import { createCitedText } from './links/cited-text.ts'
 import { createLinks, mergeLinks } from './links/link-list.ts'
 import { readPressReleaseText } from './press-release-text.ts'

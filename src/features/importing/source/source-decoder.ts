@@ -1,3 +1,7 @@
+import {
+  MAX_FILE_BYTES,
+  MAX_FILE_MEGABYTES,
+} from '@kardhara/core/editorial/upload-limits.ts'
 import { fileTypeFromBuffer } from 'file-type'
 import readWorkbook from 'read-excel-file/node'
 import { FileRefusedError } from '../imported-resource.ts'
@@ -5,9 +9,6 @@ import { recognizeScannedPages } from './page-ocr.ts'
 import { decodePdf } from './pdf-decoder.ts'
 import { assertEnglishDocument } from './source-checks.ts'
 import type { PdfPage, SourceFile } from './source-file.ts'
-
-export const MAX_FILE_MEGABYTES = 50
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
 
 /** Lets a caller refuse an oversized file before it reads the bytes. */
 export function assertFileSize(byteCount: number): void {

@@ -1,4 +1,4 @@
-import { createSlug } from '../layout/text-cleaning.ts'
+import { createSlug } from '@kardhara/core/format/slug.ts'
 
 const PARTY_SLUG_WORD_COUNT = 5
 const COMPANY_WORDS = /\b(?:m\/s|the|private|pvt|limited|ltd|ors|anr)\b/gi

@@ -1,5 +1,6 @@
+import { createSlug } from '@kardhara/core/format/slug.ts'
 import { findDates, parseDate } from '@kardhara/core/format/parse-dates.ts'
-import { convertToTitleCase, createSlug } from '../layout/text-cleaning.ts'
+import { convertToTitleCase } from '../layout/text-cleaning.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { CaseCategory } from '@kardhara/core/library/cases.ts'
 

@@ -1,3 +1,4 @@
+import { createSlug } from '@kardhara/core/format/slug.ts'
 import { parseDate } from '@kardhara/core/format/parse-dates.ts'
 import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { joinLines } from '../../source/pdf-lines.ts'
@@ -5,7 +6,6 @@ import { createTextDigest } from '../document-paths.ts'
 import { buildBlocks } from '../layout/block-builder.ts'
 import { findLineIndex, joinLineTexts } from '../layout/document-layout.ts'
 import { findMode } from '../layout/statistics.ts'
-import { createSlug } from '../layout/text-cleaning.ts'
 import {
   UNREADABLE_DATE,
   UNREADABLE_NUMBER,

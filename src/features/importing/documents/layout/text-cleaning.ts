@@ -36,15 +36,6 @@ export function truncateText(text: string, maxLength: number): string {
   return `${words.join(' ').replace(/[,;:]$/, '')}…`
 }
 
-export function createSlug(text: string, maxWordCount: number): string {
-  const words =
-    text
-      .toLowerCase()
-      .replace(/['’]|(?<=\d),/g, '')
-      .match(/[a-z0-9]+/g) ?? []
-  return words.slice(0, maxWordCount).join('-')
-}
-
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }

@@ -1,0 +1,6 @@
+import { defineErrors } from '../errors/app-error.ts'
+
+export const createDeadlineError = defineErrors('deadlines', {
+  editConflict: 'conflict',
+  extensionNotLater: 'invalid',
+})

@@ -87,6 +87,26 @@ function editCell(
   }
 }
 
+/** The items of a serial share only its code cell, and no two rates share a rate cell. */
+function assertOneCell(
+  rows: Selection['rows'],
+  { serial, column }: ServiceTarget,
+): void {
+  if (
+    column !== 'code' &&
+    rows.some((row) => row.itemKeys[0] !== rows[0].itemKeys[0])
+  ) {
+    throw new EditMismatchError(
+      `Entry ${serial} has several items, and none is named.`,
+    )
+  }
+  if (column === 'rate' && rows.length > 1) {
+    throw new EditMismatchError(
+      `Entry ${formatEntryNumber(rows[0])} has several rates, and none is named.`,
+    )
+  }
+}
+
 /** Returns the rows that take the place of the selected ones. */
 function editRows(
   { rows, clauseSteps }: Selection,
@@ -105,6 +125,7 @@ function editRows(
     return edit.type === 'insertRows' ? [...rows, ...quotedRows] : quotedRows
   }
 
+  assertOneCell(rows, edit.target)
   const editedRows = rows.map((row) => ({
     ...row,
     cells: { ...row.cells, [column]: editCell(row, clauseSteps, edit) },

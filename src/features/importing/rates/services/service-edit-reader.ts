@@ -1,3 +1,4 @@
+import { parseDate } from '@kardhara/core/format/parse-dates.ts'
 import { buildPassage } from '#/features/rates/services/passage-outline.ts'
 import { isParagraphSerial } from '#/features/rates/services/service-table.ts'
 import { VERB_PATTERN, stripOuterQuotes } from '../instruction-quotations.ts'
@@ -12,6 +13,7 @@ import type {
   ServiceTable,
   ServiceTarget,
 } from '#/features/rates/services/service-table.ts'
+import type { WordEdit } from '#/features/rates/word-edits.ts'
 import type { InstructionText } from '../instruction-splitter.ts'
 import type { PassageLine } from './passage-reader.ts'
 
@@ -31,7 +33,10 @@ export function getLocation({ context, wording }: InstructionText): string {
     wording.replace(RENUMBERING, '').replace(QUOTED_MATTER, ''),
   ]
     .join(' ')
-    .replace(/with effect from .{0,40}?\d{4}|\{\d\}/g, '')
+    .replace(/with effect from .{0,40}?\d{4}/g, (phrase) =>
+      parseDate(phrase) ? '' : phrase,
+    )
+    .replace(/\{\d\}/g, '')
     .replace(new RegExp(`${VERB_PATTERN}.*`), '')
 }
 
@@ -72,6 +77,19 @@ function createRowEdits(
 
 function createOmissions(targets: Array<ServiceTarget>): Array<ServiceEdit> {
   return targets.map((target) => ({ type: 'omit', target }))
+}
+
+/** A quoted figure must be the whole rate cell, so that "5" never matches inside "2.5". */
+function createWordEdit(
+  target: ServiceTarget,
+  wordEdit: WordEdit,
+): ServiceEdit {
+  const namesRate = target.column === 'rate' && 'words' in wordEdit
+  return {
+    type: 'editWords',
+    target: namesRate ? { ...target, printedRate: wordEdit.words } : target,
+    wordEdit,
+  }
 }
 
 function createRenumbering(target: ServiceTarget): ServiceEdit {
@@ -130,11 +148,7 @@ export function readServiceEdits(
   const wordEdits = tables.length === 0 ? readWordEdits(instruction) : undefined
   if (wordEdits) {
     return targets.flatMap((target) =>
-      wordEdits.map((wordEdit): ServiceEdit => ({
-        type: 'editWords',
-        target,
-        wordEdit,
-      })),
+      wordEdits.map((wordEdit) => createWordEdit(target, wordEdit)),
     )
   }
 

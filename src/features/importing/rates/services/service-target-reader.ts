@@ -97,6 +97,7 @@ export function readTargets(
 
   consume(SERIAL_LIST)
   consume(COLUMN_LIST)
+  consume(/in column \(1\) and the entries/g)
   const paragraphNumber = consume(PARAGRAPH).at(-1)?.[1]
   const columnNumber = consume(COLUMN).at(-1)?.[1]
   const printedRate = consume(PRINTED_RATE).at(-1)?.[1]
@@ -104,7 +105,8 @@ export function readTargets(
   const column = columnNumber
     ? COLUMNS_BY_LEVY[levy][Number(columnNumber) - 1]
     : 'description'
-  if (!column || /\d|\(\w+\)|\blast\b/.test(unread)) return []
+  if (!column || column === 'serial' || /\d|\(\w+\)|\blast\b/.test(unread))
+    return []
 
   const serials = readSerials(location)
   if (
@@ -117,7 +119,7 @@ export function readTargets(
     stepPaths.map((steps) => ({
       serial,
       steps,
-      column: column === 'serial' ? 'description' : column,
+      column,
       ...(printedRate && { printedRate }),
     })),
   )

@@ -8,6 +8,8 @@ export type WordEdit =
       words: string
       replacement: string
       isEverywhere?: boolean
+      /** Selects one of several occurrences, counted from 1. */
+      occurrence?: number
     }
   | {
       type: 'insert'
@@ -38,10 +40,16 @@ export function applyWordEdit(text: string, edit: WordEdit): string {
     case 'append':
       return joinFragments([text, edit.insertion])
     case 'substitute':
-      return locateWords(text, edit.words, edit.isEverywhere).reduceRight(
-        (edited, span) => replaceSpan(edited, span, edit.replacement),
+      return locateWords(
         text,
+        edit.words,
+        edit.isEverywhere || edit.occurrence !== undefined,
       )
+        .filter((_, index) => (edit.occurrence ?? index + 1) === index + 1)
+        .reduceRight(
+          (edited, span) => replaceSpan(edited, span, edit.replacement),
+          text,
+        )
     case 'insert':
       return locateWords(text, edit.words, edit.isEverywhere).reduceRight(
         (edited, span) => {
@@ -73,7 +81,8 @@ export function findWords(text: string, words: string): Array<TextSpan> {
   const characters = [...text.matchAll(/[a-z0-9]/gi)]
   const haystack = normalizeWords(text)
   const needle = normalizeWords(words)
-  if (needle === '') return []
+  if (needle === '')
+    return text === words ? [{ start: 0, end: text.length }] : []
   const marks = words.replace(/\s/g, '').split(/[a-z0-9]/i)
   const leadingMarks = [...(marks[0] ?? '')].reverse()
   const trailingMarks = [...(marks.at(-1) ?? '')]

@@ -54,6 +54,7 @@ export interface RateChangePreview {
 }
 
 export interface EditableRateVersion extends RateVersion {
+  cessPct: string | null
   /** The day from which a notification imported later overrides this editor's version. */
   displacedFrom: IsoDate | null
 }

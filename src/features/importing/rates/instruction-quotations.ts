@@ -15,7 +15,7 @@ const CLOSING_MARK = new RegExp(
   String.raw`(?:[”"“]|’’|’(?=,? shall))(?=[\s,;.:]{0,6}(?:$|${[
     VERB_PATTERN,
     String.raw`(?:and )?(?:(?:for|after|before) )?the ${QUOTED_NOUN}`,
-    String.raw`and ending|read\b|insert\b|(?:in|after) (?:column|item)|wherever|at (?:both|all|the end)|occurring|appearing`,
+    String.raw`words?, figures|and ending|read\b|insert\b|(?:in|after) (?:column|item)|wherever|at (?:both|all|the end)|occurring|appearing`,
   ].join('|')}))`,
   'gi',
 )

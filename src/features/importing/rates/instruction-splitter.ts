@@ -38,7 +38,7 @@ const LOCATION = String.raw`(?:Sl?\.? ?Nos?\b|serial|schedule|table|column|(?:su
 const OPENING_PATTERN = String.raw`(?:(?:in|for|after|before|against|at) (?:the )?(?:existing |first |second |third )?${LOCATION}|Sl?\.? ?Nos?\b|serial numbers? \d|with effect from the|th(?:is|e) notification shall (?:come|be deemed)|save as otherwise)`
 const OPENING = new RegExp(`^${OPENING_PATTERN}`, 'i')
 const INLINE_CLAUSE = new RegExp(
-  String.raw`(?<=^\(\w{1,5}\)|[,:] ?\p{Pd}|ed;) ?(?=\(\w{1,5}\) ?${OPENING_PATTERN})`,
+  String.raw`(?<=^\(\w{1,5}\)|^\d\.|[,:] ?\p{Pd}|ed;) ?(?=\(\w{1,5}\) ?${OPENING_PATTERN})`,
   'iu',
 )
 const VERB = new RegExp(

@@ -1,0 +1,114 @@
+import { parseCodeCell } from '@kardhara/core/rates/code-coverage.ts'
+import { stripOuterQuotes } from '../instruction-quotations.ts'
+import { readGoodsEdits } from './goods-edit-reader.ts'
+import { listCellTexts } from './goods-rows.ts'
+import { readTarget } from './instruction-target.ts'
+import type { GoodsEdit } from '#/features/rates/goods/goods-table.ts'
+import type {
+  InstructionScope,
+  RateInstruction,
+} from '#/features/rates/table-kind.ts'
+import type { InstructionText } from '../instruction-splitter.ts'
+import type { GoodsCorrection } from './goods-corrections.ts'
+import type { InstructionTarget } from './instruction-target.ts'
+
+export function readGoodsInstruction(
+  printed: InstructionText,
+  targetPath: string,
+  correction: GoodsCorrection | undefined,
+): RateInstruction<GoodsEdit> {
+  const instruction = correctQuotations(printed, correction)
+  const target = correctTarget(
+    readTarget([...printed.context, printed.wording].join(' ')),
+    correction,
+  )
+  return {
+    clause: printed.clause,
+    text: printed.text,
+    targetPath,
+    effectiveFrom: target.effectiveFrom,
+    edits:
+      correctEdits(readGoodsEdits(instruction, target), correction) ?? null,
+    scope: readScope(instruction, target),
+  }
+}
+
+function correctQuotations(
+  instruction: InstructionText,
+  correction: GoodsCorrection | undefined,
+): InstructionText {
+  if (!correction?.misquote) return instruction
+  const [printed, actual] = correction.misquote
+  const [words = '', ...others] = instruction.quotations
+  return {
+    ...instruction,
+    quotations: [words.replace(printed, actual), ...others],
+  }
+}
+
+function correctTarget(
+  target: InstructionTarget,
+  correction: GoodsCorrection | undefined,
+): InstructionTarget {
+  if (!correction) return target
+  const { schedule, serial, column, straySerial } = correction
+  return {
+    ...target,
+    schedule: schedule ?? target.schedule,
+    columns: column ? [column] : target.columns,
+    serialLists: serial
+      ? [[{ first: serial, last: serial }]]
+      : target.serialLists.map((list) =>
+          list.filter(({ first }) => first !== straySerial),
+        ),
+  }
+}
+
+function correctEdits(
+  edits: Array<GoodsEdit> | undefined,
+  correction: GoodsCorrection | undefined,
+): Array<GoodsEdit> | undefined {
+  if (correction?.hasNoEffect) return []
+  const occurrence = correction?.occurrence
+  return edits?.map((edit) =>
+    occurrence &&
+    edit.type === 'editCells' &&
+    edit.edit.wordEdit.type === 'substitute'
+      ? {
+          ...edit,
+          edit: {
+            ...edit.edit,
+            wordEdit: { ...edit.edit.wordEdit, occurrence },
+          },
+        }
+      : edit,
+  )
+}
+
+function readScope(
+  { quotations, tables }: InstructionText,
+  { schedule, serialLists, passageName }: InstructionTarget,
+): InstructionScope {
+  const ranges = serialLists.flat()
+  // Only the table knows what lies within a range, and which entries use a passage.
+  const areSerialsKnown =
+    ranges.length > 0 &&
+    !passageName &&
+    ranges.every(({ first, last }) => first === last)
+  const codeTexts = [
+    ...quotations,
+    ...listCellTexts(tables).flatMap(
+      (cells) => cells.at(cells.length > 2 ? 1 : 0) ?? [],
+    ),
+  ]
+  return {
+    schedule,
+    serials: areSerialsKnown ? ranges.map(({ first }) => first) : null,
+    codes: codeTexts.flatMap(
+      (text) =>
+        parseCodeCell(stripOuterQuotes(text))?.codes ??
+        text.match(/\b\d{4}/g) ??
+        [],
+    ),
+  }
+}

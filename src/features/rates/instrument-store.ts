@@ -1,0 +1,119 @@
+import { and, eq, inArray, isNotNull, isNull, like, or, sql } from 'drizzle-orm'
+import { links, resourceImports, resources } from '#/db/schema/library.ts'
+import { rateInstruments, rateSettlements } from '#/db/schema/rates.ts'
+import type { Database } from '#/db/database.ts'
+import type { RateInstrument } from './rate-instrument.ts'
+import type { InstructionKey, Settlement } from './replay/replay-types.ts'
+
+const isRateNotification = and(
+  eq(resources.type, 'notification'),
+  or(
+    like(resources.path, '/notifications/central-tax-rate/%'),
+    like(resources.path, '/notifications/compensation-cess-rate/%'),
+  ),
+)
+
+export async function upsertInstrument(
+  database: Database,
+  sourceFileId: string,
+  instrument: RateInstrument,
+): Promise<void> {
+  await database
+    .insert(rateInstruments)
+    .values({ sourceFileId, instrument })
+    .onConflictDoUpdate({
+      target: rateInstruments.sourceFileId,
+      set: { instrument },
+    })
+}
+
+/** Lists the instrument of each notification's current file, with the fields that an editor can correct. */
+export function listCurrentInstruments(database: Database) {
+  return database
+    .select({
+      instrument: rateInstruments.instrument,
+      status: resources.status,
+      path: resources.path,
+      issuedOn: resources.issuedOn,
+      effectiveFrom: resources.effectiveFrom,
+    })
+    .from(rateInstruments)
+    .innerJoin(
+      resources,
+      eq(resources.sourceFileId, rateInstruments.sourceFileId),
+    )
+}
+
+/** Lists the instruments of files that wait to replace a published record. */
+export async function listPendingInstruments(
+  database: Database,
+): Promise<Array<RateInstrument>> {
+  const rows = await database
+    .selectDistinctOn([resourceImports.resourceId], {
+      instrument: rateInstruments.instrument,
+    })
+    .from(rateInstruments)
+    .innerJoin(
+      resourceImports,
+      eq(resourceImports.sourceFileId, rateInstruments.sourceFileId),
+    )
+    .where(isNotNull(resourceImports.pendingContent))
+    .orderBy(resourceImports.resourceId, sql`${resourceImports.createdAt} desc`)
+  return rows.map(({ instrument }) => instrument)
+}
+
+/** Lists the rate notifications that have no instrument, such as those known only from CBIC's index. */
+export function listUnreadNotifications(database: Database) {
+  return database
+    .select({
+      path: resources.path,
+      status: resources.status,
+      issuedOn: resources.issuedOn,
+      effectiveFrom: resources.effectiveFrom,
+      isReferenceOnly: resources.isReferenceOnly,
+      targetPaths: sql<
+        Array<string>
+      >`array_remove(array_agg(${links.toPath}), null)`,
+    })
+    .from(resources)
+    .leftJoin(
+      rateInstruments,
+      eq(resources.sourceFileId, rateInstruments.sourceFileId),
+    )
+    .leftJoin(
+      links,
+      and(
+        eq(links.fromId, resources.id),
+        inArray(links.relation, ['amends', 'supersedes', 'rescinds']),
+      ),
+    )
+    .where(and(isRateNotification, isNull(rateInstruments.sourceFileId)))
+    .groupBy(resources.id)
+}
+
+export function listSettlements(database: Database) {
+  return database.select().from(rateSettlements)
+}
+
+export async function replaceSettlement(
+  database: Database,
+  settlement: Settlement & { text: string },
+): Promise<void> {
+  await deleteSettlement(database, settlement)
+  await database.insert(rateSettlements).values(settlement)
+}
+
+export async function deleteSettlement(
+  database: Database,
+  key: InstructionKey,
+): Promise<void> {
+  await database
+    .delete(rateSettlements)
+    .where(
+      and(
+        eq(rateSettlements.sourcePath, key.sourcePath),
+        eq(rateSettlements.targetPath, key.targetPath),
+        eq(rateSettlements.clause, key.clause),
+      ),
+    )
+}

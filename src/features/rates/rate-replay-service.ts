@@ -1,0 +1,175 @@
+import { getIndianDate } from '@kardhara/core/format/dates.ts'
+import {
+  deleteResources,
+  saveResources,
+} from '#/features/library/resource-save-service.ts'
+import { runLibraryTransaction } from '#/features/library/resource-write-service.ts'
+import { hashValue } from '#/features/library/stored-resource.ts'
+import { getQualifiedKey } from './entry-comparison.ts'
+import { buildEntryResources } from './entry-resources.ts'
+import {
+  listCurrentInstruments,
+  listPendingInstruments,
+  listSettlements,
+  listUnreadNotifications,
+  upsertInstrument,
+} from './instrument-store.ts'
+import { isCorrigendumPath } from './notification-labels.ts'
+import { OUTSIDE_GST_VERSIONS } from './outside-gst.ts'
+import { getRateSnapshot } from './rate-snapshot-service.ts'
+import {
+  findRateState,
+  listEditorVersions,
+  listGeneratedEntryPaths,
+  replaceVersions,
+  updateRateState,
+} from './rate-store.ts'
+import { replayInstruments } from './replay/rate-replay.ts'
+import { findClash } from './version-overlap.ts'
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
+import type { Database } from '#/db/database.ts'
+import type { LibraryDependencies } from '#/features/library/resource-write-service.ts'
+import type { RateInstrument } from './rate-instrument.ts'
+import type { NewVersion } from './rate-store.ts'
+import type {
+  ReplayInput,
+  ReplayedVersion,
+  UnreadNotification,
+} from './replay/replay-types.ts'
+
+/** Stores what a file does to the rates. It takes effect at the next `replayRates`. */
+export function saveRateInstrument(
+  transaction: Database,
+  instrument: RateInstrument,
+  sourceFileId: string,
+): Promise<void> {
+  return upsertInstrument(transaction, sourceFileId, instrument)
+}
+
+export async function loadReplayInput(
+  database: Database,
+): Promise<ReplayInput> {
+  const current = (await listCurrentInstruments(database)).map(
+    ({ instrument, status, path, ...dates }) => {
+      const issuedOn = dates.issuedOn ?? instrument.issuedOn
+      return {
+        status,
+        instrument: {
+          ...instrument,
+          path,
+          issuedOn,
+          effectiveFrom: dates.effectiveFrom ?? issuedOn,
+        },
+      }
+    },
+  )
+  const unreadNotifications = (await listUnreadNotifications(database)).flatMap(
+    (row): Array<UnreadNotification> => {
+      const { path, targetPaths, isReferenceOnly } = row
+      const issuedOn = row.effectiveFrom ?? row.issuedOn
+      if (!issuedOn || (!isReferenceOnly && targetPaths.length === 0)) return []
+      if (!isReferenceOnly && row.status === 'draft')
+        return [{ path, issuedOn, targetPaths, reason: 'draft' }]
+      const reason =
+        isReferenceOnly && isCorrigendumPath(path)
+          ? 'listed_corrigendum'
+          : 'not_held'
+      return [{ path, issuedOn, targetPaths, reason }]
+    },
+  )
+  return {
+    published: current
+      .filter(({ status }) => status !== 'draft')
+      .map(({ instrument }) => instrument),
+    drafts: [
+      ...current
+        .filter(({ status }) => status === 'draft')
+        .map(({ instrument }) => instrument),
+      ...(await listPendingInstruments(database)),
+    ],
+    unreadNotifications,
+    settlements: await listSettlements(database),
+  }
+}
+
+/** Rebuilds the rate versions and their searchable entries from the published notifications. */
+export function replayRates(
+  dependencies: LibraryDependencies,
+): Promise<{ versionCount: number; unappliedCount: number }> {
+  return runLibraryTransaction(dependencies, async ({ database, clock }) => {
+    const input = await loadReplayInput(database)
+    const { versions, unapplied } = replayInstruments(input)
+    const replayHash = hashValue([versions, OUTSIDE_GST_VERSIONS])
+    if (replayHash !== (await findRateState(database))?.replayHash) {
+      await storeReplayedVersions(database, versions)
+    }
+
+    const today = getIndianDate(clock.now())
+    const checkedUpTo = input.published
+      .map(({ issuedOn }) => issuedOn)
+      .filter((date) => date <= today)
+      .sort()
+      .at(-1)
+    await updateRateState(database, { replayHash, unapplied, checkedUpTo })
+    await refreshEntryResources({ database, clock })
+    return {
+      versionCount: versions.length,
+      unappliedCount: unapplied.filter(
+        ({ reason }) => reason !== 'listed_corrigendum',
+      ).length,
+    }
+  })
+}
+
+/** Records that the library knows of every rate notification issued up to `date`. An earlier date changes nothing. */
+export function advanceCheckedDate(
+  database: Database,
+  date: IsoDate,
+): Promise<void> {
+  return updateRateState(database, { checkedUpTo: date })
+}
+
+/** Brings the `rate_entry` resources in line with the versions. Call it inside `runLibraryTransaction`. */
+export async function refreshEntryResources(
+  dependencies: LibraryDependencies,
+): Promise<void> {
+  const { database, clock } = dependencies
+  const contents = buildEntryResources(
+    await getRateSnapshot(database),
+    getIndianDate(clock.now()),
+  )
+  const paths = new Set(contents.map(({ path }) => path))
+  const stalePaths = (await listGeneratedEntryPaths(database)).filter(
+    (path) => !paths.has(path),
+  )
+  await deleteResources(dependencies, stalePaths)
+  await saveResources(dependencies, contents, { publish: true })
+}
+
+async function storeReplayedVersions(
+  database: Database,
+  versions: Array<ReplayedVersion>,
+): Promise<void> {
+  const toRow =
+    (origin: NewVersion['origin']) => (version: ReplayedVersion) => ({
+      ...version,
+      origin,
+      overlapKey: getQualifiedKey(version),
+    })
+  const outsideVersions = versions.some(({ kind }) => kind === 'hsn')
+    ? OUTSIDE_GST_VERSIONS
+    : []
+  const derivedRows = [
+    ...versions.map(toRow('replay')),
+    ...outsideVersions.map(toRow('statute')),
+  ]
+  // An editor's version is kept, but a notification prevails from the first day on which they clash.
+  const editorRows = (await listEditorVersions(database)).map((version) => {
+    const clash = findClash(version, derivedRows)
+    const displacedFrom = clash
+      ? [clash.effectiveFrom, version.effectiveFrom].sort().at(-1)
+      : null
+    return { ...version, displacedFrom }
+  })
+  await replaceVersions(database, [...derivedRows, ...editorRows])
+}

@@ -1,0 +1,188 @@
+import { shiftDate } from '@kardhara/core/format/dates.ts'
+import { goodsTableKind } from '../goods/goods-table-kind.ts'
+import { serviceTableKind } from '../services/service-table-kind.ts'
+import { scheduleInstructions } from './instruction-schedule.ts'
+import { UNKNOWN_SCOPE } from './replay-types.ts'
+import { replayTable } from './table-replay.ts'
+import { selectEarliestEnding } from './version-periods.ts'
+import type { RateInstrument } from '../rate-instrument.ts'
+import type {
+  ReplayInput,
+  ReplayResult,
+  UnappliedInstruction,
+  UnreadNotification,
+} from './replay-types.ts'
+import type { TableLifetime } from './version-periods.ts'
+
+const NO_OTHER_INPUT = { drafts: [], unreadNotifications: [], settlements: [] }
+
+/** Derives every rate version from the notifications. The order of the input does not matter. */
+export function replayInstruments(rawInput: ReplayInput): ReplayResult {
+  const input = addMissingPredecessors(resolveTwins(rawInput))
+  const results = input.published
+    .toSorted((a, b) => a.path.localeCompare(b.path))
+    .map((instrument) => replayPrincipal(instrument, input))
+  return {
+    versions: results.flatMap(({ versions }) => versions),
+    unapplied: [
+      ...results.flatMap(({ unapplied }) => unapplied),
+      ...input.drafts.flatMap(describeDraftTable),
+      ...listUntargetedNotifications(input),
+    ],
+  }
+}
+
+function replayPrincipal(
+  principal: RateInstrument,
+  input: ReplayInput,
+): ReplayResult {
+  if (!principal.table) return { versions: [], unapplied: [] }
+  const lifetime = getLifetime(principal, input)
+  const instruments = [...input.published, ...input.drafts]
+  if (principal.tableKind === 'goods') {
+    const amendments = instruments.filter((each) => each.tableKind === 'goods')
+    return replayTable(
+      goodsTableKind,
+      principal.table,
+      lifetime,
+      scheduleInstructions(principal, amendments, input),
+    )
+  }
+  const amendments = instruments.filter((each) => each.tableKind === 'services')
+  return replayTable(
+    serviceTableKind,
+    principal.table,
+    lifetime,
+    scheduleInstructions(principal, amendments, input),
+  )
+}
+
+function getLifetime(
+  { path, effectiveFrom, validUntil }: RateInstrument,
+  { published }: ReplayInput,
+): TableLifetime {
+  const supersessions = published
+    .filter(({ supersededPaths }) => supersededPaths.includes(path))
+    .map((successor) => ({
+      effectiveTo: shiftDate(successor.effectiveFrom, -1),
+      endedByPath: successor.path,
+    }))
+  const ending = selectEarliestEnding([
+    ...supersessions,
+    { effectiveTo: validUntil, endedByPath: null },
+  ])
+  return { principalPath: path, effectiveFrom, ...ending }
+}
+
+/** Returns the Central Tax notification that an Integrated Tax one stands in for, or else `path` itself. */
+function getCentralPath(path: string): string {
+  return path.replace('/integrated-tax-rate/', '/central-tax-rate/')
+}
+
+/** An Integrated Tax twin counts only while its Central Tax notification is not published. */
+function resolveTwins(input: ReplayInput): ReplayInput {
+  const publishedPaths = new Set(input.published.map(({ path }) => path))
+  const coveredPaths = new Set([...publishedPaths].map(getCentralPath))
+  const isUncovered = ({ path }: { path: string }) =>
+    !coveredPaths.has(getCentralPath(path))
+  return {
+    ...input,
+    published: input.published.filter(
+      ({ path }) =>
+        path === getCentralPath(path) ||
+        !publishedPaths.has(getCentralPath(path)),
+    ),
+    drafts: input.drafts.filter(isUncovered),
+    unreadNotifications: input.unreadNotifications
+      .filter(isUncovered)
+      .filter(({ path }) => !input.drafts.some((draft) => draft.path === path)),
+  }
+}
+
+/** Adds the notifications that a closing note names as the previous amendment, but that the library lacks. */
+function addMissingPredecessors(input: ReplayInput): ReplayInput {
+  const knownPaths = new Set(
+    [...input.published, ...input.drafts, ...input.unreadNotifications].map(
+      ({ path }) => getCentralPath(path),
+    ),
+  )
+  const predecessors = new Map<string, UnreadNotification>()
+  for (const { previousAmendmentPath: path, instructions } of input.published) {
+    const targetPaths = instructions.map(({ targetPath }) => targetPath)
+    if (
+      !path ||
+      knownPaths.has(getCentralPath(path)) ||
+      targetPaths.length === 0
+    )
+      continue
+    // Only its year is known, so the doubt starts with that year.
+    const issuedOn = `${path.split('/').at(-2)}-01-01`
+    targetPaths.push(...(predecessors.get(path)?.targetPaths ?? []))
+    predecessors.set(path, { path, issuedOn, targetPaths, reason: 'not_held' })
+  }
+  return {
+    ...input,
+    unreadNotifications: [
+      ...input.unreadNotifications,
+      ...predecessors.values(),
+    ],
+  }
+}
+
+function describeDraftTable(
+  draft: RateInstrument,
+): Array<UnappliedInstruction> {
+  const { versions } = replayPrincipal(draft, {
+    ...NO_OTHER_INPUT,
+    published: [draft],
+  })
+  if (!draft.table) return []
+  const codes = [...new Set(versions.flatMap((version) => version.codes))]
+  return [
+    {
+      ...describeNotification({ ...draft, reason: 'draft' }),
+      effectiveFrom: draft.effectiveFrom,
+      effectiveTo: draft.validUntil,
+      kind: versions[0]?.kind ?? null,
+      scope:
+        draft.tableFaults.length > 0
+          ? UNKNOWN_SCOPE
+          : { schedule: null, serials: [], codes },
+    },
+  ]
+}
+
+/** A listed rate notification whose subject names no target may set a rate for anything. */
+function listUntargetedNotifications({
+  published,
+  unreadNotifications,
+}: ReplayInput): Array<UnappliedInstruction> {
+  return unreadNotifications
+    .filter(
+      ({ targetPaths, reason }) =>
+        targetPaths.length === 0 && reason === 'not_held',
+    )
+    .filter(({ issuedOn }) =>
+      published.some((each) => each.table && each.issuedOn <= issuedOn),
+    )
+    .map(describeNotification)
+}
+
+function describeNotification({
+  path,
+  issuedOn,
+  reason,
+}: Omit<UnreadNotification, 'targetPaths'>): UnappliedInstruction {
+  return {
+    sourcePath: path,
+    targetPath: path,
+    clause: '',
+    text: '',
+    reason,
+    cause: null,
+    kind: null,
+    scope: UNKNOWN_SCOPE,
+    effectiveFrom: issuedOn,
+    effectiveTo: null,
+  }
+}

@@ -1,0 +1,80 @@
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
+import type {
+  EntryRestatement,
+  UnappliedReason,
+} from '@kardhara/core/rates/rate-review.ts'
+import type {
+  CodeKind,
+  Period,
+  RateEntry,
+} from '@kardhara/core/rates/rate-version.ts'
+import type { RateInstrument } from '../rate-instrument.ts'
+import type { InstructionScope, RateInstruction } from '../table-kind.ts'
+
+export interface InstructionKey {
+  sourcePath: string
+  targetPath: string
+  /** Empty for a whole notification. */
+  clause: string
+}
+
+/** An editor's reading of an instruction. With no restatements, it changes no entry. */
+export interface Settlement extends InstructionKey {
+  effectiveFrom: IsoDate
+  restatements: Array<EntryRestatement>
+}
+
+/** A rate notification that the library knows of, but has not read from a file. */
+export interface UnreadNotification {
+  path: string
+  issuedOn: IsoDate
+  /** The notifications that it is known to amend, supersede or rescind. */
+  targetPaths: Array<string>
+  reason: Extract<UnappliedReason, 'not_held' | 'draft' | 'listed_corrigendum'>
+}
+
+export interface ReplayInput {
+  published: ReadonlyArray<RateInstrument>
+  drafts: ReadonlyArray<RateInstrument>
+  unreadNotifications: ReadonlyArray<UnreadNotification>
+  settlements: ReadonlyArray<Settlement>
+}
+
+/** An instruction in its place in the chain of one table. */
+export interface ScheduledInstruction<TEdit>
+  extends RateInstruction<TEdit>, InstructionKey {
+  issuedOn: IsoDate
+  effectiveFrom: IsoDate
+  /** Why `edits` is null, if it is. */
+  reason: UnappliedReason
+  /** Takes the place of `edits`. */
+  restatements?: Array<EntryRestatement>
+}
+
+export interface ReplayedVersion extends RateEntry, Period {
+  principalPath: string
+  sourcePath: string
+  /** The notification that omitted the entry or ended its table. */
+  endedByPath: string | null
+}
+
+/** Its period is the one in which answers may be wrong. */
+export interface UnappliedInstruction extends InstructionKey, Period {
+  text: string
+  reason: UnappliedReason
+  cause: string | null
+  /** Null when not even the target is known. */
+  kind: CodeKind | null
+  scope: InstructionScope
+}
+
+export interface ReplayResult {
+  versions: Array<ReplayedVersion>
+  unapplied: Array<UnappliedInstruction>
+}
+
+export const UNKNOWN_SCOPE: InstructionScope = {
+  schedule: null,
+  serials: null,
+  codes: [],
+}

@@ -2,6 +2,7 @@ import tailwindcss from '@tailwindcss/vite'
 import { tanstackStart } from '@tanstack/react-start/plugin/vite'
 import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
+import { createServiceWorkerPlugin } from './src/features/offline/service-worker-plugin.ts'
 
 export default defineConfig({
   plugins: [
@@ -14,6 +15,7 @@ export default defineConfig({
       },
     }),
     react(),
+    createServiceWorkerPlugin(),
   ],
   // Inlined fonts would be downloaded with the stylesheet whether or not a page uses them.
   build: { assetsInlineLimit: 0 },

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import type { AppClient } from '@kardhara/client/app-client.ts'
 import type { QueryParams } from '#/components/data/query-params.ts'
 import { AccountEffects } from '#/features/account/components/account-effects.tsx'
+import { ServiceWorkerRegistration } from '#/features/offline/components/service-worker-registration.tsx'
 import { AppShell } from '#/features/shell/components/app-shell.tsx'
 import { AppearanceSync } from '#/features/shell/components/appearance-sync.tsx'
 import stylesheetUrl from '#/styles/main.css?url'
@@ -47,6 +48,7 @@ function RootDocument({ children }: { children: ReactNode }) {
         <AppearanceSync />
         <AccountEffects />
         <AppShell>{children}</AppShell>
+        <ServiceWorkerRegistration />
         <Scripts />
       </body>
     </html>

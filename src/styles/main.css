@@ -9,6 +9,7 @@
 @import '@fontsource/jetbrains-mono/latin-500.css';
 @import './motion.css';
 @import './base.css';
+@import './list-table.css';
 @import './reader.css';
 
 @theme {

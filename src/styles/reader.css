@@ -4,18 +4,6 @@
     --law-font: var(--font-serif);
   }
 
-  :root[data-text-size='small'] {
-    --law-scale: 0.89;
-  }
-
-  :root[data-text-size='large'] {
-    --law-scale: 1.14;
-  }
-
-  :root[data-text-size='largest'] {
-    --law-scale: 1.3;
-  }
-
   :root[data-typeface='sans'] {
     --law-font: var(--font-sans);
   }

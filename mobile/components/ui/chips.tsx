@@ -16,7 +16,7 @@ interface ChipProps {
   onPress: () => void
   isSelected?: boolean
   trailingIcon?: LucideIcon
-  role?: 'button' | 'tab'
+  role?: 'button' | 'tab' | 'link'
   'aria-label'?: string
 }
 

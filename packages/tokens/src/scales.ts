@@ -40,3 +40,11 @@ export const PHONE_SCALES = {
   },
   radius: { control: 12, card: 12, summary: 18, sheet: 28 },
 } satisfies Scales
+
+/** Multiplies the `law` text style for each size that the reader offers. */
+export const LAW_TEXT_SCALES = {
+  small: 0.89,
+  medium: 1,
+  large: 1.14,
+  largest: 1.3,
+}

@@ -15,6 +15,9 @@ interface ResourceRowProps extends Omit<ComponentProps<'div'>, 'resource'> {
   path?: string
   /** Replaces the type badge, in a list whose rows all have one type. */
   badgeLabel?: string
+  /** Replaces `resource.title`, as when words are highlighted. */
+  titleContent?: ReactNode
+  extraBadge?: ReactNode
   /** Controls at the end of the row, outside its link. */
   actions?: ReactNode
 }
@@ -24,6 +27,8 @@ export function ResourceRow({
   resource,
   path = resource.path,
   badgeLabel,
+  titleContent = resource.title,
+  extraBadge,
   actions,
   className,
   children,
@@ -55,8 +60,9 @@ export function ResourceRow({
             </span>
           )}
           <StatusBadge status={resource.displayStatus} />
+          {extraBadge}
         </span>
-        <span className="line-clamp-2 font-medium">{resource.title}</span>
+        <span className="line-clamp-2 font-medium">{titleContent}</span>
         {children}
         {byline && (
           <span className="truncate text-xs text-muted">{byline}</span>

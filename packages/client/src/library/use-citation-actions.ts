@@ -57,9 +57,7 @@ export function useCitationActions(resource: ResourceDetail, clause?: Clause) {
   const createAction = (name: keyof typeof handlers) => ({
     label: t(`actions.${name}`),
     run: () =>
-      void handlers[name]().catch(() =>
-        platform.showToast(t('actions.failed')),
-      ),
+      handlers[name]().catch(() => platform.showToast(t('actions.failed'))),
   })
 
   return {

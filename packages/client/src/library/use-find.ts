@@ -5,11 +5,15 @@ import type { ReaderRow } from './reader-rows.ts'
 
 export const MAX_FIND_LENGTH = 100
 const MIN_FIND_LENGTH = 2
+/** Cannot be typed, so no match spans two cells. */
+const CELL_SEPARATOR = '\0'
 
 export interface FindMatch {
   rowIndex: number
   /** The position among the matches of that row. */
   matchIndex: number
+  /** How far through the row the match lies, from 0 to 1. */
+  offsetRatio: number
 }
 
 /** Builds a literal pattern that ignores case and the style of quotes, and treats a hyphen as a space. */
@@ -28,11 +32,15 @@ export function listFindMatches(
   pattern: RegExp | null,
 ): Array<FindMatch> {
   if (!pattern) return []
-  return rows.flatMap(({ block }, rowIndex) =>
-    (block.kind === 'table' ? block.rows.flat() : [block.text])
-      .flatMap((text) => findMatches(text, pattern))
-      .map((_match, matchIndex) => ({ rowIndex, matchIndex })),
-  )
+  return rows.flatMap(({ block }, rowIndex) => {
+    const texts = block.kind === 'table' ? block.rows.flat() : [block.text]
+    const rowText = texts.join(CELL_SEPARATOR)
+    return findMatches(rowText, pattern).map(({ start }, matchIndex) => ({
+      rowIndex,
+      matchIndex,
+      offsetRatio: start / rowText.length,
+    }))
+  })
 }
 
 /** Find within the open text. */

@@ -12,6 +12,7 @@ import { buildReaderText } from './reader-rows.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type { ApiOutputs } from '../api/trpc.ts'
+import type { EditionComparison } from './edition-comparison.ts'
 import type { ReaderNotice, ReaderTranslator } from './status-notices.ts'
 
 type Edition = ApiOutputs['library']['edition']
@@ -114,6 +115,21 @@ export function useEdition(resource: ResourceDetail, editionDate: IsoDate) {
   return useScreenState({ ...query, data })
 }
 
+function listChangeBadges(
+  { removedCount, addedCount }: Omit<EditionComparison, 'paragraphs'>,
+  t: ReaderTranslator,
+) {
+  if (removedCount + addedCount === 0)
+    return [{ tone: 'neutral', label: t('history.identical') }] as const
+  return [
+    {
+      tone: 'danger',
+      label: t('history.wordsRemoved', { count: removedCount }),
+    },
+    { tone: 'success', label: t('history.wordsAdded', { count: addedCount }) },
+  ] as const
+}
+
 /** Compares two editions, always from the earlier to the later. */
 export function useEditionComparison(
   path: string,
@@ -134,11 +150,14 @@ export function useEditionComparison(
 
   const data = useMemo(() => {
     if (!earlier || !later) return undefined
-    const comparison = compareEditions(earlier.blocks, later.blocks)
+    const { paragraphs, ...counts } = compareEditions(
+      earlier.blocks,
+      later.blocks,
+    )
     return {
-      ...comparison,
-      isIdentical: comparison.addedCount + comparison.removedCount === 0,
-      period: t('history.period', {
+      paragraphs,
+      badges: listChangeBadges(counts, t),
+      method: t('history.method', {
         from: formatDate(earlier.editionDate),
         to: formatDate(later.editionDate),
       }),

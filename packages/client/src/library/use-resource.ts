@@ -24,8 +24,8 @@ export function buildResourcePath(
   return `/${parts.filter(Boolean).join('/')}`.toLowerCase()
 }
 
-export function useResource(path: string, options?: { retryOnMount: boolean }) {
-  const query = useQuery(useTRPC().library.read.queryOptions({ path }, options))
+export function useResource(path: string) {
+  const query = useQuery(useTRPC().library.read.queryOptions({ path }))
   return useScreenState(query)
 }
 

@@ -2,13 +2,18 @@ import { useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { formatDate } from '@kardhara/core/format/dates.ts'
-import { STATUTES } from '@kardhara/core/library/statutes.ts'
+import { STATUTES, findStatute } from '@kardhara/core/library/statutes.ts'
+import { isOfflineError } from '../api/api-errors.ts'
 import { useAppClient } from '../app-context.ts'
+import { useSavedResources } from '../offline/use-saved-resources.ts'
 import { useScreenState } from '../state/screen-state.ts'
 import { useDebouncedValue } from '../state/use-debounced-value.ts'
 import { usePagedQuery } from '../state/use-paged-query.ts'
 import { buildSearchRows, buildTreeRows } from './outline-rows.ts'
-import type { OutlineChapter } from '@kardhara/core/library/resource-detail.ts'
+import type {
+  OutlineChapter,
+  StatuteOutline,
+} from '@kardhara/core/library/resource-detail.ts'
 import type { Statute } from '@kardhara/core/library/statutes.ts'
 import type { ScreenState } from '../state/screen-state.ts'
 import type { OutlineRow } from './outline-rows.ts'
@@ -33,6 +38,31 @@ function useSearchWithin({ path: within }: Statute, query: string) {
     },
     enabled: query !== '',
   })
+}
+
+/** Offline, the outline is one chapter of the provisions that are saved on the device. */
+function useOutlineQuery(statute: Statute) {
+  const { t } = useTranslation(['reader', 'common'])
+  const query = useQuery(
+    useAppClient().trpc.library.outline.queryOptions({ path: statute.path }),
+  )
+  const savedState = useSavedResources({
+    isEnabled: !query.data && isOfflineError(query.error),
+  })
+  const provisions = (savedState.status === 'ready' ? savedState.data : [])
+    .filter((resource) => findStatute(resource.path)?.path === statute.path)
+    .map((resource) => ({ ...resource, clauses: [] }))
+  const savedOutline: StatuteOutline = {
+    editionDate: null,
+    chapters: [
+      {
+        label: t('common:offline.title'),
+        title: t('browser.saved'),
+        provisions,
+      },
+    ],
+  }
+  return { ...query, data: provisions.length > 0 ? savedOutline : query.data }
 }
 
 /** The chapter of `currentPath`, or else the first one, starts expanded. */
@@ -71,9 +101,7 @@ export function useStatuteOutline(
   currentPath?: string,
 ) {
   const { t } = useTranslation('reader')
-  const outlineQuery = useQuery(
-    useAppClient().trpc.library.outline.queryOptions({ path: statute.path }),
-  )
+  const outlineQuery = useOutlineQuery(statute)
   const { chapters = [], editionDate } = outlineQuery.data ?? {}
   const { expandedKeys, areAllExpanded, ...toggles } = useExpandedKeys(
     chapters,

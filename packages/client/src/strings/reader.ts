@@ -138,11 +138,9 @@ export const readerStrings = {
     notHeld: 'Known only by citation',
   },
   browser: {
-    acts: 'Acts',
-    actsDescription:
-      'The central GST Acts and the CGST Rules, with the source of every amendment.',
     picker: 'Act or Rules',
     contents: 'Contents',
+    saved: 'Opened earlier on this device',
     search: 'Search the {{statute}}',
     noMatches: 'Nothing in the {{statute}} matches',
     searchLibrary: 'Search the whole library',
@@ -151,8 +149,6 @@ export const readerStrings = {
     expandAll: 'Expand all',
     collapseAll: 'Collapse all',
     titlesOnly: "The text couldn't be searched, so these match by title only.",
-    matchCount_one: '{{count}} match',
-    matchCount_other: '{{count}} matches',
   },
   history: {
     heading: 'History',
@@ -163,7 +159,6 @@ export const readerStrings = {
     noAmendments: 'No amendment is recorded for this provision',
     undated: 'Date not given',
     citation: '{{citation}} (as amended up to {{date}})',
-    period: 'From {{from}} to {{to}}',
     edition: 'Edition',
     latestEdition: '{{date}} (latest)',
     oldEdition: 'This is not the current text',
@@ -172,14 +167,17 @@ export const readerStrings = {
       'The library holds one edition of this provision, so there is nothing to compare',
     from: 'Earlier edition',
     to: 'Later edition',
-    removed: 'Removed',
-    added: 'Added',
+    spoken: {
+      removed: 'Removed: {{text}}. End of change.',
+      added: 'Added: {{text}}. End of change.',
+    },
     wordsRemoved_one: '{{count, number}} word removed',
     wordsRemoved_other: '{{count, number}} words removed',
     wordsAdded_one: '{{count, number}} word added',
     wordsAdded_other: '{{count, number}} words added',
     identical: 'The wording is the same in both editions',
-    method: 'Spacing, capitals and punctuation are ignored.',
+    method:
+      'Changes from {{from}} to {{to}}. Spacing, capitals and punctuation are ignored.',
     lostTextWarning:
       'The edition of {{date}} has lost some text with no note of omission, so not every difference below is an amendment.',
   },

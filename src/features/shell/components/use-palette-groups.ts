@@ -1,7 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
-import { CornerDownRight, FileText, Search } from 'lucide-react'
+import { Clock, CornerDownRight, FileText, Search } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useTRPC } from '@kardhara/client/api/trpc.ts'
+import { useSavedResources } from '@kardhara/client/offline/use-saved-resources.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { useDebouncedValue } from '@kardhara/client/state/use-debounced-value.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
@@ -27,6 +28,7 @@ interface PaletteItem {
 }
 
 const SUGGEST_DELAY_MS = 80
+const RECENT_COUNT = 5
 
 function buildResourceItem(
   resource: ResourceSummary,
@@ -53,6 +55,9 @@ export function usePaletteGroups(query: string) {
     ),
   )
   const results = suggestions.data?.results ?? []
+  const savedState = useSavedResources({ isEnabled: query === '' })
+  const recentResources =
+    savedState.status === 'ready' ? savedState.data.slice(0, RECENT_COUNT) : []
 
   const pageItems = [
     ...DESTINATION_GROUPS.flatMap((group) => group.destinations),
@@ -78,6 +83,14 @@ export function usePaletteGroups(query: string) {
         .map((result) =>
           buildResourceItem(result, getResultHref(result), CornerDownRight),
         ),
+    },
+    {
+      heading: t('palette.recent'),
+      // A saved status may be out of date, so none is shown.
+      items: recentResources.map((resource) => ({
+        ...buildResourceItem(resource, resource.path, Clock),
+        status: undefined,
+      })),
     },
     { heading: t('palette.pages'), items: pageItems },
     { heading: t('nav.search'), items: query ? [searchItem] : [] },

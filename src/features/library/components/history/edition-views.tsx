@@ -148,31 +148,15 @@ export function EditionComparisonView({
       </div>
       <Card className={SHEET_CLASSES}>
         <ScreenStateView state={state} loading={<SkeletonLines />}>
-          {({
-            period,
-            isIdentical,
-            removedCount,
-            addedCount,
-            notices,
-            paragraphs,
-          }) => (
+          {({ badges, method, notices, paragraphs }) => (
             <>
               <div className="flex flex-wrap items-center gap-2 border-b pb-4">
-                <h2 className="mr-auto text-base font-semibold">{period}</h2>
-                {isIdentical && <Badge>{t('history.identical')}</Badge>}
-                {removedCount > 0 && (
-                  <Badge tone="danger">
-                    {t('history.wordsRemoved', { count: removedCount })}
+                {badges.map(({ tone, label }) => (
+                  <Badge key={label} tone={tone}>
+                    {label}
                   </Badge>
-                )}
-                {addedCount > 0 && (
-                  <Badge tone="success">
-                    {t('history.wordsAdded', { count: addedCount })}
-                  </Badge>
-                )}
-                <p className="w-full text-xs text-muted">
-                  {t('history.method')}
-                </p>
+                ))}
+                <p className="w-full text-muted">{method}</p>
               </div>
               <ReaderNotices notices={notices} />
               <ComparedText paragraphs={paragraphs} />

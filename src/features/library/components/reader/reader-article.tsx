@@ -14,6 +14,8 @@ import type { ReaderTab } from '@kardhara/client/library/use-reader-tabs.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { cn } from '#/components/ui/class-names.ts'
+import { SavedCopyNotice } from '#/features/offline/components/saved-copy-notice.tsx'
+import { RateTableOnDate } from '#/features/rates/components/rate-table-on-date.tsx'
 
 /** The tab lives in the address, so that Back returns to it. Beside the text, the rail always shows one. */
 function useSelectedTab(resource: ResourceDetail) {
@@ -67,6 +69,10 @@ export function ReaderArticle({
           find.isOpen && 'mt-12',
         )}
       >
+        <SavedCopyNotice
+          procedure="library.read"
+          input={{ path: resource.path }}
+        />
         <ResourceHeader resource={resource} />
         <RelatedPanel
           resource={resource}
@@ -87,6 +93,7 @@ export function ReaderArticle({
               currentPath={resource.path}
             />
           )}
+          <RateTableOnDate path={resource.path} />
           <ResourceText resource={resource} text={text} find={find} />
           <ResourceSource resource={resource} />
           <NeighbourLinks resource={resource} />

@@ -33,11 +33,11 @@ function LinkList({ links }: { links: Array<NoticeLink> }) {
 export function ReaderNotices({ notices }: { notices: Array<ReaderNotice> }) {
   const { t } = useTranslation('reader')
 
-  return notices.map(({ tone, title, body, links }) => {
+  return notices.map(({ tone, title, body, links }, noticeIndex) => {
     const foldedLinks = links.slice(VISIBLE_LINK_COUNT)
     return (
       <Notice
-        key={title}
+        key={noticeIndex}
         role="note"
         aria-label={title}
         tone={tone}

@@ -98,7 +98,7 @@ function ClausePopover({
           type="button"
           className="menu-item"
           onClick={() => {
-            run()
+            void run()
             popoverProps.onClose()
           }}
         >

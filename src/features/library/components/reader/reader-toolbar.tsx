@@ -21,6 +21,7 @@ import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { IconButton } from '#/components/ui/button.tsx'
 import { Input } from '#/components/ui/input.tsx'
 import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
+import { BookmarkButton } from '#/features/bookmarks/components/bookmark-button.tsx'
 
 const AppearancePopover = createLazyOverlay(
   async () => (await import('./reader-popovers.tsx')).AppearancePopover,
@@ -143,6 +144,7 @@ export function ReaderToolbar({
         icon={Share2}
         onClick={shareLink.run}
       />
+      <BookmarkButton resource={resource} />
       {find.isOpen && <FindBar find={find} onClose={closeFind} />}
       {appearanceAnchor && (
         <AppearancePopover

@@ -38,7 +38,7 @@ export function ResourceRoute({
   path,
   page: ResourcePage,
 }: ResourceRouteProps) {
-  const state = useResource(path, { retryOnMount: false })
+  const state = useResource(path)
   if (state.status === 'ready') return <ResourcePage resource={state.data} />
   if (isResourceMissing(state)) return <NotFoundPage />
 

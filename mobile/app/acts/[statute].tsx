@@ -1,0 +1,1 @@
+export { ActBrowserScreen as default } from '@/features/library/browser/statute-browser-screen.tsx'

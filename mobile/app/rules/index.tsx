@@ -1,0 +1,1 @@
+export { RuleBrowserScreen as default } from '@/features/library/browser/statute-browser-screen.tsx'

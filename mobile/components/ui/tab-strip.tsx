@@ -1,0 +1,83 @@
+import { useRef } from 'react'
+import { ScrollView } from 'react-native'
+import { Pressable, View } from 'react-native-css/components'
+import { cn } from './class-names.ts'
+import { Text } from './text.tsx'
+import type { ReactNode } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+import type { Option } from './chips.tsx'
+
+/** Leaves part of the previous tab in view, as a hint that the strip scrolls. */
+const SELECTED_TAB_INSET = 72
+
+interface TabStripProps<TValue> {
+  label: string
+  options: ReadonlyArray<Option<TValue>>
+  value: TValue
+  onChange: (value: TValue) => void
+  /** A control pinned at the end of the strip. */
+  trailing?: ReactNode
+}
+
+/** Underlined tabs that scroll sideways. */
+export function TabStrip<TValue extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  trailing,
+}: TabStripProps<TValue>) {
+  const scrollRef = useRef<ScrollView>(null)
+
+  function revealTab({ nativeEvent }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - SELECTED_TAB_INSET),
+      animated: false,
+    })
+  }
+
+  return (
+    <View className="flex-row items-center border-b border-line bg-canvas pr-1.5">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+      >
+        <View role="tablist" aria-label={label} className="flex-row px-1">
+          {options.map((option) => {
+            const isSelected = option.value === value
+            return (
+              <Pressable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                onLayout={isSelected ? revealTab : undefined}
+                onPress={() => onChange(option.value)}
+                className={cn(
+                  'min-h-11 justify-center border-b-2 px-3 active:opacity-60',
+                  isSelected ? 'border-accent' : 'border-canvas',
+                )}
+              >
+                <Text
+                  variant="label"
+                  maxFontSizeMultiplier={1.4}
+                  className={isSelected ? 'text-accent' : 'text-muted'}
+                >
+                  {option.label}
+                  {option.count !== undefined && (
+                    <Text
+                      variant="inline"
+                      maxFontSizeMultiplier={1.4}
+                      className="font-sans text-[12px]"
+                    >{` ${option.count}`}</Text>
+                  )}
+                </Text>
+              </Pressable>
+            )
+          })}
+        </View>
+      </ScrollView>
+      {trailing}
+    </View>
+  )
+}

@@ -1,0 +1,50 @@
+import { Fragment } from 'react'
+import { cn } from '@/components/ui/class-names.ts'
+import { Text } from '@/components/ui/text.tsx'
+import type { TextRun } from '@kardhara/client/library/text-segments.ts'
+
+interface TextRunsProps {
+  runs: Array<TextRun>
+  activeMatchIndex?: number
+  openingClassName?: string
+  onOpenCitation?: (path: string) => void
+}
+
+/** The spans of one paragraph or cell, for use inside a `Text`. */
+export function TextRuns({
+  runs,
+  activeMatchIndex,
+  openingClassName,
+  onOpenCitation,
+}: TextRunsProps) {
+  return runs.map(({ path, segments }, runIndex) => {
+    const spans = segments.map(
+      ({ text, isOpening, matchIndex }, segmentIndex) => {
+        const className = cn(
+          isOpening && openingClassName,
+          matchIndex !== null && 'bg-warning-tint',
+          matchIndex === activeMatchIndex && 'bg-accent text-inverse',
+        )
+        return className ? (
+          <Text key={segmentIndex} variant="inline" className={className}>
+            {text}
+          </Text>
+        ) : (
+          text
+        )
+      },
+    )
+    if (!path) return <Fragment key={runIndex}>{spans}</Fragment>
+    return (
+      <Text
+        key={runIndex}
+        variant="inline"
+        role="link"
+        className="text-accent underline"
+        onPress={() => onOpenCitation?.(path)}
+      >
+        {spans}
+      </Text>
+    )
+  })
+}

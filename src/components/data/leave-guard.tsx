@@ -1,0 +1,32 @@
+import { useBlocker } from '@tanstack/react-router'
+import { useTranslation } from 'react-i18next'
+import { ConfirmDialog } from '../ui/dialog.tsx'
+import type { ShouldBlockFn } from '@tanstack/react-router'
+
+const isLeavingPage: ShouldBlockFn = ({ current, next }) =>
+  current.pathname !== next.pathname
+
+/** While `isActive`, asks before a navigation or reload would discard unsaved text. */
+export function LeaveGuard({ isActive }: { isActive: boolean }) {
+  const { t } = useTranslation('discussions')
+  const blocker = useBlocker({
+    shouldBlockFn: isLeavingPage,
+    disabled: !isActive,
+    withResolver: true,
+  })
+  if (blocker.status !== 'blocked') return null
+
+  return (
+    <ConfirmDialog
+      isOpen
+      isDestructive
+      title={t('leave.title')}
+      confirmLabel={t('leave.confirm')}
+      cancelLabel={t('leave.cancel')}
+      onConfirm={blocker.proceed}
+      onClose={blocker.reset}
+    >
+      <p className="text-muted">{t('leave.message')}</p>
+    </ConfirmDialog>
+  )
+}

@@ -4,6 +4,10 @@ import { Platform } from 'react-native'
 import { createPhonePlatform } from '@/platform/phone-platform.ts'
 import { registerApp } from '@/register-app.tsx'
 import { browserAdapters } from './browser-adapters.ts'
+import {
+  createDevicePushStandIn,
+  createPreviewPushStandIn,
+} from './push-stand-in.ts'
 
 declare global {
   /** Browser tests set this to run one bundle against several servers. */
@@ -25,5 +29,8 @@ const serverUrl = getServerUrl()
 registerApp({
   ...createPhonePlatform(serverUrl),
   ...(Platform.OS === 'web' && browserAdapters),
-  push: {} as never,
+  push:
+    Platform.OS === 'web'
+      ? createPreviewPushStandIn(serverUrl)
+      : createDevicePushStandIn(serverUrl),
 })

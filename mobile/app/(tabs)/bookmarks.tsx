@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/more-screen.tsx'
+export { BookmarksScreen as default } from '@/features/bookmarks/bookmarks-screen.tsx'

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/more-screen.tsx'
+export { HomeScreen as default } from '@/features/home/home-screen.tsx'

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/more-screen.tsx'
+export { SearchScreen as default } from '@/features/search/search-screen.tsx'

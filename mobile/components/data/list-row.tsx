@@ -41,7 +41,11 @@ export function ListRow({
     >
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'muted'} />}
       <View className="flex-1">
-        <Text variant="label" className={cn(isDestructive && 'text-danger')}>
+        <Text
+          variant="label"
+          numberOfLines={3}
+          className={cn(isDestructive && 'text-danger')}
+        >
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

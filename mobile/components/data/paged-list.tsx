@@ -1,11 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
-import { useQueryClient } from '@tanstack/react-query'
-import { useTransition } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
 import { Button } from '@/components/ui/button.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
 import { StatePlaceholder } from './screen-state-view.tsx'
+import { usePullToRefresh } from './use-pull-to-refresh.ts'
 import type { ScreenState } from '@kardhara/client/state/screen-state.ts'
 import type { ReactNode } from 'react'
 
@@ -21,6 +20,8 @@ interface PagedListProps<TItem> {
   isLoadingMore?: boolean
   loadMore?: () => void
   loadMoreError?: string | null
+  /** Called on pull to refresh, for rows that do not come from a query. */
+  onRefresh?: () => void
 }
 
 /** The bottom padding clears a floating button. */
@@ -38,10 +39,10 @@ export function PagedList<TItem>({
   isLoadingMore,
   loadMore,
   loadMoreError,
+  onRefresh,
 }: PagedListProps<TItem>) {
   const { t } = useTranslation()
-  const queryClient = useQueryClient()
-  const [isRefreshing, startRefresh] = useTransition()
+  const refreshProps = usePullToRefresh(onRefresh)
   const isReady = state.status === 'ready'
   return (
     <FlashList
@@ -54,10 +55,7 @@ export function PagedList<TItem>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshing={isRefreshing}
-      onRefresh={() =>
-        startRefresh(() => queryClient.refetchQueries({ type: 'active' }))
-      }
+      {...refreshProps}
       ListHeaderComponent={
         <View className={header ? 'gap-2 py-2' : 'h-2'}>{header}</View>
       }

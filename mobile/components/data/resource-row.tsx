@@ -17,6 +17,7 @@ interface ResourceRowProps {
   title?: ReactNode
   /** For a list whose rows all have the same type. */
   isTypeHidden?: boolean
+  extraBadge?: ReactNode
   /** Replaces opening the resource. */
   onPress?: () => void
   /** Controls at the end of the row, outside its link. */
@@ -30,6 +31,7 @@ export function ResourceRow({
   path = resource.path,
   title = resource.title,
   isTypeHidden = false,
+  extraBadge,
   onPress = () => openPath(path),
   actions,
   children,
@@ -61,6 +63,7 @@ export function ResourceRow({
               </Text>
             ) : null}
             <StatusBadge status={resource.displayStatus} />
+            {extraBadge}
           </View>
         )}
         <Text variant="label" numberOfLines={isTypeHidden ? 3 : 2}>

@@ -1,11 +1,13 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import { useTranslation } from 'react-i18next'
+import { RefreshControl } from 'react-native'
 import {
   KeyboardAvoidingView,
   ScrollView,
   View,
 } from 'react-native-css/components'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { usePullToRefresh } from '@/components/data/use-pull-to-refresh.ts'
 import { cn } from '@/components/ui/class-names.ts'
 import { IconButton } from '@/components/ui/icon-button.tsx'
 import { Text } from '@/components/ui/text.tsx'
@@ -22,6 +24,7 @@ interface ScreenProps {
   headerActions?: ReactNode
   /** False when the body is a list that scrolls by itself. The body then has no gutters. */
   isScrollable?: boolean
+  isRefreshable?: boolean
   contentClassName?: string
   /** Pinned above the keyboard and the home indicator. */
   footer?: ReactNode
@@ -35,6 +38,7 @@ export function Screen({
   isTab = false,
   headerActions,
   isScrollable = true,
+  isRefreshable = false,
   contentClassName,
   footer,
   floatingButton,
@@ -42,6 +46,7 @@ export function Screen({
 }: ScreenProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  const refreshProps = usePullToRefresh()
   return (
     <View
       className="flex-1 bg-canvas"
@@ -89,6 +94,9 @@ export function Screen({
           {isScrollable ? (
             <ScrollView
               keyboardShouldPersistTaps="handled"
+              refreshControl={
+                isRefreshable ? <RefreshControl {...refreshProps} /> : undefined
+              }
               contentContainerClassName={cn(
                 'gap-4 px-4 pt-2',
                 floatingButton ? 'pb-24' : 'pb-8',

@@ -15,6 +15,8 @@ interface NoticeProps {
   message?: string
   role?: 'alert' | 'status' | 'note'
   className?: string
+  /** An icon button at the end of the notice. */
+  action?: ReactNode
   /** Links or buttons below the message. */
   children?: ReactNode
 }
@@ -26,6 +28,7 @@ export function Notice({
   message,
   role = 'note',
   className,
+  action,
   children,
 }: NoticeProps) {
   const defaultIcon =
@@ -60,6 +63,7 @@ export function Notice({
         {message ? <Text className="text-sm">{message}</Text> : null}
         {children}
       </View>
+      {action ? <View className="-m-2 self-center">{action}</View> : null}
     </View>
   )
 }

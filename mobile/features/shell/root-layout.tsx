@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { ToastHost } from '@/components/ui/toast.tsx'
+import { AccountEffects } from '@/features/account/account-effects.tsx'
 import { ThemeProvider } from '@/theme/theme-provider.tsx'
 
 export function RootLayout() {
@@ -8,6 +9,7 @@ export function RootLayout() {
     <GestureHandlerRootView>
       <ThemeProvider>
         <Stack screenOptions={{ headerShown: false }} />
+        <AccountEffects />
         <ToastHost />
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { TRPCProvider } from './api/trpc.ts'
 import { AppClientContext } from './app-context.ts'
+import { startBackgroundSync } from './offline/background-sync.ts'
 import type { ReactNode } from 'react'
 import type { AppClient } from './app-client.ts'
 
@@ -17,6 +18,7 @@ export function AppClientProvider({
     () => onlineManager.setEventListener(client.platform.network.subscribe),
     [client],
   )
+  useEffect(() => startBackgroundSync(client), [client])
 
   return (
     <AppClientContext value={client}>

@@ -1,21 +1,34 @@
+import { systemClock } from '@kardhara/core/ports/clock.ts'
 import { QueryClient } from '@tanstack/react-query'
 import { createTRPCClient } from '@trpc/client'
 import { createTRPCOptionsProxy } from '@trpc/tanstack-react-query'
 import { createSessionStore } from './api/session-store.ts'
+import { createOfflineCache } from './offline/offline-cache.ts'
+import { createOfflineLink } from './offline/offline-link.ts'
+import { createObservableStore } from './state/observable-store.ts'
 import { createI18n } from './strings/i18n.ts'
+import type { Clock } from '@kardhara/core/ports/clock.ts'
 import type { SessionStore } from './api/session-store.ts'
 import type { ApiLink, AppRouter } from './api/trpc.ts'
+import type { ServedCopies } from './offline/offline-link.ts'
 import type { Platform } from './platform/platform.ts'
 
 const STALE_TIME_MS = 15_000
+/** A screen does not repeat a call that its route loader just failed, which would double the timeout. */
+const RECENT_FAILURE_MS = 1_000
 
 export interface AppClientOptions {
   platform: Platform
   createLink: (session: SessionStore) => ApiLink
+  clock?: Clock
 }
 
 /** Builds what the screens of one running app share. The website's server builds one a request. */
-export function createAppClient({ platform, createLink }: AppClientOptions) {
+export function createAppClient({
+  platform,
+  createLink,
+  clock = systemClock,
+}: AppClientOptions) {
   const session = createSessionStore(platform)
   const queryClient = new QueryClient({
     defaultOptions: {
@@ -23,14 +36,18 @@ export function createAppClient({ platform, createLink }: AppClientOptions) {
       queries: {
         networkMode: 'always',
         retry: false,
+        retryOnMount: ({ state }) =>
+          Date.now() - state.errorUpdatedAt > RECENT_FAILURE_MS,
         refetchOnReconnect: 'always',
         staleTime: STALE_TIME_MS,
       },
       mutations: { networkMode: 'always' },
     },
   })
+  const offlineCache = createOfflineCache(platform.storage, clock)
+  const servedCopies = createObservableStore<ServedCopies>({})
   const trpcClient = createTRPCClient<AppRouter>({
-    links: [createLink(session)],
+    links: [createOfflineLink(offlineCache, servedCopies), createLink(session)],
   })
   const trpc = createTRPCOptionsProxy<AppRouter>({
     client: trpcClient,
@@ -38,7 +55,10 @@ export function createAppClient({ platform, createLink }: AppClientOptions) {
   })
   return {
     platform,
+    clock,
     session,
+    offlineCache,
+    servedCopies,
     queryClient,
     trpcClient,
     trpc,

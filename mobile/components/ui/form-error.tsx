@@ -1,0 +1,7 @@
+import { Notice } from './notice.tsx'
+
+export function FormError({ message }: { message: string | undefined }) {
+  return message ? (
+    <Notice role="alert" tone="danger" message={message} />
+  ) : null
+}

@@ -1,0 +1,45 @@
+import { formatDate, getIndianDate } from '@kardhara/core/format/dates.ts'
+import { useQuery } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { useTRPC } from '../api/trpc.ts'
+import { useAppClient } from '../app-context.ts'
+import { DESTINATION_PATHS } from '../shell/destinations.ts'
+import { useScreenState } from '../state/screen-state.ts'
+
+const TILE_NAMES = [
+  'acts',
+  'rules',
+  'rates',
+  'codes',
+  'cases',
+  'notifications',
+  'circulars',
+  'orders',
+  'faqs',
+  'deadlines',
+  'news',
+  'discussions',
+] as const
+
+export function useHome() {
+  const { t } = useTranslation(['home', 'shell'])
+  const { clock } = useAppClient()
+  const query = useQuery(useTRPC().library.home.queryOptions())
+  const state = useScreenState(query, (home) => home.isEmpty)
+  return {
+    state,
+    today: formatDate(getIndianDate(clock.now())),
+    tiles: TILE_NAMES.map((name) => ({
+      name,
+      path: DESTINATION_PATHS[name],
+      label: t(`shell:nav.${name}`),
+      caption: t(`tileCaption.${name}`),
+      tone:
+        name === 'rates' || name === 'codes'
+          ? ('rate' as const)
+          : ('accent' as const),
+    })),
+  }
+}
+
+export type HomeModel = ReturnType<typeof useHome>

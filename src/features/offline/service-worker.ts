@@ -1,0 +1,44 @@
+/// <reference lib="webworker" />
+import { clientsClaim } from 'workbox-core'
+import { PrecacheFallbackPlugin, precacheAndRoute } from 'workbox-precaching'
+import { NavigationRoute, registerRoute } from 'workbox-routing'
+import { NetworkFirst, NetworkOnly } from 'workbox-strategies'
+import { addPushHandlers } from '#/platform/push-handlers.ts'
+import type { PrecacheEntry } from 'workbox-precaching'
+
+declare const self: ServiceWorkerGlobalScope
+/** The app shell and the built files, supplied by service-worker-plugin.ts. */
+declare const PRECACHE_ENTRIES: Array<PrecacheEntry>
+
+const ASSET_DESTINATIONS: Array<RequestDestination> = [
+  'script',
+  'style',
+  'font',
+  'image',
+]
+
+precacheAndRoute(PRECACHE_ENTRIES)
+
+// Pages are never cached, so that old law cannot appear without its saved date. The shell reads the app's own cache.
+registerRoute(
+  new NavigationRoute(
+    new NetworkOnly({
+      networkTimeoutSeconds: 10,
+      plugins: [new PrecacheFallbackPlugin({ fallbackURL: '/app-shell' })],
+    }),
+    {
+      denylist: [/^\/api\//],
+    },
+  ),
+)
+
+// Files that are not precached, such as the fonts of other scripts, are kept once used.
+registerRoute(
+  ({ request, sameOrigin }) =>
+    sameOrigin && ASSET_DESTINATIONS.includes(request.destination),
+  new NetworkFirst({ cacheName: 'assets' }),
+)
+
+addPushHandlers(self)
+void self.skipWaiting()
+clientsClaim()

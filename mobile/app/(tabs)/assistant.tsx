@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/more-screen.tsx'
+export { AssistantScreen as default } from '@/features/assistant/assistant-screen.tsx'

@@ -1,5 +1,5 @@
 import type { Answerer } from '@kardhara/core/ports/answerer.ts'
 
 export function createLibraryAnswerer(): Answerer {
-  return {}
+  return { writeAnswer: () => Promise.resolve([]) }
 }

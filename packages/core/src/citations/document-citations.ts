@@ -3,6 +3,7 @@ import { OUTSIDE_TARGET } from './citation.ts'
 import { matchAt, matchBefore } from './match-at.ts'
 import {
   ORDER_SERIES,
+  REMOVAL_ORDER_SERIES,
   buildCircularPath,
   buildNotificationPath,
   buildOrderPath,
@@ -10,6 +11,7 @@ import {
 import { parseSeries, readSeries } from './series-names.ts'
 import type { CircularSeries, NotificationSeries } from '../library/resource.ts'
 import type { Citation, CitationTarget, DocumentKind } from './citation.ts'
+import type { OrderSeries } from './paths.ts'
 
 type Suffix = NotificationSeries | 'gst' | 'outside'
 
@@ -40,6 +42,7 @@ const SUFFIX_SEPARATOR = /(?:\s{0,3}[-–—‐‑−,(]){0,2}\s{0,3}/y
 const GST_SUFFIX = /(?:gst|dor|tru)(?![a-z])/iy
 const OUTSIDE_SUFFIX =
   /(?:customs?|cus|service\s?tax|s\.?\s?t|central\s?excise|c\.?\s?e|cx|state\s?tax|sgst|income[\s-]tax|vat|ftp|dgft)(?![a-z])/iy
+const REMOVAL_ORDER_NAME = /removal\s{1,3}of\s{1,3}difficult|\brod\b/i
 const LIST_GAP =
   /^\s?,?\s?(?:(?:dated|dt\.?)\s[\w\s.,/-]{6,22}?)?(?:,|;|,?\s?(?:and|&|or))\s?(?:no\.?\s?)?$/i
 
@@ -147,20 +150,30 @@ function resolveCircular(mention: DocumentMention): CitationTarget {
   return { resolution: isCertain ? 'matched' : 'ambiguous', paths }
 }
 
-function resolveTarget(mention: DocumentMention): CitationTarget {
+function listOrderSeries(
+  text: string,
+  { start, suffix }: DocumentMention,
+): Array<OrderSeries> {
+  const series = ORDER_SERIES.filter((each) => !suffix || each === suffix)
+  if (suffix && suffix !== 'gst' && suffix !== 'central-tax') return series
+  const context = text.slice(Math.max(0, start - 80), start + 4)
+  if (REMOVAL_ORDER_NAME.test(context)) return [REMOVAL_ORDER_SERIES]
+  return suffix === 'gst' ? series : [REMOVAL_ORDER_SERIES, ...series]
+}
+
+function resolveTarget(text: string, mention: DocumentMention): CitationTarget {
   const { kind, number, suffix, year = FIRST_GST_YEAR } = mention
   if (suffix === 'outside' || year < FIRST_GST_YEAR || number > 999) {
     return OUTSIDE_TARGET
   }
   if (kind === 'circular') return resolveCircular(mention)
-  const isCandidate = (series: Suffix) => !suffix || series === suffix
   const paths =
     kind === 'order'
-      ? ORDER_SERIES.filter(isCandidate).map((series) =>
+      ? listOrderSeries(text, mention).map((series) =>
           buildOrderPath(series, year, number),
         )
       : NOTIFICATION_SERIES.filter(
-          (series) => suffix === 'gst' || isCandidate(series),
+          (series) => !suffix || suffix === 'gst' || series === suffix,
         ).map((series) => buildNotificationPath(series, year, number))
   if (paths.length === 0) return OUTSIDE_TARGET
   return { resolution: paths.length === 1 ? 'matched' : 'ambiguous', paths }
@@ -187,6 +200,6 @@ export function findDocumentCitations(text: string): Array<Citation> {
     qualifiedEnd: mention.end,
     clauseRef: '',
     isImplied: false,
-    ...resolveTarget(mention),
+    ...resolveTarget(text, mention),
   }))
 }

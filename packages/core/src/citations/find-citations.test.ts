@@ -55,7 +55,11 @@ describe('findCitationSpans', () => {
     ['Circular No. 183/15/2022-GST', ['/circulars/cgst/183']],
     ['Circular No.133 03/2020-GST', ['/circulars/cgst/133']],
     ['Circular 3/1/2018-IGST', ['/circulars/igst/3']],
-    ['Order No. 02/2018-Central Tax', ['/orders/central-tax/2018/2']],
+    ['Order No. 9/2017-GST', ['/orders/gst/2017/9']],
+    [
+      'Removal of Difficulties Order No. 02/2018-Central Tax',
+      ['/orders/removal-of-difficulties/2018/2'],
+    ],
   ])('links %s', (text, expected) => {
     expect(findLinks(text)).toEqual(expected)
   })

@@ -1,5 +1,6 @@
 import { formatDate } from '../format/dates.ts'
 import { findStatute } from '../library/statutes.ts'
+import { REMOVAL_ORDER_SERIES } from './paths.ts'
 import { SERIES_NAMES, parseSeries } from './series-names.ts'
 import type { ResourceSummary, ResourceType } from '../library/resource.ts'
 
@@ -68,6 +69,9 @@ export function describePath(path: string, clauseRef = ''): string {
   }
   if (collection === 'circulars') {
     return `Circular ${first}${series === 'cgst' ? '' : ` (${series.toUpperCase()})`}`
+  }
+  if (series === REMOVAL_ORDER_SERIES) {
+    return `Removal of Difficulties Order ${number}/${first}`
   }
   const knownSeries = parseSeries(series.replaceAll('-', ' '))
   const seriesName = knownSeries

@@ -1,14 +1,18 @@
 import type { CircularSeries, NotificationSeries } from '../library/resource.ts'
 import type { StatutePath } from '../library/statutes.ts'
 
-/** Removal of Difficulty orders are numbered by tax ("1/2017-Central Tax"), the Board's other orders as "1/2017-GST". */
+/** The suffixes of order numbers: "1/2017-Central Tax", "1/2017-GST". */
 export const ORDER_SERIES = [
   'central-tax',
   'gst',
   'union-territory-tax',
   'integrated-tax',
 ] as const
-export type OrderSeries = (typeof ORDER_SERIES)[number]
+
+/** Removal of Difficulties orders share those suffixes with the Board's orders, but are numbered apart. */
+export const REMOVAL_ORDER_SERIES = 'removal-of-difficulties'
+export type OrderSeries =
+  (typeof ORDER_SERIES)[number] | typeof REMOVAL_ORDER_SERIES
 
 /** Builds "/acts/cgst/74a" from "74A" or "74-A". */
 export function buildProvisionPath(

@@ -1,0 +1,1 @@
+export { CitationCheckScreen as default } from '@/features/assistant/citation-check-screen.tsx'

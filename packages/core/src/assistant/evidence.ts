@@ -1,0 +1,3 @@
+export interface Evidence {
+  question: string
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '#/dependencies.ts'
+
+export function createEvidenceGatherer(_dependencies: Dependencies) {
+  return (question: string) => Promise.resolve({ question })
+}

@@ -1,0 +1,6 @@
+export function resolveFollowUp(
+  question: string,
+  _previousQuestion?: string,
+): string {
+  return question
+}

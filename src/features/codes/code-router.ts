@@ -1,6 +1,23 @@
-import { createRouter } from '#/integrations/trpc/procedures.ts'
+import { codeSchema } from '@kardhara/core/rates/rate-inputs.ts'
+import { z } from 'zod'
+import {
+  createRouter,
+  publicProcedure,
+} from '#/integrations/trpc/procedures.ts'
+import { createLibraryCache } from '../library/library-cache-service.ts'
+import { readCodeDetail } from './code-service.ts'
+import { findTopCodes } from './code-store.ts'
 import type { Dependencies } from '#/dependencies.ts'
 
-export function createCodeRouter(_dependencies: Dependencies) {
-  return createRouter({})
+export function createCodeRouter({ database }: Dependencies) {
+  const readCached = createLibraryCache(database)
+
+  return createRouter({
+    top: publicProcedure.query(() =>
+      readCached(['top'], () => findTopCodes(database)),
+    ),
+    read: publicProcedure
+      .input(z.object({ code: codeSchema }))
+      .query(({ input }) => readCodeDetail(database, input.code)),
+  })
 }

@@ -9,7 +9,7 @@ const QUALIFIER_OPENING =
   /^(?:others?|of|for|from|in|on|with|without|not|neither|non|containing|weighing|measuring|exceeding|having|incorporating|less|more|fresh|frozen|live|crude|raw|whole|plain|parts|powder|new|woven(?! fabric)|(?!\w*seed\b)\w{2,}ed(?=$|,| or| and| with| in| of| but))\b/i
 
 function getLetters(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9]/g, '')
+  return text.toLowerCase().replace(/[^\p{L}\d]/gu, '')
 }
 
 function convertToSentenceCase(text: string): string {
@@ -25,7 +25,7 @@ function convertToSentenceCase(text: string): string {
 /** Removes `prefix` from the start of `text`, ignoring case, spacing and punctuation. */
 function removeRepeatedPrefix(text: string, prefix: string): string {
   const prefixLetters = getLetters(prefix)
-  const letters = [...text.matchAll(/[a-z0-9]/gi)]
+  const letters = [...text.matchAll(/[\p{L}\d]/gu)]
   const opening = letters.slice(0, prefixLetters.length).join('').toLowerCase()
   const restIndex = letters[prefixLetters.length]?.index
   // A short heading such as "Rice" is part of the name in "Rice, parboiled".

@@ -1,3 +1,7 @@
+import {
+  listCodePrefixes,
+  restoreLeadingZero,
+} from '@kardhara/core/codes/code-tree.ts'
 import type { CodeRow } from './code-rows.ts'
 
 const HEADING_LENGTH = 4
@@ -6,23 +10,16 @@ const TARIFF_ITEM_LENGTH = 8
 /** A list with this share of subdivided headings is taken to be the complete tariff. */
 const COMPLETE_TARIFF_SHARE = 0.95
 
-/** Returns the proper prefixes of `code`, from its chapter downwards. */
-export function listCodePrefixes(code: string): Array<string> {
-  return Array.from({ length: Math.max(code.length - 2, 0) }, (_, index) =>
-    code.slice(0, index + 2),
-  )
-}
-
 /**
  * Restores the leading zero of chapters 01 to 09. An odd digit count reveals the
  * loss. The tariff's five- and seven-digit levels become even ("08011" as "8011"),
  * and are recognised by having subdivisions or a heading only when padded.
  */
 function restoreLeadingZeros(rows: ReadonlyArray<CodeRow>): Array<CodeRow> {
-  const paddedRows = rows.map((row) => {
-    const hasLostZero = row.code.length % 2 === 1 && !/^(?:0|99)/.test(row.code)
-    return { ...row, code: hasLostZero ? `0${row.code}` : row.code }
-  })
+  const paddedRows = rows.map((row) => ({
+    ...row,
+    code: restoreLeadingZero(row.code),
+  }))
   const codes = new Set(paddedRows.map((row) => row.code))
   const hasHeading = (code: string) => codes.has(code.slice(0, HEADING_LENGTH))
   const subdividedCodes = new Set<string>()

@@ -15,7 +15,7 @@ const DESCRIPTION_HEADER = /^(?:hsn|sac)*desc/
 
 function getCellText(cell: Cell): string {
   return String(cell ?? '')
-    .replace(/\p{Cf}/gu, '')
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
 }

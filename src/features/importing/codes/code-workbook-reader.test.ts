@@ -115,6 +115,16 @@ describe('readCodeWorkbook', () => {
     )
   })
 
+  it('refuses a sheet whose descriptions are all empty', () => {
+    expect(() => readRows([HEADER, ['080111', null]])).toThrow(
+      'no row with both',
+    )
+  })
+
+  it('keeps a description in another script', () => {
+    expect(findCode([['1006', 'चावल']], '1006').title).toBe('चावल')
+  })
+
   it('returns undefined for a workbook of another kind', () => {
     expect(
       readRows([

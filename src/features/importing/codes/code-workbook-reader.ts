@@ -1,6 +1,9 @@
+import { buildCodePath } from '@kardhara/core/citations/paths.ts'
+import { listCodePrefixes } from '@kardhara/core/codes/code-tree.ts'
+import { getCodeKind } from '@kardhara/core/rates/code-coverage.ts'
 import { FileRefusedError } from '../imported-resource.ts'
 import { buildCodeTitle, cleanDescription } from './code-descriptions.ts'
-import { listCodePrefixes, repairCodeRows } from './code-repair.ts'
+import { repairCodeRows } from './code-repair.ts'
 import { readCodeRows } from './code-rows.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 import type { SourceFile } from '../source/source-file.ts'
@@ -18,18 +21,17 @@ function buildResource(
   { code, description }: CodeRow,
   ancestors: ReadonlyArray<CodeRow>,
 ): ImportedResource {
-  const isService = code.startsWith('99')
+  const kind = getCodeKind(code)
   const parent = ancestors.at(-1)
   // Chapter titles are too wide to explain a code, and service descriptions are complete.
-  const titleAncestors = isService
-    ? []
-    : ancestors.filter((row) => row.code.length > 2)
+  const titleAncestors =
+    kind === 'sac' ? [] : ancestors.filter((row) => row.code.length > 2)
   const title = buildCodeTitle([
     ...titleAncestors.map((row) => row.description),
     description,
   ])
   return {
-    path: `/codes/${code}`,
+    path: buildCodePath(code),
     type: 'hsn_sac',
     number: code,
     title: title || code,
@@ -38,7 +40,7 @@ function buildResource(
     issuer: null,
     links: [],
     amendmentNotes: [],
-    series: isService ? 'sac' : 'hsn',
+    series: kind,
     sortOrder: Number(code.padEnd(8, '0')),
     contextHeadings: ancestors.map((row) => row.description).filter(Boolean),
     ...(parent && { parentPath: `/codes/${parent.code}` }),
@@ -54,18 +56,17 @@ export function readCodeWorkbook(
 
   const rowsByCode = new Map<string, CodeRow>()
   for (const { code, description } of repairCodeRows(rows)) {
-    const heading = code.startsWith('99')
-      ? undefined
-      : rowsByCode.get(code.slice(0, 4))
+    const heading =
+      getCodeKind(code) === 'sac' ? undefined : rowsByCode.get(code.slice(0, 4))
     const row = {
       code,
       description: cleanDescription(description, heading?.description),
     }
     if (!isOmitted(row)) rowsByCode.set(code, row)
   }
-  if (rowsByCode.size === 0) {
+  if (rows.every((row) => row.description === '')) {
     throw new FileRefusedError(
-      'The HSN/SAC workbook has a header row but no codes.',
+      'The HSN/SAC workbook has no row with both a code and a description.',
     )
   }
 

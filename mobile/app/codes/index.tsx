@@ -1,0 +1,1 @@
+export { CodeBrowserScreen as default } from '@/features/codes/code-browser-screen.tsx'

@@ -1,0 +1,1 @@
+export { RateLookupScreen as default } from '@/features/rates/rate-lookup-screen.tsx'

@@ -1,0 +1,132 @@
+import { joinLabels } from '../library/resource-labels.ts'
+import {
+  formatEntryCodes,
+  formatEntryNumber,
+  formatPeriod,
+  formatRate,
+  formatRateDetail,
+} from './rate-labels.ts'
+import type { NotificationReference } from '@kardhara/core/rates/rate-replies.ts'
+import type {
+  EntryNote,
+  RateVersion,
+} from '@kardhara/core/rates/rate-version.ts'
+import type { RatesTranslator } from './rate-labels.ts'
+
+export interface EntryCard {
+  id: string
+  rate: string
+  /** False when `rate` is a phrase, too long for large type. */
+  isShortRate: boolean
+  rateDetail: string | null
+  /** False for a last recorded rate, and for entries that only qualify the answer. */
+  isEmphasized: boolean
+  badges: Array<string>
+  description: string
+  /** The condition, or the two parties of a reverse charge. */
+  terms: Array<EntryNote>
+  notes: Array<EntryNote>
+  /** "Heading 9965 · S. No. 9(iii)(b) · Since 22 Sep 2025". */
+  reference: string
+  sources: Array<NotificationReference>
+}
+
+const MAX_SHORT_RATE_LENGTH = 12
+const REVERSE_CHARGE_PARTY_COUNT = 2
+const CREDIT_RESTRICTION =
+  /credit of input tax[^\n]{0,400}(?:not been taken|not utilised)|shall not take credit/i
+
+function isSameItem(a: RateVersion, b: RateVersion): boolean {
+  return (
+    a.principalPath === b.principalPath &&
+    a.schedule === b.schedule &&
+    a.serial === b.serial &&
+    a.item === b.item
+  )
+}
+
+function listBadges(
+  t: RatesTranslator,
+  version: RateVersion,
+  siblings: ReadonlyArray<RateVersion>,
+): Array<string> {
+  const lastOptionIndex = Math.max(
+    ...siblings
+      .filter((other) => isSameItem(version, other))
+      .map((other) => other.optionIndex),
+  )
+  return [
+    lastOptionIndex > 0 &&
+      t('entry.option', {
+        number: version.optionIndex + 1,
+        total: lastOptionIndex + 1,
+      }),
+    // Alternatives may share one condition cell, whose restriction is the price of the first, lower rate.
+    version.optionIndex === 0 &&
+      CREDIT_RESTRICTION.test(version.condition ?? '') &&
+      t('entry.creditRestricted'),
+    version.codeScope === 'residual' && t('entry.residual'),
+  ].filter((badge) => badge !== false)
+}
+
+export function buildEntryCards(
+  t: RatesTranslator,
+  versions: ReadonlyArray<RateVersion>,
+  { isEmphasized = false } = {},
+): Array<EntryCard> {
+  return versions.map((version) => {
+    const { condition, notes, principalPath, sourcePath } = version
+    const rate = formatRate(t, version)
+    const partyCount =
+      version.levy === 'reverse_charge' ? REVERSE_CHARGE_PARTY_COUNT : 0
+    return {
+      id: version.id,
+      rate,
+      isShortRate: rate.length <= MAX_SHORT_RATE_LENGTH,
+      rateDetail: formatRateDetail(t, version),
+      isEmphasized,
+      badges: listBadges(t, version, versions),
+      description: version.description,
+      terms: [
+        ...notes.slice(0, partyCount),
+        ...(condition
+          ? [{ label: t('entry.condition'), text: condition }]
+          : []),
+      ],
+      notes: notes.slice(partyCount),
+      reference: joinLabels(
+        formatEntryCodes(version),
+        formatEntryNumber(t, version),
+        formatPeriod(t, version),
+      ),
+      sources: [
+        { path: principalPath, label: version.principalLabel },
+        ...(sourcePath === principalPath
+          ? []
+          : [
+              {
+                path: sourcePath,
+                label: t('entry.amendedBy', { label: version.sourceLabel }),
+              },
+            ]),
+      ],
+    }
+  })
+}
+
+/** Formats a card as plain text for an e-mail or a working paper. */
+export function formatCardText({
+  rate,
+  rateDetail,
+  description,
+  terms,
+  reference,
+  sources,
+}: EntryCard): string {
+  return [
+    joinLabels(rate, rateDetail),
+    description,
+    ...terms.map(({ label, text }) => `${label}: ${text}`),
+    joinLabels(reference, ...sources.map((source) => source.label)),
+  ].join('\n')
+}

@@ -1,0 +1,18 @@
+import { useQuery } from '@tanstack/react-query'
+import { useTRPC } from '../api/trpc.ts'
+import { useRateState } from './use-rate-state.ts'
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
+
+/** Loads the rates of `code` on a day, and their history. */
+export function useCodeRates(code: string, on: IsoDate | undefined) {
+  const trpc = useTRPC()
+  return {
+    lookupState: useRateState(
+      useQuery(trpc.rates.lookup.queryOptions({ code, on })),
+    ),
+    historyState: useRateState(
+      useQuery(trpc.rates.history.queryOptions({ code })),
+      (events) => events.length === 0,
+    ),
+  }
+}

@@ -60,8 +60,10 @@ await runEntryPoint(async () => {
     await processFiles(paths, options.json, (file, reading) =>
       saveReading(dependencies, file, reading, options),
     )
-    console.error('Applying rate notifications')
-    await replayRates(dependencies)
+    const { versionCount, unappliedCount } = await replayRates(dependencies)
+    console.error(
+      `Rates: ${versionCount} versions, ${unappliedCount} instructions need review`,
+    )
     if (options['no-wait']) return
 
     const embedder = await loadEmbedder(dependencies.settings.MODEL_DIR)

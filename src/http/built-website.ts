@@ -2,11 +2,13 @@ import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 import { fileURLToPath, pathToFileURL } from 'node:url'
 import express from 'express'
+import sirv from 'sirv'
 import { StartupError } from '#/startup-error.ts'
 import type { Website } from './http-app.ts'
 import type { WebsiteEntry } from './website-context.ts'
 
 const BUILD_DIRECTORY = fileURLToPath(new URL('../../dist', import.meta.url))
+const ONE_YEAR_SECONDS = 365 * 24 * 60 * 60
 
 export async function loadBuiltWebsite(
   buildDirectory = BUILD_DIRECTORY,
@@ -24,9 +26,10 @@ export async function loadBuiltWebsite(
     .Router()
     .use(
       '/assets',
-      express.static(join(buildDirectory, 'client/assets'), {
+      sirv(join(buildDirectory, 'client/assets'), {
+        brotli: true,
         immutable: true,
-        maxAge: '1y',
+        maxAge: ONE_YEAR_SECONDS,
       }),
     )
     .use(

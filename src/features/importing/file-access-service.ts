@@ -1,9 +1,10 @@
+import { addHours, startOfHour } from 'date-fns'
 import { SignJWT, jwtVerify } from 'jose'
 import { findSessionUser } from '#/features/account/session-store.ts'
 import { buildOfficialCopyUrl } from '#/features/library/detail-service.ts'
 import type { SessionDependencies } from '#/features/account/session-service.ts'
 
-const TICKET_LIFETIME_SECONDS = 2 * 60 * 60
+const TICKET_LIFETIME_HOURS = 2
 
 // A key of its own keeps a ticket from passing as a session token.
 function getTicketKey({ settings }: SessionDependencies) {
@@ -19,9 +20,9 @@ export async function buildEditorFileUrl(
   const ticket = await new SignJWT({ sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(fileId)
+    // Rounding keeps the address stable, so that the editor's frame does not reload on each save.
     .setExpirationTime(
-      Math.floor(dependencies.clock.now().getTime() / 1000) +
-        TICKET_LIFETIME_SECONDS,
+      addHours(startOfHour(dependencies.clock.now()), TICKET_LIFETIME_HOURS),
     )
     .sign(getTicketKey(dependencies))
   return `${buildOfficialCopyUrl(fileId)}?ticket=${ticket}`

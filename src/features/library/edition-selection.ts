@@ -79,10 +79,24 @@ export function applyNewestEdition(
     reviewReason: describeTextLoss(content.provision),
   }
 
-  const editedProvision = stored.overrides?.fields.includes('blocks')
-    ? stored.content.provision
-    : undefined
-  if (!editedProvision) return mergeImport(stored, incoming)
+  const editedFields = stored.overrides?.fields ?? []
+  const editedProvision = stored.content.provision
+  if (!editedProvision || editedFields.length === 0)
+    return mergeImport(stored, incoming)
+  if (!editedFields.includes('blocks')) {
+    const merged = mergeImport(stored, incoming)
+    if (editedProvision.editionDate >= statuteDate) return merged
+    // The date and the flags describe the text, so they follow it even where an editor had set them.
+    const { chapterLabel, chapterTitle } =
+      merged.content.provision ?? content.provision
+    return {
+      ...merged,
+      content: {
+        ...merged.content,
+        provision: { ...content.provision, chapterLabel, chapterTitle },
+      },
+    }
+  }
   if (editedProvision.editionDate >= statuteDate) return stored
 
   // An editor's text survives, but takes the new date only if the official wording has not changed under it.

@@ -1,10 +1,13 @@
 import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
 import { findStoredByPaths } from './content-store.ts'
 import { applyNewestEdition, isProvisionContent } from './edition-selection.ts'
-import { listStatuteEditions } from './edition-store.ts'
+import { listStatuteEditions, upsertEditions } from './edition-store.ts'
+import { refreshStatuses } from './status-service.ts'
+import { renewLibraryVersion } from './version-store.ts'
 import type { Database } from '#/db/database.ts'
 import type { ProvisionEdition } from './edition-selection.ts'
 import type { Edition } from './edition-store.ts'
+import type { LibraryDependencies } from './resource-write-service.ts'
 import type { StoredResource } from './stored-resource.ts'
 
 const MAX_MISSING_SHARE = 0.1
@@ -68,4 +71,17 @@ export async function mergeStatuteEditions(
       ? [applyNewestEdition(stored, [...editionsByDate.values()], statuteDate)]
       : []
   })
+}
+
+export async function saveEditions(
+  dependencies: LibraryDependencies,
+  editions: Array<Edition>,
+): Promise<void> {
+  if (editions.length === 0) return
+  await upsertEditions(dependencies.database, editions)
+  await refreshStatuses(
+    dependencies,
+    editions.map((edition) => edition.resourceId),
+  )
+  await renewLibraryVersion(dependencies.database)
 }

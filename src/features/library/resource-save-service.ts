@@ -1,8 +1,7 @@
 import { STATUTE_PATHS } from '@kardhara/core/library/statutes.ts'
 import { normalizeContent } from './content-normalization.ts'
 import { deleteResourceRows, findStoredByPaths } from './content-store.ts'
-import { mergeStatuteEditions } from './edition-service.ts'
-import { upsertEditions } from './edition-store.ts'
+import { mergeStatuteEditions, saveEditions } from './edition-service.ts'
 import { isReferenceToHeldText, mergeImport } from './import-merge.ts'
 import {
   findSettledImportHashes,
@@ -179,7 +178,7 @@ export function saveResources(
       (planned) => isChanged(storedByPath.get(planned.content.path), planned),
     )
     await writeResources({ database, clock }, changedResources)
-    await upsertEditions(database, plan.editions)
+    await saveEditions({ database, clock }, plan.editions)
     const records = [...plan.recordsByHash.values()]
     await upsertImportRecords(database, records)
 

@@ -6,6 +6,8 @@
 @source './app';
 @source './components';
 @source './features';
+/* Ordinary words in the source that Tailwind takes for classes which a phone lacks. */
+@source not inline('block inline table grid fixed sticky overline');
 
 /* Android selects a bundled font by family name only, so each weight is a family. */
 @theme inline {

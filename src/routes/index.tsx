@@ -5,6 +5,7 @@ export const Route = createFileRoute('/')({
   loader: async ({ context: { queryClient, trpc } }) => {
     await Promise.all([
       queryClient.prefetchQuery(trpc.library.home.queryOptions()),
+      queryClient.prefetchQuery(trpc.deadlines.list.queryOptions()),
     ])
   },
   component: HomePage,

@@ -24,7 +24,9 @@ export function EmptyState({
   return (
     <View
       role={role}
-      className="items-center gap-2 rounded-card border border-dashed border-line-strong px-6 py-8"
+      className="items-center gap-2 rounded-card border border-line-strong px-6 py-8"
+      // As a class, the border style would be inherited by the buttons inside on a phone.
+      style={{ borderStyle: 'dashed' }}
     >
       <View className="mb-1 h-12 w-12 items-center justify-center rounded-summary bg-accent-tint">
         <Icon icon={icon} color="accent" size={24} />

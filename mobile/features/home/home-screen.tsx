@@ -8,6 +8,7 @@ import { Screen } from '@/components/layout/screen.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
+import { NextDeadlines } from '@/features/deadlines/next-deadlines.tsx'
 import { SavedCopyNotice } from '@/features/offline/saved-copy-notice.tsx'
 import { DESTINATION_ICONS } from '@/features/shell/destination-icons.ts'
 import { openPath } from '@/navigation/open-path.ts'
@@ -51,6 +52,7 @@ export function HomeScreen() {
         />
       ) : (
         <>
+          <NextDeadlines />
           <LatestNews state={state} />
         </>
       )}

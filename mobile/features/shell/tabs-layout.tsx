@@ -24,7 +24,7 @@ export function TabsLayout() {
           <Text
             numberOfLines={1}
             allowFontScaling={false}
-            className={`-mx-1 max-w-none font-medium text-xs ${focused ? 'text-accent' : 'text-muted'}`}
+            className={`-mx-1 web:max-w-none font-medium text-xs ${focused ? 'text-accent' : 'text-muted'}`}
           >
             {children}
           </Text>

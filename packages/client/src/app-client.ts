@@ -6,8 +6,8 @@ import { createSessionStore } from './api/session-store.ts'
 import { createOfflineCache } from './offline/offline-cache.ts'
 import { createOfflineLink } from './offline/offline-link.ts'
 import { createObservableStore } from './state/observable-store.ts'
-import { createI18n } from './strings/i18n.ts'
 import type { Clock } from '@kardhara/core/ports/clock.ts'
+import type { i18n as I18n } from 'i18next'
 import type { SessionStore } from './api/session-store.ts'
 import type { ApiLink, AppRouter } from './api/trpc.ts'
 import type { ServedCopies } from './offline/offline-link.ts'
@@ -20,6 +20,7 @@ const RECENT_FAILURE_MS = 1_000
 export interface AppClientOptions {
   platform: Platform
   createLink: (session: SessionStore) => ApiLink
+  i18n: I18n
   clock?: Clock
 }
 
@@ -27,6 +28,7 @@ export interface AppClientOptions {
 export function createAppClient({
   platform,
   createLink,
+  i18n,
   clock = systemClock,
 }: AppClientOptions) {
   const session = createSessionStore(platform)
@@ -62,7 +64,7 @@ export function createAppClient({
     queryClient,
     trpcClient,
     trpc,
-    i18n: createI18n(),
+    i18n,
   }
 }
 

@@ -17,7 +17,7 @@ export function parseCaseListInput(params: AddressParams) {
   return {
     query: parseTextParam(params.q, MAX_QUERY_LENGTH),
     category: parseChoiceParam(params.category, CASE_CATEGORIES),
-    forum: params.forum || undefined,
+    forum: parseTextParam(params.forum),
     year: parseYearParam(params.year),
     page: parsePageParam(params.page),
   }

@@ -24,8 +24,13 @@ const TILE_NAMES = [
 export function useHome() {
   const { t } = useTranslation(['home', 'shell'])
   const { clock } = useAppClient()
-  const query = useQuery(useTRPC().library.home.queryOptions())
-  const state = useScreenState(query, (home) => home.isEmpty)
+  const trpc = useTRPC()
+  const query = useQuery(trpc.library.home.queryOptions())
+  const { data: deadlines } = useQuery(trpc.deadlines.list.queryOptions())
+  const state = useScreenState(
+    query,
+    (home) => home.isEmpty && !deadlines?.length,
+  )
   return {
     state,
     today: formatDate(getIndianDate(clock.now())),

@@ -42,7 +42,7 @@ export function parseDocumentListInput(
     type,
     query: parseTextParam(params.q, MAX_QUERY_LENGTH),
     year: parseYearParam(params.year),
-    series: params.series || undefined,
+    series: parseTextParam(params.series),
     status: parseChoiceParam(params.status, STATUS_CHOICES),
     page: parsePageParam(params.page),
   }

@@ -1,3 +1,5 @@
+const MAX_FILTER_LENGTH = 200
+
 /** A screen's query parameters, which hold its filters on both platforms. */
 export type AddressParams = Partial<Record<string, string>>
 
@@ -19,7 +21,7 @@ export function parseChoiceParam<TChoice extends string>(
 
 export function parseTextParam(
   value: string | undefined,
-  maxLength: number,
+  maxLength = MAX_FILTER_LENGTH,
 ): string | undefined {
   return (
     value

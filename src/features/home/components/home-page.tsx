@@ -7,6 +7,7 @@ import { PageFrame, Section } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { TONE_CLASSES, cn } from '#/components/ui/class-names.ts'
+import { NextDeadlines } from '#/features/deadlines/components/next-deadlines.tsx'
 import { NewsList } from '#/features/lists/components/news-list.tsx'
 import { SavedCopyNotice } from '#/features/offline/components/saved-copy-notice.tsx'
 import { DESTINATION_ICONS } from '#/features/shell/components/destinations.ts'
@@ -64,6 +65,7 @@ export function HomePage() {
         />
       ) : (
         <div className="grid items-start gap-6 @4xl:grid-cols-3">
+          <NextDeadlines />
           <Section
             title={t('news.title')}
             action={

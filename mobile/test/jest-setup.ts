@@ -1,0 +1,15 @@
+// Loaded before fake timers replace Date, or Indian dates would be a day off.
+import '@date-fns/tz'
+import 'react-native-gesture-handler/jestSetup'
+import { configure } from '@testing-library/react-native'
+import { StyleCollection } from 'react-native-css/native'
+import nativeStyles from '../.cache/native-styles.json'
+
+// FlashList draws no rows until it has measured them, and Jest has no layout.
+jest.mock('@shopify/flash-list', () => ({
+  ...jest.requireActual('@shopify/flash-list'),
+  FlashList: jest.requireActual('react-native').FlatList,
+}))
+
+StyleCollection.inject(nativeStyles.stylesheet)
+configure({ asyncUtilTimeout: 10_000 })

@@ -8,9 +8,9 @@ export function findPostgresError(
   return error instanceof Error ? findPostgresError(error.cause) : undefined
 }
 
-// SQLSTATE classes 08, 53 and 57: connection, resource and shutdown failures.
+// SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown failures. 55000 is a database closed to connections.
 const UNAVAILABLE_CODE =
-  /^(08|53|57)...$|^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/
+  /^(08|53|57)...$|^(55000|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/
 // node-postgres gives these failures no code.
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/

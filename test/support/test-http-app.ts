@@ -1,15 +1,9 @@
 import { onTestFinished } from 'vitest'
 import { createHttpApp } from '#/http/http-app.ts'
+import { blankWebsite } from '../stand-ins/blank-website.ts'
 import { createTestBackend } from './test-backend.ts'
 import { startTestServer } from './test-server.ts'
-import type { Website } from '#/http/http-app.ts'
 import type { TestBackendOptions } from './test-backend.ts'
-
-export const blankWebsite: Website = {
-  serveAssets: (_request, _response, next) => next(),
-  fetch: (_request, { context }) =>
-    new Response(`<script nonce="${context.nonce}"></script>`),
-}
 
 /** Serves a test backend over HTTP until the test ends. */
 export async function startTestHttpApp(options?: TestBackendOptions) {

@@ -109,6 +109,7 @@ function Field({ field }: { field: EditorField }) {
         <TextField
           {...frameProps}
           multiline={kind === 'paragraph'}
+          inputClassName={kind === 'paragraph' ? 'min-h-20' : undefined}
           autoCorrect={false}
           onChangeText={setValue}
         />

@@ -21,11 +21,7 @@ function Preview({ view, validForm }: ResourceEditor) {
       state={useEditorPreview(view, validForm)}
       empty={<EmptyState icon={Eye} title={t('previewEmpty')} />}
     >
-      {({ detail }) => (
-        <Card>
-          <ResourceBody resource={detail} />
-        </Card>
-      )}
+      {({ detail }) => <ResourceBody resource={detail} />}
     </ScreenStateView>
   )
 }

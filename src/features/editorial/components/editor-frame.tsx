@@ -12,6 +12,7 @@ import { Page } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'
+import { cn } from '#/components/ui/class-names.ts'
 import { SkeletonRows } from '#/components/ui/skeleton.tsx'
 import type { EditorSection } from '@kardhara/client/editorial/use-editor-sections.ts'
 import type { ReactNode } from 'react'
@@ -56,8 +57,7 @@ function SectionLinks({ section }: { section: EditorSection }) {
         <PathLink
           key={value}
           path={EDITOR_SECTION_PATHS[value]}
-          className="tab"
-          data-state={value === section ? 'active' : 'inactive'}
+          className={cn('tab', value === section && 'border-ink! text-ink!')}
         >
           {label} {count && <Badge>{count}</Badge>}
         </PathLink>

@@ -33,8 +33,13 @@ export function ExpandableText({
   return (
     <View className="gap-1">
       {paragraphs.map((paragraph, index) => (
-        <Text key={index} selectable className={className}>
-          {paragraph}
+        <Text
+          key={index}
+          selectable
+          className={className}
+          style={{ paddingLeft: paragraph.depth * 16 }}
+        >
+          {paragraph.text}
         </Text>
       ))}
       {expander && <ExpanderButton expander={expander} className="-my-2" />}

@@ -16,6 +16,7 @@ export function RateAnswerView({ answer }: { answer: AnyRateAnswer }) {
     title,
     checkedLabel,
     notices,
+    footnotes,
     rateFilter,
     flags,
     emptyHint,
@@ -40,6 +41,7 @@ export function RateAnswerView({ answer }: { answer: AnyRateAnswer }) {
         ) : (
           <EntryCards cards={cards} />
         )}
+        <RateNotices notices={footnotes} />
         {checkedLabel ? <Text variant="caption">{checkedLabel}</Text> : null}
       </Section>
       {supplements.map((supplement) => (

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/data/list-row.tsx'
 import { Section } from '@/components/layout/section.tsx'
 import { Badge } from '@/components/ui/badge.tsx'
 import { cn } from '@/components/ui/class-names.ts'
+import { Disclosure } from '@/components/ui/disclosure.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { ExpanderButton } from './expandable-text.tsx'
 import { SourceLinks } from './source-links.tsx'
@@ -25,7 +26,7 @@ import type {
 const SPAN_CLASSES = {
   same: '',
   removed: 'bg-danger-tint text-danger line-through',
-  added: 'bg-success-tint text-success underline',
+  added: 'bg-success-tint font-medium text-success',
 }
 
 export function ChangeRow({ change }: { change: TimelineChange }) {
@@ -64,9 +65,21 @@ export function ChangeRow({ change }: { change: TimelineChange }) {
   )
 }
 
+function ChangeList({ changes }: Pick<TimelineEvent, 'changes'>) {
+  const { t } = useTranslation('rates')
+  const { shownItems, expander } = useListExcerpt(changes, 2)
+  return (
+    <RowGroup>
+      {shownItems.map((change, index) => (
+        <ChangeRow key={index} change={describeChange(t, change)} />
+      ))}
+      {expander && <ExpanderButton expander={expander} className="px-3.5" />}
+    </RowGroup>
+  )
+}
+
 function EventItem({ event }: { event: TimelineEvent }) {
   const { t } = useTranslation('rates')
-  const { shownItems, expander } = useListExcerpt(event.changes, 2)
   return (
     <View role="listitem" className="flex-row gap-3">
       <View className="items-center gap-1 pt-1.5">
@@ -78,7 +91,7 @@ function EventItem({ event }: { event: TimelineEvent }) {
         />
         <View className="w-px flex-1 bg-line" />
       </View>
-      <View className="flex-1 pb-5">
+      <View className="flex-1 pb-3">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text className="font-semibold">{event.date}</Text>
           {event.marker ? <Badge label={event.marker} tone="rate" /> : null}
@@ -89,14 +102,17 @@ function EventItem({ event }: { event: TimelineEvent }) {
             {t('history.lapsed')}
           </Text>
         )}
-        <RowGroup>
-          {shownItems.map((change, index) => (
-            <ChangeRow key={index} change={describeChange(t, change)} />
-          ))}
-          {expander && (
-            <ExpanderButton expander={expander} className="px-3.5" />
-          )}
-        </RowGroup>
+        {event.changes.length > 0 && <ChangeList changes={event.changes} />}
+        {event.rewordings.length > 0 && (
+          <Disclosure
+            summary={t('history.rewordings', {
+              count: event.rewordings.length,
+            })}
+            summaryClassName="font-sans text-sm text-muted"
+          >
+            <ChangeList changes={event.rewordings} />
+          </Disclosure>
+        )}
       </View>
     </View>
   )

@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/data/empty-state.tsx'
 import { StatePlaceholder } from '@/components/data/screen-state-view.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Chips } from '@/components/ui/chips.tsx'
-import { CodeList } from '@/features/codes/code-list.tsx'
 import { openPath } from '@/navigation/open-path.ts'
+import { MatchingCodes } from './matching-codes.tsx'
 import { RateAnswerView } from './rate-answer.tsx'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 
@@ -41,12 +41,7 @@ export function RateMatches({
       />
       {state.status === 'ready' && (
         <>
-          <CodeList
-            title={t('lookup.matchingCodes')}
-            codes={state.data.codes}
-            on={on}
-            maxCount={2}
-          />
+          <MatchingCodes codes={state.data.codes} on={on} />
           <RateAnswerView answer={state.data} />
         </>
       )}

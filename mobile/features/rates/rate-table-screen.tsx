@@ -60,7 +60,7 @@ export function RateTableScreen() {
             <Text variant="caption">{summary}</Text>
             <EntryCards
               cards={buildEntryCards(t, items, {
-                isEmphasized: !isLastRecorded,
+                isLastRecorded,
               })}
             />
             <View className="flex-row gap-3">

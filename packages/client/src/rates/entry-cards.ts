@@ -1,3 +1,4 @@
+import { Decimal } from 'decimal.js'
 import { joinLabels } from '../library/resource-labels.ts'
 import {
   formatEntryCodes,
@@ -19,7 +20,7 @@ export interface EntryCard {
   /** False when `rate` is a phrase, too long for large type. */
   isShortRate: boolean
   rateDetail: string | null
-  /** False for a last recorded rate, and for entries that only qualify the answer. */
+  /** False for a last recorded rate, and for cess, reverse charge and residual entries. */
   isEmphasized: boolean
   badges: Array<string>
   description: string
@@ -45,6 +46,20 @@ function isSameItem(a: RateVersion, b: RateVersion): boolean {
   )
 }
 
+/** Buyers know an apartment's rate as 5% or 1% of its price, which is the notified rate on two thirds of it. */
+function getRateAfterLand({ ratePct, notes }: RateVersion): string | undefined {
+  if (
+    ratePct === null ||
+    !notes.some((note) => note.text.includes('deemed to be one third'))
+  )
+    return undefined
+  return new Decimal(ratePct)
+    .times(2)
+    .dividedBy(3)
+    .toDecimalPlaces(3)
+    .toString()
+}
+
 function listBadges(
   t: RatesTranslator,
   version: RateVersion,
@@ -55,7 +70,10 @@ function listBadges(
       .filter((other) => isSameItem(version, other))
       .map((other) => other.optionIndex),
   )
+  const rateAfterLand = getRateAfterLand(version)
   return [
+    rateAfterLand !== undefined &&
+      t('entry.afterLand', { value: rateAfterLand }),
     lastOptionIndex > 0 &&
       t('entry.option', {
         number: version.optionIndex + 1,
@@ -72,7 +90,7 @@ function listBadges(
 export function buildEntryCards(
   t: RatesTranslator,
   versions: ReadonlyArray<RateVersion>,
-  { isEmphasized = false } = {},
+  { isLastRecorded = false } = {},
 ): Array<EntryCard> {
   return versions.map((version) => {
     const { condition, notes, principalPath, sourcePath } = version
@@ -84,7 +102,10 @@ export function buildEntryCards(
       rate,
       isShortRate: rate.length <= MAX_SHORT_RATE_LENGTH,
       rateDetail: formatRateDetail(t, version),
-      isEmphasized,
+      isEmphasized:
+        !isLastRecorded &&
+        version.levy === 'gst' &&
+        version.codeScope !== 'residual',
       badges: listBadges(t, version, versions),
       description: version.description,
       terms: [
@@ -98,6 +119,7 @@ export function buildEntryCards(
         formatEntryCodes(version),
         formatEntryNumber(t, version),
         formatPeriod(t, version),
+        isLastRecorded && t('history.lastRecorded'),
       ),
       sources: [
         { path: principalPath, label: version.principalLabel },

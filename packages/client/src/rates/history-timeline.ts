@@ -34,7 +34,10 @@ export interface TimelineEvent {
   /** Set on the latest event up to the day looked up. */
   marker: string | null
   sources: Array<NotificationReference>
+  /** Changes of rate, then entries added or ended. */
   changes: Array<EntryChange>
+  /** Entries that kept their rate, which the timeline folds away. */
+  rewordings: Array<EntryChange>
 }
 
 const CONTEXT_WORD_COUNT = 7
@@ -139,7 +142,7 @@ export function describeChange(
   }
 }
 
-/** Marks the event that applies on the day looked up, and puts changes of rate first within each event. */
+/** Marks the event that applies on the day looked up. */
 export function buildTimeline(
   t: RatesTranslator,
   events: ReadonlyArray<RateHistoryEvent>,
@@ -149,12 +152,18 @@ export function buildTimeline(
   const marker = isLastRecorded
     ? t('history.lastRecorded')
     : t('history.applies', { date: formatDate(on) })
-  const getRank = ({ changedFields }: EntryChange) =>
-    changedFields.includes('rate') ? 0 : 1
+  const changesRate = ({ changedFields }: EntryChange) =>
+    changedFields.includes('rate')
   return events.map((event) => ({
     date: formatDate(event.date),
     marker: event === applicableEvent ? marker : null,
     sources: event.sources,
-    changes: [...event.changes].sort((a, b) => getRank(a) - getRank(b)),
+    changes: [
+      ...event.changes.filter(changesRate),
+      ...event.changes.filter(({ before, after }) => !before || !after),
+    ],
+    rewordings: event.changes.filter(
+      (change) => change.before && change.after && !changesRate(change),
+    ),
   }))
 }

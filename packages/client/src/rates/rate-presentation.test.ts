@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest'
+import { englishCatalog } from '../strings/catalog.ts'
 import { createI18n } from '../strings/i18n.ts'
 import { buildEntryCards } from './entry-cards.ts'
 import { buildTimeline, describeChange } from './history-timeline.ts'
 import { listRateNotices } from './rate-notices.ts'
 
-const t = createI18n().getFixedT('en', 'rates')
+const t = createI18n(englishCatalog).getFixedT('en', 'rates')
 
 const buildVersion = (fields = {}) => ({
   kind: 'hsn',
@@ -45,6 +46,18 @@ describe('entry cards', () => {
     expect(buildEntryCards(t, [buildVersion(fields)])).toMatchObject([
       { rate, rateDetail },
     ])
+  })
+
+  it('gives the effective rate where a third of the price counts as land', () => {
+    const notes = [
+      {
+        label: 'Paragraph 2',
+        text: 'Land is deemed to be one third of the price.',
+      },
+    ]
+    expect(
+      buildEntryCards(t, [buildVersion({ ratePct: '7.5', notes })])[0].badges,
+    ).toEqual(['5% of a price that includes land'])
   })
 
   it('marks only the first of two options that share a credit restriction', () => {

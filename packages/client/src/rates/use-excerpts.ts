@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 const MIN_HIDDEN_LENGTH = 120
 const MIN_HIDDEN_COUNT = 2
 
+const MAX_DEPTH = 3
+
 export interface Expander {
   label: string
   toggle: () => void
@@ -14,7 +16,10 @@ export interface Expander {
 export function useTextExcerpt(
   text: string,
   maxLength = 360,
-): { paragraphs: Array<string>; expander: Expander | null } {
+): {
+  paragraphs: Array<{ text: string; depth: number }>
+  expander: Expander | null
+} {
   const { t } = useTranslation('rates')
   const [isExpanded, setIsExpanded] = useState(false)
   const isLong = text.length >= maxLength + MIN_HIDDEN_LENGTH
@@ -23,7 +28,12 @@ export function useTextExcerpt(
       ? `${text.slice(0, text.lastIndexOf(' ', maxLength))}…`
       : text
   return {
-    paragraphs: shownText.split('\n'),
+    paragraphs: shownText
+      .split('\n')
+      .map((line) => ({
+        text: line.trimStart(),
+        depth: Math.min(Math.max(line.search(/\S/), 0) / 2, MAX_DEPTH),
+      })),
     expander: isLong
       ? {
           label: t(isExpanded ? 'entry.readLess' : 'entry.readAll'),

@@ -24,7 +24,7 @@ export function useRateAnswer(answer: AnyRateAnswer) {
     general = [],
   } = answer
 
-  const cards = buildEntryCards(t, entries, { isEmphasized: !isLastRecorded })
+  const cards = buildEntryCards(t, entries, answer)
   const rates = [...new Set(cards.map((card) => card.rate))].sort((a, b) =>
     a.localeCompare(b, 'en', { numeric: true }),
   )
@@ -32,6 +32,8 @@ export function useRateAnswer(answer: AnyRateAnswer) {
   const selectCards = (rate: string | undefined) =>
     cards.filter((card) => rate === undefined || card.rate === rate)
   const isEmpty = cards.length === 0
+  const notices =
+    isEmpty && answer.unapplied.length === 0 ? [] : listRateNotices(t, answer)
 
   return {
     title:
@@ -40,10 +42,8 @@ export function useRateAnswer(answer: AnyRateAnswer) {
         : t('answer.title', { date: formatDate(on) }),
     checkedLabel:
       checkedUpTo && t('answer.checked', { date: formatDate(checkedUpTo) }),
-    notices:
-      isEmpty && answer.unapplied.length === 0
-        ? []
-        : listRateNotices(t, answer),
+    notices: notices.filter(({ tone }) => tone !== 'neutral'),
+    footnotes: notices.filter(({ tone }) => tone === 'neutral'),
     emptyHint:
       isEmpty &&
       (on < GST_START_DATE
@@ -65,15 +65,15 @@ export function useRateAnswer(answer: AnyRateAnswer) {
     },
     cards: selectCards(selectedRate),
     supplements: [
-      { title: t('answer.cess'), cards: buildEntryCards(t, cess) },
+      { title: t('answer.cess'), cards: buildEntryCards(t, cess, answer) },
       {
         title: t('answer.reverseCharge'),
-        cards: buildEntryCards(t, reverseCharge),
+        cards: buildEntryCards(t, reverseCharge, answer),
       },
     ].filter((supplement) => supplement.cards.length > 0),
     general: general[0] && {
       title: t(`answer.general_${general[0].kind}`, { count: general.length }),
-      cards: buildEntryCards(t, general),
+      cards: buildEntryCards(t, general, answer),
     },
   }
 }

@@ -2,7 +2,7 @@ export const ratesStrings = {
   lookup: {
     title: 'Rate Lookup',
     description:
-      'The GST rate on goods and services for any day since 1 July 2017, in the words of the notification that set it.',
+      'The GST rate for any day since 1 July 2017, in the words of its notification.',
     query: 'Code or description',
     placeholder: 'HSN or SAC code, or plain words',
     date: 'Date',
@@ -24,7 +24,6 @@ export const ratesStrings = {
     ],
     browse: 'Browse HSN and SAC codes',
     browseHint: 'Not sure of the code? Start from its chapter.',
-    openCode: 'Open code {{code}}',
     noMatches: 'Nothing matches those words',
     noMatchesHint: 'Try another name for the item, or browse the codes.',
     suggestion: 'Did you mean {{code}}?',
@@ -36,8 +35,7 @@ export const ratesStrings = {
     noRate: 'No rate recorded for this date',
     beforeGst: 'GST began on {{date}}.',
     noRateHint: 'Check the code, or search by description.',
-    choose:
-      'More than one rate can apply. Read each entry to see which describes your supply.',
+    choose: 'The rate depends on which entry fits your supply.',
     filter: 'Show one rate',
     checked: 'Rates checked up to {{date}}.',
     unchecked:
@@ -73,6 +71,7 @@ export const ratesStrings = {
     outsideDetail: 'Other taxes may apply',
     option: 'Option {{number}} of {{total}}',
     creditRestricted: 'Input tax credit restricted',
+    afterLand: '{{value}}% of a price that includes land',
     residual: 'Only if no other entry fits',
     condition: 'Condition',
     notes: 'Definitions and notes ({{count}})',
@@ -90,9 +89,11 @@ export const ratesStrings = {
     title: 'History',
     applies: 'Applies on {{date}}',
     lastRecorded: 'Last recorded',
+    rewordings_one: '1 entry amended, same rate',
+    rewordings_other: '{{count}} entries amended, same rates',
     lapsed: 'Lapsed by its own terms',
     added: 'Added',
-    ended: 'Ended',
+    ended: 'No longer listed here',
     moved: 'Moved',
     rate: 'Rate changed',
     codes: 'Codes changed',

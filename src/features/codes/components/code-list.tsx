@@ -48,7 +48,7 @@ export function CodeList({
             <span className="shrink-0 font-mono text-accent">
               {formatCode(summary.code)}
             </span>
-            <span className="line-clamp-2 wrap-anywhere">
+            <span className="line-clamp-4 wrap-anywhere">
               {summary.description}
             </span>
           </PathLink>

@@ -13,7 +13,7 @@ import type { EntryNote } from '@kardhara/core/rates/rate-version.ts'
 export function NoteList({ notes }: { notes: ReadonlyArray<EntryNote> }) {
   if (notes.length === 0) return null
   return (
-    <dl className="flex flex-col gap-3 rounded-card bg-shell px-3 py-2.5">
+    <dl className="flex flex-col gap-3 rounded-card bg-ink/5 px-3 py-2.5">
       {notes.map(({ label, text }, index) => (
         <div key={index}>
           <dt className="text-xs font-semibold text-muted">{label}</dt>
@@ -37,7 +37,7 @@ function EntryCardView({ card }: { card: EntryCard }) {
       <div
         className={cn(
           'flex shrink-0 flex-col gap-1.5 px-5 py-4 @xl:w-52',
-          card.isEmphasized ? 'bg-rate-tint' : 'bg-shell',
+          card.isEmphasized ? 'bg-rate-tint' : 'bg-ink/5',
         )}
       >
         <p

@@ -35,7 +35,15 @@ export function ExpandableText({
   return (
     <div className={cn('flex min-w-0 flex-col gap-1 wrap-anywhere', className)}>
       {paragraphs.map((paragraph, index) => (
-        <p key={index}>{paragraph}</p>
+        <p
+          key={index}
+          className={cn(
+            paragraph.depth === 1 && 'pl-5',
+            paragraph.depth > 1 && 'pl-10',
+          )}
+        >
+          {paragraph.text}
+        </p>
       ))}
       <ExpanderButton expander={expander} />
     </div>

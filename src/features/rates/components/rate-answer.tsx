@@ -51,6 +51,7 @@ export function RateAnswerView({ answer }: { answer: AnyRateAnswer }) {
         ) : (
           <EntryCards cards={view.cards} />
         )}
+        <RateNotices notices={view.footnotes} />
       </Section>
       {view.supplements.map(({ title, cards }) => (
         <Section key={title} title={title}>

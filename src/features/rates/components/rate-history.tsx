@@ -1,4 +1,4 @@
-import { Fragment } from 'react'
+import { Fragment, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   buildTimeline,
@@ -9,6 +9,7 @@ import { Section } from '#/components/data/page.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { cn } from '#/components/ui/class-names.ts'
+import { Disclosure } from '#/components/ui/disclosure.tsx'
 import { ExpanderButton } from './expandable-text.tsx'
 import { SourceLinks } from './source-links.tsx'
 import type {
@@ -38,7 +39,9 @@ export function ChangeRow({ change }: { change: TimelineChange }) {
                 <del className="bg-danger-tint text-danger">{text}</del>
               )}
               {kind === 'added' && (
-                <ins className="bg-success-tint text-success">{text}</ins>
+                <ins className="bg-success-tint font-medium text-success no-underline">
+                  {text}
+                </ins>
               )}{' '}
             </Fragment>
           ))}
@@ -48,13 +51,26 @@ export function ChangeRow({ change }: { change: TimelineChange }) {
   )
 }
 
+function ChangeList({ changes }: Pick<TimelineEvent, 'changes'>) {
+  const { t } = useTranslation('rates')
+  const { shownItems, expander } = useListExcerpt(changes, 3)
+  return (
+    <Card variant="list">
+      {shownItems.map((change, index) => (
+        <ChangeRow key={index} change={describeChange(t, change)} />
+      ))}
+      <ExpanderButton expander={expander} className="w-full px-4 py-2.5" />
+    </Card>
+  )
+}
+
 function EventItem({ event }: { event: TimelineEvent }) {
   const { t } = useTranslation('rates')
-  const { shownItems, expander } = useListExcerpt(event.changes, 3)
+  const [isOpen, setIsOpen] = useState(false)
   return (
     <li
       aria-current={event.marker ? 'date' : undefined}
-      className="relative ml-1.5 flex flex-col gap-2 border-l pb-6 pl-5 last:border-transparent last:pb-0"
+      className="relative ml-1.5 flex flex-col gap-2 border-l pb-5 pl-5 last:border-transparent last:pb-0"
     >
       <span
         className={cn(
@@ -73,12 +89,16 @@ function EventItem({ event }: { event: TimelineEvent }) {
           <span className="text-muted">{t('history.lapsed')}</span>
         )}
       </div>
-      <Card variant="list">
-        {shownItems.map((change, index) => (
-          <ChangeRow key={index} change={describeChange(t, change)} />
-        ))}
-        <ExpanderButton expander={expander} className="w-full px-4 py-2.5" />
-      </Card>
+      {event.changes.length > 0 && <ChangeList changes={event.changes} />}
+      {event.rewordings.length > 0 && (
+        <Disclosure
+          summary={t('history.rewordings', { count: event.rewordings.length })}
+          summaryClassName="min-h-7 font-normal text-muted"
+          onToggle={({ currentTarget }) => setIsOpen(currentTarget.open)}
+        >
+          {isOpen && <ChangeList changes={event.rewordings} />}
+        </Disclosure>
+      )}
     </li>
   )
 }

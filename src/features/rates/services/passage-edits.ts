@@ -1,5 +1,6 @@
 import { EditMismatchError } from '../table-kind.ts'
 import { applyWordEdit, findWords } from '../word-edits.ts'
+import { isUnlabelled } from './service-table.ts'
 import type { WordEdit } from '../word-edits.ts'
 import type { Clause, Passage, TargetStep } from './service-table.ts'
 
@@ -7,12 +8,6 @@ import type { Clause, Passage, TargetStep } from './service-table.ts'
 interface ClauseRange {
   start: number
   end: number
-}
-
-const UNLABELLED_KEYS = new Set(['', 'proviso', 'explanation', 'illustration'])
-
-export function isUnlabelled(clause: Pick<Clause, 'key'>): boolean {
-  return UNLABELLED_KEYS.has(clause.key)
 }
 
 /** Returns the index after the clause at `start` and its sub-clauses, optionally with the provisos and explanations that follow it. */

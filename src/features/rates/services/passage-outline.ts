@@ -1,5 +1,5 @@
 import { isNextLabel, isSameLabelStyle } from '../clause-labels.ts'
-import { isUnlabelled } from './passage-edits.ts'
+import { isUnlabelled } from './service-table.ts'
 import type { Clause, Passage } from './service-table.ts'
 
 /** Inserted labels grow long ("viia", "xxxviii", "zfb"), but "(goods)" is a word. */

@@ -60,6 +60,12 @@ export type ServiceEdit = { target: ServiceTarget } & (
   | { type: 'editWords'; wordEdit: WordEdit }
 )
 
+const UNLABELLED_KEYS = new Set(['', 'proviso', 'explanation', 'illustration'])
+
+export function isUnlabelled(clause: Pick<Clause, 'key'>): boolean {
+  return UNLABELLED_KEYS.has(clause.key)
+}
+
 const PARAGRAPH_PREFIX = 'paragraph '
 
 /** An Explanation that follows the table without a number belongs to paragraph 1. */
@@ -71,8 +77,14 @@ export function isParagraphSerial(serial: string): boolean {
   return serial.startsWith(PARAGRAPH_PREFIX)
 }
 
+/** Formats one line a clause. Labelled clauses below the first level are indented by two spaces a level. */
 export function formatPassage(passage: Passage = []): string {
-  return passage.map((clause) => clause.text).join('\n')
+  return passage
+    .map(
+      ({ key, depth, text }) =>
+        '  '.repeat(isUnlabelled({ key }) ? 0 : Math.max(depth - 1, 0)) + text,
+    )
+    .join('\n')
 }
 
 /** Formats ["iii", "b"] as "(iii)(b)". */

@@ -149,7 +149,7 @@ describe('service rate table', () => {
     expect(entry.notes).toEqual([
       {
         label: 'Small boat',
-        text: '(a) “small boat” means-\n(i) a canoe; or\n(ii) a dinghy;',
+        text: '(a) “small boat” means-\n  (i) a canoe; or\n  (ii) a dinghy;',
       },
     ])
   })

@@ -5,8 +5,13 @@ import { useTranslation } from 'react-i18next'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet.tsx'
 import type { NavigationAction } from 'expo-router/react-navigation'
 
+interface LeaveGuardProps {
+  isActive: boolean
+  onDiscard?: () => void
+}
+
 /** While `isActive`, asks before the back button or gesture would discard unsaved text. */
-export function LeaveGuard({ isActive }: { isActive: boolean }) {
+export function LeaveGuard({ isActive, onDiscard }: LeaveGuardProps) {
   const { t } = useTranslation('discussions')
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
@@ -26,6 +31,7 @@ export function LeaveGuard({ isActive }: { isActive: boolean }) {
       onCancel={() => setBlockedAction(null)}
       onConfirm={() => {
         setBlockedAction(null)
+        onDiscard?.()
         navigation.dispatch(blockedAction)
       }}
     />

@@ -6,8 +6,13 @@ import type { ShouldBlockFn } from '@tanstack/react-router'
 const isLeavingPage: ShouldBlockFn = ({ current, next }) =>
   current.pathname !== next.pathname
 
+interface LeaveGuardProps {
+  isActive: boolean
+  onDiscard?: () => void
+}
+
 /** While `isActive`, asks before a navigation or reload would discard unsaved text. */
-export function LeaveGuard({ isActive }: { isActive: boolean }) {
+export function LeaveGuard({ isActive, onDiscard }: LeaveGuardProps) {
   const { t } = useTranslation('discussions')
   const blocker = useBlocker({
     shouldBlockFn: isLeavingPage,
@@ -23,7 +28,10 @@ export function LeaveGuard({ isActive }: { isActive: boolean }) {
       title={t('leave.title')}
       confirmLabel={t('leave.confirm')}
       cancelLabel={t('leave.cancel')}
-      onConfirm={blocker.proceed}
+      onConfirm={() => {
+        onDiscard?.()
+        blocker.proceed()
+      }}
       onClose={blocker.reset}
     >
       <p className="text-muted">{t('leave.message')}</p>

@@ -73,7 +73,9 @@ export function createCodeSender(
     try {
       await mailer.send(buildCodeMail(email, code))
     } catch (error) {
-      logger.error({ err: error }, 'Sending a sign-in code failed')
+      // SMTP replies quote the recipient.
+      const reason = String(error).replaceAll(email, '[recipient]')
+      logger.error({ reason }, 'Sending a sign-in code failed')
       for (const [limiter, key] of quotas) await limiter.refund(key)
       throw createAccountError(
         'mailUnavailable',

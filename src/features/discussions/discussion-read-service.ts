@@ -35,7 +35,7 @@ function buildSummary({
 
 export async function listDiscussions(
   database: Database,
-  filter: { resourceId?: string; cursor: number },
+  filter: { resourceId?: string; page: number },
   viewerId: string | null,
 ): Promise<Page<DiscussionSummary>> {
   const page = await listVisibleDiscussions(database, filter, viewerId)
@@ -70,7 +70,7 @@ export async function readDiscussion(
 
 export async function listReplies(
   database: Database,
-  filter: { discussionId: string; cursor: number },
+  filter: { discussionId: string; page: number },
   viewerId: string | null,
 ): Promise<Page<Post>> {
   const page = await listVisibleReplies(database, filter, viewerId)

@@ -113,7 +113,7 @@ export function createDiscussionRouter(dependencies: Dependencies) {
 
     reportedPosts: editorProcedure
       .input(pageInput)
-      .query(({ input }) => listReportedPosts(database, input.cursor)),
+      .query(({ input }) => listReportedPosts(database, input.page)),
     dismissReports: editorProcedure
       .input(postReferenceInput)
       .mutation(({ input }) => deleteReports(database, input)),

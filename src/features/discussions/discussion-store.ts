@@ -45,7 +45,7 @@ export type DiscussionRow = Awaited<
 
 export async function listVisibleDiscussions(
   database: Database,
-  { resourceId, cursor: page }: { resourceId?: string; cursor: number },
+  { resourceId, page }: { resourceId?: string; page: number },
   viewerId: string | null,
 ) {
   const isMatch = and(

@@ -3,6 +3,7 @@ import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { findUser, updateUser } from '#/features/account/profile-service.ts'
 import { deleteBlock, insertBlock } from './member-store.ts'
 import { eraseDiscussions, lockDiscussion } from './discussion-store.ts'
+import { findPoll } from './poll-store.ts'
 import {
   assertLivePost,
   assertOwnPost,
@@ -39,6 +40,17 @@ function erasePost(
   return replyId
     ? eraseReplies(transaction, 'id', replyId)
     : eraseDiscussions(transaction, 'id', discussionId)
+}
+
+async function quoteDiscussion(
+  database: Database,
+  { id, title, body }: { id: string; title: string; body: string },
+) {
+  const poll = await findPoll(database, id, null)
+  const pollLines = poll
+    ? [poll.question, ...poll.options.map((option) => option.label)]
+    : []
+  return [title, body, pollLines.join('\n')].join('\n\n').trim()
 }
 
 async function assertOtherMember(
@@ -88,7 +100,7 @@ export async function reportPost(
       reporterId,
       authorId: post.authorId,
       reportedText:
-        'title' in post ? `${post.title}\n\n${post.body}` : post.body,
+        'title' in post ? await quoteDiscussion(transaction, post) : post.body,
       createdAt: clock.now(),
     })
   })

@@ -20,7 +20,7 @@ export function matchVisibleReplies(
 
 export async function listVisibleReplies(
   database: Database,
-  { discussionId, cursor: page }: { discussionId: string; cursor: number },
+  { discussionId, page }: { discussionId: string; page: number },
   viewerId: string | null,
 ) {
   const isMatch = matchVisibleReplies(discussionId, viewerId)

@@ -54,6 +54,8 @@ export function createFcmTransport(
     httpsAgent,
     timeout: PUSH_TIMEOUT_MS,
     maxRedirects: 0,
+    // Like the other two transports, this one ignores HTTPS_PROXY.
+    proxy: false,
   })
   // Concurrent sends share one token request.
   const accessTokens = new LRUCache<string, string>({

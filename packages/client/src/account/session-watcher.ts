@@ -6,14 +6,18 @@ import type { Profile } from './use-profile.ts'
 
 const RENEWAL_AGE_MS = 7 * 24 * 60 * 60 * 1000
 
-const isSessionError = (error: unknown) =>
+export const isSessionError = (error: unknown) =>
   getErrorCode(error) === 'common.signInRequired'
 
-export function isTokenOutdated(member: Member, profile: Profile): boolean {
+export function isTokenOutdated(
+  member: Member,
+  profile: Profile,
+  now: Date,
+): boolean {
   return (
     member.isEditor !== profile.isEditor ||
     member.displayName !== profile.displayName ||
-    Date.now() - member.tokenIssuedAtMs > RENEWAL_AGE_MS
+    now.getTime() - member.tokenIssuedAtMs > RENEWAL_AGE_MS
   )
 }
 
@@ -37,23 +41,20 @@ export async function renewToken({
 export function watchSession(client: AppClient): () => void {
   const { session, queryClient } = client
   let previousState = session.state.getState()
+  // Outlives an expired session, whose screens keep their unsent text for the same member.
+  let cacheOwnerId = decodeMember(previousState.token)?.id
 
   function handleSessionChange() {
-    const wasLoaded = previousState.isLoaded
-    const previousMemberId = decodeMember(previousState.token)?.id
+    const { isLoaded: wasLoaded, token: previousToken } = previousState
     previousState = session.state.getState()
-    if (
-      !wasLoaded ||
-      decodeMember(previousState.token)?.id === previousMemberId
-    )
-      return
+    const memberId = decodeMember(previousState.token)?.id
+    const isAnotherMember =
+      memberId && cacheOwnerId && memberId !== cacheOwnerId
+    cacheOwnerId = memberId ?? cacheOwnerId
 
-    if (previousMemberId) {
-      queryClient.getMutationCache().clear()
-      void queryClient.resetQueries()
-    } else {
+    if (isAnotherMember) void queryClient.resetQueries()
+    else if (wasLoaded && memberId !== decodeMember(previousToken)?.id)
       void queryClient.invalidateQueries()
-    }
   }
 
   // The refused call may have carried an older token, so the current one is checked first.

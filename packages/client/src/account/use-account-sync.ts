@@ -11,7 +11,9 @@ export function useAccountSync(): void {
   const { member } = useSession()
   const { data: profile, dataUpdatedAt } = useProfile()
   const needsRenewal =
-    member && profile ? isTokenOutdated(member, profile) : false
+    member && profile
+      ? isTokenOutdated(member, profile, client.clock.now())
+      : false
 
   useEffect(() => watchSession(client), [client])
   useEffect(() => {

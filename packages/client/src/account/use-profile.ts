@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query'
 import { useTRPC } from '../api/trpc.ts'
+import { useScreenState } from '../state/screen-state.ts'
 import { useSession } from './use-session.ts'
 import type { ApiOutputs } from '../api/trpc.ts'
+import type { ScreenState } from '../state/screen-state.ts'
 
 export type Profile = ApiOutputs['account']['profile']
 
@@ -20,4 +22,13 @@ export function useProfile() {
     isFetching,
     refetch,
   }
+}
+
+/** The Account screen's state, which is `empty` for a guest. */
+export function useProfileState() {
+  const { isLoaded, member } = useSession()
+  const profileState = useScreenState<Profile>(useProfile())
+  const state: ScreenState<Profile> =
+    isLoaded && !member ? { status: 'empty' } : profileState
+  return { state, isSignedIn: member !== null }
 }

@@ -1,4 +1,5 @@
-import { getErrorCode } from '../api/api-errors.ts'
+import { ConnectionError, getErrorCode } from '../api/api-errors.ts'
+import { REQUEST_TIMEOUT_MS } from '../api/http-link.ts'
 import type { Topic } from '@kardhara/core/library/topics.ts'
 import type { AppClient } from '../app-client.ts'
 
@@ -6,6 +7,16 @@ const REGISTERED_KEY = 'kardhara.push-registered'
 
 /** `unavailable` means that the server has no transport for this kind of device. */
 export type RegistrationStatus = 'current' | 'unavailable'
+
+function applyTimeout<TResult>(promise: Promise<TResult>): Promise<TResult> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new ConnectionError('timeout')),
+      REQUEST_TIMEOUT_MS,
+    )
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject)
+  })
+}
 
 /** Returns a function that makes the server's subscription for this device match `topics`. */
 export function createPushRegistrar({
@@ -27,9 +38,11 @@ export function createPushRegistrar({
   async function registerDevice(
     topics: Array<Topic>,
   ): Promise<RegistrationStatus> {
-    const token = await push.getToken(
-      await queryClient.ensureQueryData(trpc.alerts.webPushKey.queryOptions()),
+    const webPushKey = await queryClient.ensureQueryData(
+      trpc.alerts.webPushKey.queryOptions(),
     )
+    // A device that cannot reach its push service waits for a token indefinitely.
+    const token = await applyTimeout(push.getToken(webPushKey))
     if (!token) return 'unavailable'
     const registration = JSON.stringify({ token, topics })
     if (registration === lastRegistration) return 'current'

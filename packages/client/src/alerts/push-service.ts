@@ -3,6 +3,7 @@ import { TOPICS } from '@kardhara/core/library/topics.ts'
 import { decodeMember } from '../account/member.ts'
 import { defineClientService } from '../app-context.ts'
 import { createObservableStore } from '../state/observable-store.ts'
+import { createTaskQueue } from '../state/task-queue.ts'
 import { createPushRegistrar } from './push-registration.ts'
 import type { TopicChange } from '@kardhara/core/alerts/alert-inputs.ts'
 import type { Topic } from '@kardhara/core/library/topics.ts'
@@ -17,7 +18,7 @@ interface StoredTopics {
   ownerId: string | null
 }
 
-interface PushState extends StoredTopics {
+export interface PushState extends StoredTopics {
   /** Null until the stored topics and the permission have been read. */
   permission: PushPermission | null
   registration: RegistrationStatus | 'failed'
@@ -44,18 +45,13 @@ export const getPushService = defineClientService((client) => {
   const updateState = (changes: Partial<PushState>) =>
     store.setState({ ...store.getState(), ...changes })
 
-  // Damaged or unreadable storage leaves every topic off.
-  let lastTask: Promise<unknown> = platform.storage
-    .getItem(TOPICS_KEY)
-    .then((json) => updateState(parseStoredTopics(json)))
-    .catch(() => undefined)
+  // Quick toggles must reach the server in order.
+  const enqueueTask = createTaskQueue()
 
-  /** Runs tasks one at a time, so that quick toggles reach the server in order. */
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const result = lastTask.then(task)
-    lastTask = result.catch(() => undefined)
-    return result
-  }
+  // Damaged or unreadable storage leaves every topic off.
+  enqueueTask(async () =>
+    updateState(parseStoredTopics(await platform.storage.getItem(TOPICS_KEY))),
+  ).catch(() => undefined)
 
   async function saveTopics(stored: StoredTopics) {
     updateState(stored)
@@ -106,32 +102,29 @@ export const getPushService = defineClientService((client) => {
     await saveTopics({ topics, ownerId: null })
   }
 
-  async function promptForPermission() {
-    updateState({ permission: await platform.push.requestPermission() })
-  }
-
   /** Brings permission, topics and registration up to date. A failure is kept in `registration`. */
   const syncDevice = () => enqueueTask(runSync)
+
+  async function requestPermission() {
+    const permission = await platform.push.requestPermission()
+    updateState({ permission })
+    if (permission === 'granted') await syncDevice()
+  }
 
   return {
     store,
     syncDevice,
-    requestPermission: () => promptForPermission().then(syncDevice),
+    requestPermission,
 
     /** Shows `change` at once, and reverts it if the returned promise rejects. */
     async changeTopics(change: TopicChange) {
       const { permission, pendingChanges } = store.getState()
       updateState({ pendingChanges: [...pendingChanges, change] })
       // Started outside the queue, because browsers prompt only during a user gesture.
-      const prompt =
-        change.isEnabled &&
-        permission === 'undetermined' &&
-        promptForPermission()
+      if (change.isEnabled && permission === 'undetermined')
+        void requestPermission()
       try {
-        await enqueueTask(async () => {
-          await prompt
-          await runChange(change)
-        })
+        await enqueueTask(() => runChange(change))
       } finally {
         updateState({
           pendingChanges: store

@@ -2,7 +2,6 @@ export const alertsStrings = {
   title: 'Notification settings',
   description: 'Choose what you want to hear about as soon as it is published.',
   channelName: 'GST updates',
-  topics: 'Topics',
   topic: {
     news: 'GST Council decisions, advisories and announcements',
     rates: 'New and changed rates for goods and services',
@@ -14,39 +13,42 @@ export const alertsStrings = {
     deadlines:
       'Changed due dates, and reminders three days before and on the day',
   },
-  denied: {
-    title: 'Notifications are turned off',
-    phone:
-      'Allow notifications for Kardhara in your system settings to get these alerts.',
-    browser:
-      "This browser blocks notifications from Kardhara. You can allow them in the browser's site settings.",
-    action: 'Open system settings',
-    steps: {
-      title: 'Allow notifications',
-      intro:
-        "A website can't open these settings for you, but they are three steps away.",
-      open: 'Select the icon at the left of the address bar.',
-      allow:
-        'Open Site settings or Permissions, and set Notifications to Allow.',
-      system:
-        'If nothing arrives, also allow this browser under Notifications in your system settings.',
+  problem: {
+    denied: {
+      title: 'Notifications are turned off',
+      body: 'Allow notifications for Kardhara in your settings to get these alerts.',
+    },
+    undetermined: {
+      title: 'Allow notifications on this device',
+      body: "Your topics are saved, but this device can't show them until you allow it.",
+    },
+    unsupported: {
+      title: "This browser can't show notifications",
+      body: 'On an iPhone or iPad, add Kardhara to your Home Screen or use the phone app.',
+    },
+    unavailable: {
+      title: "Notifications aren't available on this device yet",
+      body: 'Your topics are saved. Meanwhile, everything new is listed in Updates.',
+    },
+    failed: {
+      title: 'This device may miss alerts',
+      body: "Your topics are saved, but we couldn't set up notifications here.",
     },
   },
-  undetermined: {
-    title: 'Allow notifications on this device',
-    body: "Your topics are saved, but this device can't show them until you allow it.",
-    action: 'Allow notifications',
-  },
-  unsupported: {
-    title: "This browser can't show notifications",
-    body: 'On an iPhone or iPad, add Kardhara to your Home Screen or use the phone app.',
-  },
-  unavailable: {
-    title: "Notifications aren't available on this device yet",
-    body: 'Your topics are saved. Meanwhile, everything new is listed in Updates.',
+  allow: 'Allow notifications',
+  openSettings: 'Open system settings',
+  browserSteps: {
+    title: 'Allow notifications',
+    intro:
+      "A website can't open these settings for you, but they are three steps away.",
+    steps: [
+      'Select the icon at the left of the address bar.',
+      'Open Site settings or Permissions, and set Notifications to Allow.',
+      'If nothing arrives, also allow this browser under Notifications in your system settings.',
+    ],
   },
   offline: "You're offline. Reconnect to change your topics.",
-  saveFailed: "That change wasn't saved",
+  saveFailed: "That change wasn't saved. {{reason}}",
   synced: 'These topics apply to every device where you are signed in.',
   signInToSync: 'Sign in to use the same topics on all your devices.',
   errors: {

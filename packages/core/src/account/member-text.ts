@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme'
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme'
 import { z } from 'zod'
 
 export interface LengthRange {
@@ -16,6 +16,16 @@ const VISIBLE_CHARACTER = /[\p{L}\p{N}\p{P}\p{S}]/u
 /** Counts characters as people do: "क्षि" and a family emoji are one each. */
 export function countCharacters(text: string): number {
   return countGraphemes(text.trim())
+}
+
+export function getInitial(name: string): string {
+  const [firstCharacter = ''] = splitGraphemes(name)
+  return firstCharacter.toUpperCase()
+}
+
+/** Builds the `counter` of a text field. */
+export function buildCounter(text: string, { max }: LengthRange) {
+  return { count: countCharacters(text), limit: max }
 }
 
 function normalizeParagraphs(text: string): string {

@@ -61,8 +61,7 @@ export type DiscussionInput = z.infer<typeof discussionInput>
 export const replyInput = postInput.extend({ discussionId: z.uuid() })
 export type ReplyInput = z.infer<typeof replyInput>
 
-/** `cursor` is the page number, under the name that tRPC's infinite queries require. */
-export const pageInput = z.object({ cursor: pageSchema })
+export const pageInput = z.object({ page: pageSchema })
 export const discussionIdInput = z.object({ discussionId: z.uuid() })
 export const discussionListInput = pageInput.extend({
   resourceId: z.uuid().optional(),

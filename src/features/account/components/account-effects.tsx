@@ -1,11 +1,9 @@
-import { useRouter } from '@tanstack/react-router'
-import { useCallback } from 'react'
 import { useAccountSync } from '@kardhara/client/account/use-account-sync.ts'
 import { usePushSync } from '@kardhara/client/alerts/use-push-sync.ts'
+import { useOpenPath } from '#/components/data/use-open-path.ts'
 
 export function AccountEffects() {
-  const router = useRouter()
   useAccountSync()
-  usePushSync(useCallback((href) => void router.navigate({ href }), [router]))
+  usePushSync(useOpenPath())
   return null
 }

@@ -1,0 +1,1 @@
+export { EditDiscussionScreen as default } from '@/features/discussions/discussion-form-screens.tsx'

@@ -1,0 +1,1 @@
+export { DiscussionsScreen as default } from '@/features/discussions/discussions-screen.tsx'

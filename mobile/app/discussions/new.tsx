@@ -1,0 +1,1 @@
+export { NewDiscussionScreen as default } from '@/features/discussions/discussion-form-screens.tsx'

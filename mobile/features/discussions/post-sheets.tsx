@@ -1,0 +1,116 @@
+import { useReportForm } from '@kardhara/client/discussions/use-report-form.ts'
+import Ban from 'lucide-react-native/icons/ban'
+import Flag from 'lucide-react-native/icons/flag'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import UserRoundX from 'lucide-react-native/icons/user-round-x'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native-css/components'
+import { ConfirmationSheet } from '@/components/data/confirmation-sheet.tsx'
+import { ListRow } from '@/components/data/list-row.tsx'
+import { Chip } from '@/components/ui/chips.tsx'
+import { ConfirmSheet } from '@/components/ui/confirm-sheet.tsx'
+import { FormError } from '@/components/ui/form-error.tsx'
+import { Sheet } from '@/components/ui/sheet.tsx'
+import { showToast } from '@/components/ui/toast.tsx'
+import { ReplyForm } from './reply-form.tsx'
+import type { PostActions } from '@kardhara/client/discussions/use-post-actions.ts'
+import type { Post } from '@kardhara/core/discussions/discussion.ts'
+
+const ACTION_ICONS = {
+  edit: Pencil,
+  delete: Trash,
+  report: Flag,
+  block: Ban,
+  remove: Trash,
+  suspend: UserRoundX,
+}
+
+interface PostSheetProps {
+  post: Post
+  onClose: () => void
+}
+
+export function PostMenuSheet({
+  post,
+  onClose,
+  listActions,
+}: PostSheetProps & Pick<PostActions, 'listActions'>) {
+  const { t } = useTranslation('discussions')
+  return (
+    <Sheet isOpen title={post.author.displayName} onClose={onClose}>
+      <View className="-mx-4">
+        {listActions(post).map(({ name, isDestructive, run }) => (
+          <ListRow
+            key={name}
+            role="button"
+            icon={ACTION_ICONS[name]}
+            title={t(`action.${name}`)}
+            isDestructive={isDestructive}
+            onPress={() => {
+              onClose()
+              run()
+            }}
+          />
+        ))}
+      </View>
+    </Sheet>
+  )
+}
+
+function ReportSheet({ post, onClose }: PostSheetProps) {
+  const { t } = useTranslation('discussions')
+  const { reasonChoice, sendReport, isPending, errorMessage } = useReportForm(
+    post,
+    { onClose, showToast },
+  )
+
+  return (
+    <ConfirmSheet
+      isOpen
+      title={t('report.title')}
+      message={t('report.body')}
+      confirmLabel={t('report.send')}
+      isPending={isPending}
+      onConfirm={sendReport}
+      onCancel={onClose}
+    >
+      <View
+        role="group"
+        aria-label={reasonChoice.label}
+        className="flex-row flex-wrap gap-x-2"
+      >
+        {reasonChoice.options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={value === reasonChoice.value}
+            onPress={() => reasonChoice.onChange(value)}
+          />
+        ))}
+      </View>
+      <FormError message={errorMessage} />
+    </ConfirmSheet>
+  )
+}
+
+export function PostSheets({ dialog, closeDialog, confirmation }: PostActions) {
+  const { t } = useTranslation('discussions')
+  return (
+    <>
+      <ConfirmationSheet {...confirmation} />
+      {dialog?.name === 'report' && (
+        <ReportSheet post={dialog.post} onClose={closeDialog} />
+      )}
+      {dialog?.name === 'edit' && (
+        <Sheet isOpen title={t('form.editReply')} onClose={closeDialog}>
+          <ReplyForm
+            discussionId={dialog.post.discussionId}
+            reply={dialog.post}
+            onSaved={closeDialog}
+          />
+        </Sheet>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,47 @@
+import { REPORT_REASONS } from '@kardhara/core/discussions/discussion.ts'
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTRPC } from '../api/trpc.ts'
+import { useErrorTranslator } from '../api/use-error-translator.ts'
+import type {
+  Post,
+  ReportReason,
+} from '@kardhara/core/discussions/discussion.ts'
+
+interface ReportFormOptions {
+  onClose: () => void
+  showToast: (message: string) => void
+}
+
+export function useReportForm(
+  { discussionId, replyId }: Post,
+  { onClose, showToast }: ReportFormOptions,
+) {
+  const { t } = useTranslation('discussions')
+  const translateError = useErrorTranslator()
+  const [reason, setReason] = useState<ReportReason>('spam')
+  const mutation = useMutation(
+    useTRPC().discussions.report.mutationOptions({
+      onSuccess() {
+        onClose()
+        showToast(t('report.sent'))
+      },
+    }),
+  )
+
+  return {
+    reasonChoice: {
+      label: t('report.reasonLabel'),
+      options: REPORT_REASONS.map((value) => ({
+        value,
+        label: t(`report.reason.${value}`),
+      })),
+      value: reason,
+      onChange: (value: ReportReason) => setReason(value),
+    },
+    sendReport: () => mutation.mutate({ discussionId, replyId, reason }),
+    isPending: mutation.isPending,
+    errorMessage: mutation.error ? translateError(mutation.error) : undefined,
+  }
+}

@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next'
+import type { SignInModel } from '@kardhara/client/account/use-sign-in.ts'
+import { Button } from '#/components/ui/button.tsx'
+import { TextField } from '#/components/ui/field.tsx'
+import { Form, FormError } from '#/components/ui/form.tsx'
+
+export function SignInSteps({ signIn }: { signIn: SignInModel }) {
+  const { t } = useTranslation('account')
+  const { step, email, emailStep, codeStep, nameStep, resendSeconds } = signIn
+  const { submit, isPending, errorMessage } = signIn[`${step}Step`]
+  const fieldProps = {
+    label: t(`signIn.${step}.label`),
+    error: errorMessage,
+    autoFocus: true,
+  }
+
+  return (
+    <Form onSubmit={submit}>
+      <p className="text-muted">{t(`signIn.${step}.body`, { email })}</p>
+      {step === 'email' && (
+        <emailStep.form.Field name="email">
+          {(field) => (
+            <TextField
+              field={field}
+              type="email"
+              autoComplete="email"
+              {...fieldProps}
+            />
+          )}
+        </emailStep.form.Field>
+      )}
+      {step === 'code' && (
+        <codeStep.form.Field name="code">
+          {(field) => (
+            <TextField
+              field={field}
+              inputMode="numeric"
+              autoComplete="one-time-code"
+              className="[&_input]:min-h-12 [&_input]:text-center [&_input]:font-mono [&_input]:text-xl [&_input]:tracking-[0.4em]"
+              {...fieldProps}
+            />
+          )}
+        </codeStep.form.Field>
+      )}
+      {step === 'name' && (
+        <nameStep.form.Field name="displayName">
+          {(field) => (
+            <TextField field={field} autoComplete="nickname" {...fieldProps} />
+          )}
+        </nameStep.form.Field>
+      )}
+      <Button type="submit" size="lg" isLoading={isPending}>
+        {t(`signIn.${step}.action`)}
+      </Button>
+      {step === 'code' && (
+        <>
+          <FormError message={emailStep.errorMessage} />
+          <div className="-mx-2.5 flex flex-wrap justify-between gap-2">
+            <Button
+              variant="ghost"
+              size="sm"
+              className="tabular-nums"
+              disabled={resendSeconds > 0}
+              isLoading={emailStep.isPending}
+              onClick={emailStep.submit}
+            >
+              {resendSeconds > 0
+                ? t('signIn.resendIn', { seconds: resendSeconds })
+                : t('signIn.resend')}
+            </Button>
+            <Button variant="ghost" size="sm" onClick={signIn.changeEmail}>
+              {t('signIn.changeEmail')}
+            </Button>
+          </div>
+        </>
+      )}
+    </Form>
+  )
+}

@@ -3,6 +3,7 @@ import { tanstackStart } from '@tanstack/react-start/plugin/vite'
 import react from '@vitejs/plugin-react'
 import { defineConfig } from 'vite'
 import { createServiceWorkerPlugin } from './src/features/offline/service-worker-plugin.ts'
+import { createBrotliPlugin } from './src/features/shell/brotli-plugin.ts'
 
 export default defineConfig({
   plugins: [
@@ -16,6 +17,7 @@ export default defineConfig({
     }),
     react(),
     createServiceWorkerPlugin(),
+    createBrotliPlugin(),
   ],
   // Inlined fonts would be downloaded with the stylesheet whether or not a page uses them.
   build: { assetsInlineLimit: 0 },

@@ -14,10 +14,12 @@ import {
 } from '#/components/data/query-params.ts'
 import { ErrorPage } from '#/features/shell/components/error-page.tsx'
 import { NotFoundPage } from '#/features/shell/components/not-found-page.tsx'
+import { isReaderRoute } from '#/features/shell/components/reader-route.ts'
 import {
   createBrowserPlatform,
   createServerPlatform,
 } from '#/platform/browser-platform.ts'
+import { loadAllStrings, websiteI18n } from '#/platform/website-strings.ts'
 
 const createWebsiteClient = createIsomorphicFn()
   .server(() => {
@@ -27,12 +29,14 @@ const createWebsiteClient = createIsomorphicFn()
         'The website handler was called without a WebsiteContext.',
       )
     return createAppClient({
+      i18n: websiteI18n,
       platform: createServerPlatform(context.publicUrl),
       createLink: () => context.apiLink,
     })
   })
   .client(() =>
     createAppClient({
+      i18n: websiteI18n,
       platform: createBrowserPlatform(
         document.documentElement.dataset.publicUrl ?? location.origin,
       ),
@@ -52,6 +56,11 @@ export function getRouter() {
     defaultPreload: 'intent',
     // TanStack Query decides when data is stale.
     defaultPreloadStaleTime: 0,
+    // Hydration skips the root route's `beforeLoad`, which loads the strings on every other navigation.
+    dehydrate: (): { isReader: boolean } => ({
+      isReader: isReaderRoute(router.state.matches),
+    }),
+    hydrate: async ({ isReader }) => (isReader ? undefined : loadAllStrings()),
     defaultErrorComponent: ErrorPage,
     defaultNotFoundComponent: NotFoundPage,
     Wrap: ({ children }) => (

@@ -7,7 +7,8 @@ import {
 } from '#/features/library/components/reader/resource-route.tsx'
 
 export const Route = createFileRoute('/$')({
-  staticData: { collapsesSidebar: true },
+  // Nearly every visit reaches the reader, and in the entry chunk it costs no further requests.
+  codeSplitGroupings: [],
   loader: ({ context, params }) =>
     loadResource(context, buildResourcePath(params._splat)),
   component: ReaderRoute,

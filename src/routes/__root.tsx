@@ -11,10 +11,15 @@ import { AccountEffects } from '#/features/account/components/account-effects.ts
 import { ServiceWorkerRegistration } from '#/features/offline/components/service-worker-registration.tsx'
 import { AppShell } from '#/features/shell/components/app-shell.tsx'
 import { AppearanceSync } from '#/features/shell/components/appearance-sync.tsx'
+import { isReaderRoute } from '#/features/shell/components/reader-route.ts'
+import { loadAllStrings } from '#/platform/website-strings.ts'
 import stylesheetUrl from '#/styles/main.css?url'
 
 export const Route = createRootRouteWithContext<AppClient>()({
   validateSearch: (search: QueryParams) => search,
+  beforeLoad: async ({ matches }) => {
+    if (!isReaderRoute(matches)) await loadAllStrings()
+  },
   loader: ({ context: { queryClient, trpc } }) =>
     queryClient.prefetchQuery(trpc.shell.info.queryOptions()),
   shouldReload: false,

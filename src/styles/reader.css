@@ -20,8 +20,9 @@
     line-height: var(--text-law--line-height);
 
     @variant sm {
-      --indent: 1.5rem;
-      --max-depth: 6;
+      /* Each level's number lines up with the wording of the level above. */
+      --indent: var(--gutter);
+      --max-depth: 5;
       --margin-rule-offset: 1rem;
       font-size: calc(var(--text-law) * var(--law-scale));
     }
@@ -44,7 +45,7 @@
       position: absolute;
       inset-block: 0.6em;
       left: calc(-1 * var(--margin-rule-offset));
-      border-left: 2px solid light-dark(#d99a2b, #b8922f);
+      border-left: 2px solid var(--color-warning-line);
     }
 
     &:target,

@@ -17,6 +17,8 @@ const LIGHT_COLORS = {
   'success-tint': '#e2f2ea',
   warning: '#92400e',
   'warning-tint': '#fcf0d9',
+  /** The margin rule of an amended clause. */
+  'warning-line': '#d99a2b',
   danger: '#9f1239',
   'danger-tint': '#fbe7eb',
   rate: '#5b21b6',
@@ -41,6 +43,7 @@ const DARK_COLORS: Palette = {
   'success-tint': '#1e3129',
   warning: '#fcd34d',
   'warning-tint': '#372f1a',
+  'warning-line': '#b8922f',
   danger: '#fda4af',
   'danger-tint': '#3a2427',
   rate: '#c4b5fd',

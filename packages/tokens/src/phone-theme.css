@@ -14,6 +14,7 @@
   --color-success-tint: #e2f2ea;
   --color-warning: #92400e;
   --color-warning-tint: #fcf0d9;
+  --color-warning-line: #d99a2b;
   --color-danger: #9f1239;
   --color-danger-tint: #fbe7eb;
   --color-rate: #5b21b6;
@@ -58,6 +59,7 @@
     --color-success-tint: #1e3129;
     --color-warning: #fcd34d;
     --color-warning-tint: #372f1a;
+    --color-warning-line: #b8922f;
     --color-danger: #fda4af;
     --color-danger-tint: #3a2427;
     --color-rate: #c4b5fd;

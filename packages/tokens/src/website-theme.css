@@ -14,6 +14,7 @@
   --color-success-tint: light-dark(#e2f2ea, #1e3129);
   --color-warning: light-dark(#92400e, #fcd34d);
   --color-warning-tint: light-dark(#fcf0d9, #372f1a);
+  --color-warning-line: light-dark(#d99a2b, #b8922f);
   --color-danger: light-dark(#9f1239, #fda4af);
   --color-danger-tint: light-dark(#fbe7eb, #3a2427);
   --color-rate: light-dark(#5b21b6, #c4b5fd);
@@ -39,4 +40,16 @@
   --radius-control: 0.5rem;
   --radius-card: 0.5rem;
   --radius-summary: 1.125rem;
+}
+[data-text-size='small'] {
+  --law-scale: 0.89;
+}
+[data-text-size='medium'] {
+  --law-scale: 1;
+}
+[data-text-size='large'] {
+  --law-scale: 1.14;
+}
+[data-text-size='largest'] {
+  --law-scale: 1.3;
 }

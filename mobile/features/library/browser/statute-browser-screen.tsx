@@ -20,7 +20,7 @@ import { Notice } from '@/components/ui/notice.tsx'
 import { SearchField } from '@/components/ui/search-field.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { openPath } from '@/navigation/open-path.ts'
-import { NotFoundScreen } from '../reader/resource-route.tsx'
+import { ReaderScreen } from '../reader/reader-screen.tsx'
 import { ChapterRowView, ProvisionRowView } from './outline-row-view.tsx'
 import type { Statute } from '@kardhara/core/library/statutes.ts'
 
@@ -121,7 +121,8 @@ function StatuteBrowser({ basePath }: { basePath: '/acts' | '/rules' }) {
     `${basePath}/${slug.toLowerCase()}`,
   )
   const statute = findStatute(statutePath)
-  if (!statute) return <NotFoundScreen />
+  // An amending Act, such as /acts/finance-2021, is a resource.
+  if (!statute) return <ReaderScreen path={statutePath} />
 
   // The kind that was asked for leads, so that its chip is in view.
   const options = [...STATUTE_OPTIONS].sort(

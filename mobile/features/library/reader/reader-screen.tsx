@@ -49,6 +49,6 @@ function Reader({ resource }: { resource: ResourceDetail }) {
   )
 }
 
-export function ReaderScreen() {
-  return <ResourceRoute screen={Reader} />
+export function ReaderScreen({ path }: { path?: string }) {
+  return <ResourceRoute screen={Reader} path={path} />
 }

@@ -6,7 +6,7 @@ import { ResourceRow } from '@/components/data/resource-row.tsx'
 import { StatePlaceholder } from '@/components/data/screen-state-view.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
-import { Text } from '@/components/ui/text.tsx'
+import { ResourceDiscussions } from '@/features/discussions/resource-discussions.tsx'
 import type { ReaderTab } from '@kardhara/client/library/use-reader-tabs.ts'
 import type {
   RelatedResource,
@@ -45,9 +45,14 @@ interface RelatedFooterProps {
   related: ReturnType<typeof useRelatedTab>
 }
 
-export function RelatedFooter({ tab, related }: RelatedFooterProps) {
+export function RelatedFooter({ resource, tab, related }: RelatedFooterProps) {
   const { t } = useTranslation()
-  if (tab === 'discussions') return <Text>{null}</Text>
+  if (tab === 'discussions')
+    return (
+      <View className="p-4">
+        <ResourceDiscussions resource={resource} />
+      </View>
+    )
   return (
     <View className="gap-3 p-4">
       <StatePlaceholder state={related.state} />

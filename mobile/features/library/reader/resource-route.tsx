@@ -33,14 +33,20 @@ export function NotFoundScreen() {
   )
 }
 
-/** Loads the resource that the route's `path` segments name, and hands it to `screen`. */
+interface ResourceRouteProps {
+  screen: ComponentType<{ resource: ResourceDetail }>
+  /** Defaults to the segments of the catch-all route. */
+  path?: string
+}
+
+/** Loads a resource and hands it to `screen`. */
 export function ResourceRoute({
   screen: ResourceScreen,
-}: {
-  screen: ComponentType<{ resource: ResourceDetail }>
-}) {
+  ...props
+}: ResourceRouteProps) {
   const { t } = useTranslation()
-  const path = buildResourcePath(useLocalSearchParams().path)
+  const params = useLocalSearchParams()
+  const path = buildResourcePath(props.path ?? params.path)
   const state = useResource(path)
   if (state.status === 'ready')
     return <ResourceScreen key={path} resource={state.data} />

@@ -106,7 +106,7 @@ function TextRowContent(props: TextRowProps) {
       )}
     >
       {isAmended && (
-        <View className="absolute top-2.5 bottom-2.5 left-1.5 w-0.5 bg-warning opacity-60" />
+        <View className="absolute top-2.5 bottom-2.5 left-1.5 w-0.5 bg-warning-line" />
       )}
       {block.kind === 'table' ? (
         <>

@@ -12,16 +12,19 @@ const READING_LINE = 88
 const MATCH_LINE = 170
 const HIGHLIGHT_DURATION_MS = 2_500
 
-async function revealMatch<TItem>(
-  list: FlashListRef<TItem>,
-  { rowIndex: index, offsetRatio }: FindMatch,
+/** Brings the point `offsetRatio` of the way down a row to `line`. */
+async function scrollToRow<TItem>(
+  list: FlashListRef<TItem> | null,
+  index: number,
+  line: number,
+  offsetRatio = 0,
 ) {
-  // The row's height is known only once it has been laid out.
-  await list.scrollToIndex({ index, viewOffset: -MATCH_LINE })
-  const rowHeight = list.getLayout(index)?.height ?? 0
-  await list.scrollToIndex({
+  // The first scroll lays out the row and its neighbours, whose heights were estimates until then.
+  await list?.scrollToIndex({ index, viewOffset: -line })
+  const rowHeight = list?.getLayout(index)?.height ?? 0
+  await list?.scrollToIndex({
     index,
-    viewOffset: rowHeight * offsetRatio - MATCH_LINE,
+    viewOffset: rowHeight * offsetRatio - line,
   })
 }
 
@@ -40,10 +43,7 @@ export function useReaderScroll<TItem>(
 
   useEffect(() => {
     if (!isLoaded || anchorIndex < 0) return
-    void listRef.current?.scrollToIndex({
-      index: anchorIndex,
-      viewOffset: 1 - READING_LINE,
-    })
+    void scrollToRow(listRef.current, anchorIndex, READING_LINE - 1)
     const timer = setTimeout(
       () => setFadedAnchor(anchor),
       HIGHLIGHT_DURATION_MS,
@@ -52,8 +52,13 @@ export function useReaderScroll<TItem>(
   }, [isLoaded, anchor, anchorIndex])
 
   useEffect(() => {
-    if (activeMatch && listRef.current)
-      void revealMatch(listRef.current, activeMatch)
+    if (!activeMatch) return
+    void scrollToRow(
+      listRef.current,
+      activeMatch.rowIndex,
+      MATCH_LINE,
+      activeMatch.offsetRatio,
+    )
   }, [activeMatch])
 
   function trackPosition({

@@ -1,5 +1,4 @@
 import { httpLink } from '@trpc/client'
-import axios from 'axios'
 import { ConnectionError } from './api-errors.ts'
 import type { SessionStore } from './session-store.ts'
 import type { ApiLink } from './trpc.ts'
@@ -7,7 +6,8 @@ import type { ApiLink } from './trpc.ts'
 export const REQUEST_TIMEOUT_MS = 10_000
 
 export function createConnectionError(cause: unknown): ConnectionError {
-  const isTimeout = axios.isAxiosError(cause) && cause.code === 'ETIMEDOUT'
+  const isTimeout =
+    cause instanceof Error && 'code' in cause && cause.code === 'ETIMEDOUT'
   return new ConnectionError(isTimeout ? 'timeout' : 'offline')
 }
 
@@ -15,6 +15,8 @@ type LinkFetch = NonNullable<Parameters<typeof httpLink>[0]['fetch']>
 
 const fetchWithAxios: LinkFetch = async (url, options) => {
   try {
+    // Imported on the first call, because a server-rendered page may make none.
+    const { default: axios } = await import('axios')
     const response = await axios.request<string>({
       url: String(url),
       method: options?.method,
@@ -32,7 +34,7 @@ const fetchWithAxios: LinkFetch = async (url, options) => {
       json: async (): Promise<unknown> => JSON.parse(response.data),
     }
   } catch (error) {
-    throw axios.isCancel(error) ? error : createConnectionError(error)
+    throw options?.signal?.aborted ? error : createConnectionError(error)
   }
 }
 

@@ -31,3 +31,11 @@ test('a retrospective amendment stands at the day it has effect from', () => {
     ]),
   ).toMatchObject([{ date: '2017-07-01' }])
 })
+
+test('the date of an instrument is never presented as its day of effect', () => {
+  const stops = buildTimeline([
+    buildNote('dated', '2024-08-16'),
+    buildNote('made only', null, { madeOn: '2024-08-16' }),
+  ])
+  expect(stops.map((stop) => stop.kind)).toEqual(['effective', 'made'])
+})

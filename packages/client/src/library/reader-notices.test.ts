@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest'
+import { englishCatalog } from '../strings/catalog.ts'
 import { createI18n } from '../strings/i18n.ts'
 import { buildStatusNotices } from './status-notices.ts'
 import { buildTextNotices } from './text-notices.ts'
 
-const t = createI18n().getFixedT('en', ['reader', 'common'])
+const t = createI18n(englishCatalog).getFixedT('en', ['reader', 'common'])
 const TODAY = '2026-08-01'
 const NOTIFICATION = {
   id: 'b',

@@ -51,10 +51,14 @@ export function buildReaderText({
       const rowIndexes = [...new Set(note.anchors)].flatMap(
         (anchor) => rowIndexByAnchor.get(anchor) ?? [],
       )
+      // Nearly every provision has a note of its commencement, which goes last and gets no marker.
+      const unplacedIndex =
+        note.action === 'commenced' && !note.isNotInForce ? rows.length : -1
       return {
         note,
         rowIndexes,
-        firstIndex: rowIndexes.length > 0 ? Math.min(...rowIndexes) : -1,
+        firstIndex:
+          rowIndexes.length > 0 ? Math.min(...rowIndexes) : unplacedIndex,
       }
     })
     .sort((left, right) => left.firstIndex - right.firstIndex)
@@ -63,7 +67,7 @@ export function buildReaderText({
   for (const placement of placements) {
     const note = { ...placement.note, number: text.notes.length + 1 }
     text.notes.push(note)
-    if (placement.rowIndexes.length === 0) text.headingNotes.push(note)
+    if (placement.firstIndex < 0) text.headingNotes.push(note)
     for (const row of placement.rowIndexes.flatMap(
       (rowIndex) => rows[rowIndex] ?? [],
     )) {

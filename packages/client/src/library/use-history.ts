@@ -45,7 +45,7 @@ export function useHistory(resource: ResourceDetail, params: HistoryParams) {
           : formatDate(value),
     })),
     editionDate: findDate(params.edition) ?? previousDate,
-    fromDate: findDate(params.from) ?? previousDate,
+    fromDate: findDate(params.from) ?? editionDates.at(-1) ?? latestDate,
     toDate: findDate(params.to) ?? latestDate,
   }
 }
@@ -54,10 +54,8 @@ export type ProvisionHistory = ReturnType<typeof useHistory>
 
 export function useTimeline({ amendmentNotes, path, number }: ResourceDetail) {
   const { t } = useTranslation(['reader', 'common'])
-  return buildTimeline(amendmentNotes).map(({ date, isPending, notes }) => ({
-    label: date
-      ? formatDate(date)
-      : t(isPending ? 'common:status.not_in_force' : 'history.undated'),
+  return buildTimeline(amendmentNotes).map(({ kind, date, notes }) => ({
+    label: t(`history.stop.${kind}`, { date: date ? formatDate(date) : '' }),
     entries: notes.map((note) => ({
       note,
       clauseLabel: `${number ?? ''}${note.clauseRef}`,

@@ -10,9 +10,8 @@ export interface ReaderTabOption {
   count?: number
 }
 
-const RELATED_TYPE_ORDER: ReadonlyArray<ResourceType> = [
-  'act_section',
-  'rule',
+const PROVISION_TYPES = ['act_section', 'rule'] as const
+const DOCUMENT_TYPES = [
   'case_law',
   'notification',
   'circular',
@@ -21,23 +20,25 @@ const RELATED_TYPE_ORDER: ReadonlyArray<ResourceType> = [
   'news',
   'rate_entry',
   'hsn_sac',
-]
+] as const
 
 /** Text, then each type that `resource` is linked to, then Discussions. */
 export function useReaderTabs({
   relatedCounts,
+  provision,
 }: ResourceDetail): Array<ReaderTabOption> {
   const { t } = useTranslation(['reader', 'common'])
-  const relatedTabs = RELATED_TYPE_ORDER.filter(
-    (type) => relatedCounts[type],
-  ).map((type) => ({
-    value: type,
-    label:
-      type === 'act_section'
-        ? t('tabs.sections')
-        : t(`common:typePlural.${type}`),
-    count: relatedCounts[type],
-  }))
+  // A provision leads with what explains it, and a document with the law it rests on.
+  const types = provision
+    ? [...DOCUMENT_TYPES, ...PROVISION_TYPES]
+    : [...PROVISION_TYPES, ...DOCUMENT_TYPES]
+  const relatedTabs = types
+    .filter((type) => relatedCounts[type])
+    .map((type) => ({
+      value: type,
+      label: t(`common:typePlural.${type}`),
+      count: relatedCounts[type],
+    }))
   return [
     { value: 'text', label: t('tabs.text') },
     ...relatedTabs,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { formatDate, getIndianDate } from '@kardhara/core/format/dates.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
+import { useAppClient } from '../app-context.ts'
 import { joinLabels } from './resource-labels.ts'
 import { buildStatusNotices } from './status-notices.ts'
 import { buildTextNotices } from './text-notices.ts'
@@ -46,6 +47,7 @@ function listFacts(resource: ResourceDetail, t: ReaderTranslator) {
 /** What stands above the text of a resource. */
 export function useResourceHeader(resource: ResourceDetail) {
   const { t } = useTranslation(['reader', 'common'])
+  const { clock } = useAppClient()
   const { provision } = resource
 
   return {
@@ -58,7 +60,7 @@ export function useResourceHeader(resource: ResourceDetail) {
       provision && t('asAmended', { date: formatDate(provision.editionDate) }),
     facts: listFacts(resource, t),
     notices: [
-      ...buildStatusNotices(resource, getIndianDate(new Date()), t),
+      ...buildStatusNotices(resource, getIndianDate(clock.now()), t),
       ...buildTextNotices(resource, t),
     ],
   }

@@ -1,5 +1,5 @@
 import { createInstance } from 'i18next'
-import { englishCatalog } from './catalog.ts'
+import type { englishCatalog } from './catalog.ts'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,13 +8,13 @@ declare module 'i18next' {
   }
 }
 
-export function createI18n() {
+export function createI18n(catalog: Partial<typeof englishCatalog>) {
   const i18n = createInstance()
   void i18n.init({
     lng: 'en',
     fallbackLng: 'en',
     defaultNS: 'common',
-    resources: { en: englishCatalog },
+    resources: { en: catalog },
     initAsync: false,
     // React escapes what it renders.
     interpolation: { escapeValue: false },

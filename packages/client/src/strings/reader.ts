@@ -34,7 +34,6 @@ export const readerStrings = {
     label: 'Text and related items',
     text: 'Text',
     related: 'Related',
-    sections: 'Sections',
     discussions: 'Discussions',
   },
   text: {
@@ -157,7 +156,12 @@ export const readerStrings = {
     backToText: 'Current text',
     views: { timeline: 'Amendments', editions: 'Editions', compare: 'Compare' },
     noAmendments: 'No amendment is recorded for this provision',
-    undated: 'Date not given',
+    stop: {
+      pending: 'Not yet in force',
+      effective: '{{date}}',
+      made: 'Made on {{date}}',
+      undated: 'Date not given',
+    },
     citation: '{{citation}} (as amended up to {{date}})',
     edition: 'Edition',
     latestEdition: '{{date}} (latest)',

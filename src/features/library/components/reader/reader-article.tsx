@@ -3,6 +3,7 @@ import { buildReaderText } from '@kardhara/client/library/reader-rows.ts'
 import { useFind } from '@kardhara/client/library/use-find.ts'
 import { useReaderTabs } from '@kardhara/client/library/use-reader-tabs.ts'
 import { AppealTreeView } from './appeal-tree-view.tsx'
+import { RateTableOnDate } from './lazy-panels.tsx'
 import { ReaderToolbar } from './reader-toolbar.tsx'
 import { RelatedPanel } from './related-panel.tsx'
 import { NeighbourLinks, ResourceSource } from './resource-footer.tsx'
@@ -15,7 +16,6 @@ import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { cn } from '#/components/ui/class-names.ts'
 import { SavedCopyNotice } from '#/features/offline/components/saved-copy-notice.tsx'
-import { RateTableOnDate } from '#/features/rates/components/rate-table-on-date.tsx'
 
 /** The tab lives in the address, so that Back returns to it. Beside the text, the rail always shows one. */
 function useSelectedTab(resource: ResourceDetail) {
@@ -93,7 +93,9 @@ export function ReaderArticle({
               currentPath={resource.path}
             />
           )}
-          <RateTableOnDate path={resource.path} />
+          {resource.type === 'notification' && (
+            <RateTableOnDate path={resource.path} />
+          )}
           <ResourceText resource={resource} text={text} find={find} />
           <ResourceSource resource={resource} />
           <NeighbourLinks resource={resource} />

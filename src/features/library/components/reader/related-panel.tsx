@@ -1,6 +1,7 @@
-import { Suspense, lazy, useId } from 'react'
+import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRelatedResources } from '@kardhara/client/library/use-related-resources.ts'
+import { ResourceDiscussions } from './lazy-panels.tsx'
 import type { KeyboardEvent } from 'react'
 import type {
   ReaderTab,
@@ -11,11 +12,6 @@ import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import { ResourceRow } from '#/components/data/resource-row.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ShowMore } from '#/components/data/show-more.tsx'
-import { SkeletonLines } from '#/components/ui/skeleton.tsx'
-
-const ResourceDiscussions = lazy(async () => ({
-  default: (_: { resource: ResourceDetail }) => null,
-}))
 
 function RelatedList({ path, type }: { path: string; type: ResourceType }) {
   const { t } = useTranslation('common')
@@ -108,9 +104,7 @@ export function RelatedPanel({
             className="min-h-0 rail:overflow-y-auto rail:rounded-card"
           >
             {selectedTab === 'discussions' ? (
-              <Suspense fallback={<SkeletonLines lineCount={3} />}>
-                <ResourceDiscussions resource={resource} />
-              </Suspense>
+              <ResourceDiscussions resource={resource} />
             ) : (
               <RelatedList path={resource.path} type={selectedTab} />
             )}

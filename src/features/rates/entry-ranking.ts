@@ -1,19 +1,44 @@
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 
-const EXCLUDED_GOODS =
-  /[[(](?:other than|except|excluding)[^\])]*|\nExplanation[^]*/gi
+const EXCLUSION =
+  /\[\s?(?:other than|except|excluding)[^\]]*|\(\s?(?:other than|except|excluding)[^)]*|\b(?:other than|except|excluding)\b[^;\n]*/gi
 const WHOLE_HEADING = /^all (?:goods|services)\b/i
+const LEADING_WORDS = /(?<=^|[;\n])(?:\W*\w+){1,3}/g
+const PACKAGING = /pre-?packaged and labell?ed/gi
+const PHRASE_END = /[,;([]| (?:and|or|of|with|having) /
 const HEADING_BONUS = 0.25
 
-const termsByVersion = new WeakMap<RateVersion, Set<string>>()
+interface EntryTerms {
+  named: Set<string>
+  /** The opening words of each limb, which say what the goods are. */
+  leading: Set<string>
+  excluded: Set<string>
+}
 
-function getTerms(version: RateVersion): Set<string> {
-  const terms =
-    termsByVersion.get(version) ??
-    new Set(extractTerms(version.description.replace(EXCLUDED_GOODS, ' ')))
+const termsByVersion = new WeakMap<RateVersion, EntryTerms>()
+
+function getTerms(version: RateVersion): EntryTerms {
+  const cachedTerms = termsByVersion.get(version)
+  if (cachedTerms) return cachedTerms
+  const description = version.description
+    .replace(/\nExplanation[^]*/, '')
+    .replace(/^\(\w+\)/gm, '')
+  const namedText = description.replace(EXCLUSION, ' ').replace(PACKAGING, ' ')
+  const terms = {
+    named: new Set(extractTerms(namedText)),
+    leading: new Set(namedText.match(LEADING_WORDS)?.flatMap(extractTerms)),
+    excluded: new Set(description.match(EXCLUSION)?.flatMap(extractTerms)),
+  }
   termsByVersion.set(version, terms)
   return terms
+}
+
+function countShared(
+  first: ReadonlySet<string>,
+  second: ReadonlySet<string>,
+): number {
+  return [...first].filter((term) => second.has(term)).length
 }
 
 /** Returns the cosine similarity, from 0 to 1, of `terms` and the goods or services that the entry names. */
@@ -21,9 +46,47 @@ export function measureFit(
   version: RateVersion,
   terms: ReadonlySet<string>,
 ): number {
-  const entryTerms = getTerms(version)
-  const sharedCount = [...terms].filter((term) => entryTerms.has(term)).length
-  return sharedCount / (Math.sqrt(terms.size * entryTerms.size) || 1)
+  const { named } = getTerms(version)
+  return countShared(terms, named) / (Math.sqrt(terms.size * named.size) || 1)
+}
+
+export function getLeadingTerms(version: RateVersion): ReadonlySet<string> {
+  return getTerms(version).leading
+}
+
+/** True when the entry's first phrase says nothing beyond `terms`: "Butter and other fats" for butter, but not "Butter milk". */
+export function isAbout(
+  { description }: RateVersion,
+  terms: ReadonlySet<string>,
+): boolean {
+  const subject = description.replace(
+    /^(?:\(\w+\) ?)?(?:(?:articles?|supply|services) of )?/i,
+    '',
+  )
+  const subjectTerms = extractTerms(subject.split(PHRASE_END, 1)[0] ?? '')
+  return (
+    subjectTerms.length > 0 && subjectTerms.every((term) => terms.has(term))
+  )
+}
+
+export function leadsWith(
+  version: RateVersion,
+  terms: ReadonlySet<string>,
+): boolean {
+  return countShared(terms, getLeadingTerms(version)) > 0
+}
+
+/** True when the entry mentions `terms` mainly to leave them out: "Cheese, other than paneer". */
+export function excludesTerms(
+  version: RateVersion,
+  terms: ReadonlySet<string>,
+): boolean {
+  const { named, excluded } = getTerms(version)
+  return countShared(terms, excluded) > countShared(terms, named)
+}
+
+export function namesHeading({ codes }: RateVersion): boolean {
+  return codes.some((code) => code.length > 2)
 }
 
 /** Orders versions by how well they fit a code's `description`. Ties keep table order. */
@@ -37,8 +100,10 @@ export function rankByDescription(
       const fit = WHOLE_HEADING.test(version.description)
         ? 1
         : measureFit(version, terms)
-      const namesHeading = version.codes.some((code) => code.length > 2)
-      return { version, score: fit + (namesHeading ? HEADING_BONUS : 0) }
+      return {
+        version,
+        score: fit + (namesHeading(version) ? HEADING_BONUS : 0),
+      }
     })
     .sort((a, b) => b.score - a.score)
     .map(({ version }) => version)

@@ -11,66 +11,39 @@ import type { RateSnapshot } from './rate-snapshot-service.ts'
 const MAX_TITLE_LENGTH = 160
 const MAX_NUMBER_CODE_COUNT = 4
 
-/** Builds "/rates/central-tax-rate/2025/9/i-48", or "/rates/code/1006" for a version that comes from no entry. */
-export function buildEntryPath({
-  principalPath,
-  schedule,
-  serial,
-  item,
-  optionIndex,
-  codes,
-}: RateVersion): string {
-  if (serial === null) return `/rates/code/${codes[0]}`
-  const option = optionIndex > 0 ? `option ${optionIndex + 1}` : ''
-  const slug = [schedule, serial, item, option]
-    .join(' ')
-    .toLowerCase()
-    .match(/[a-z0-9]+/g)
-    ?.join('-')
-  return `${principalPath.replace(/^\/\w+/, '/rates')}/${slug}`
-}
-
 /** Builds one searchable resource for each entry, as it reads on `today` or last read before it. */
 export function buildEntryResources(
   snapshot: RateSnapshot,
   today: IsoDate,
 ): Array<ResourceContent> {
-  const versionsByPath = new Map<string, [RateVersion, ...Array<RateVersion>]>()
-  for (const version of snapshot.versions) {
-    if (version.origin === 'editor' && version.levy === 'cess') continue
-    const path = buildEntryPath(version)
-    const versions = versionsByPath.get(path)
-    if (versions) versions.push(version)
-    else versionsByPath.set(path, [version])
-  }
-
-  return [...versionsByPath].map(([path, versions]): ResourceContent => {
-    versions.sort((a, b) => a.effectiveFrom.localeCompare(b.effectiveFrom))
-    const version =
-      versions.findLast(({ effectiveFrom }) => effectiveFrom <= today) ??
-      versions[0]
-    const sentences = [
-      describeRate(version),
-      ...versions
-        .filter(({ effectiveFrom }) => effectiveFrom > version.effectiveFrom)
-        .map(describeRate),
-      ...describeDoubts(snapshot, version, today),
-    ]
-    return {
-      path,
-      type: 'rate_entry',
-      number: formatCodes(version),
-      title: formatTitle(version.description),
-      blocks: buildBlocks(version, sentences.join(' ')),
-      issuedOn: version.effectiveFrom,
-      issuer: null,
-      effectiveFrom: version.effectiveFrom,
-      effectiveTo: version.effectiveTo ?? undefined,
-      parentPath: version.principalPath,
-      links: buildLinks(version),
-      amendmentNotes: [],
-    }
-  })
+  return [...snapshot.versionsByEntryPath].map(
+    ([path, versions]): ResourceContent => {
+      const version =
+        versions.findLast(({ effectiveFrom }) => effectiveFrom <= today) ??
+        versions[0]
+      const sentences = [
+        describeRate(version),
+        ...versions
+          .filter(({ effectiveFrom }) => effectiveFrom > version.effectiveFrom)
+          .map(describeRate),
+        ...describeDoubts(snapshot, version, today),
+      ]
+      return {
+        path,
+        type: 'rate_entry',
+        number: formatCodes(version),
+        title: formatTitle(version.description),
+        blocks: buildBlocks(version, sentences.join(' ')),
+        issuedOn: version.effectiveFrom,
+        issuer: null,
+        effectiveFrom: version.effectiveFrom,
+        effectiveTo: version.effectiveTo ?? undefined,
+        parentPath: version.principalPath,
+        links: buildLinks(version),
+        amendmentNotes: [],
+      }
+    },
+  )
 }
 
 export function formatRate({

@@ -46,14 +46,20 @@ export function selectGeneralVersions(
 ): Array<RateVersion> {
   if (named.some((version) => putsOutsideGst(version, code))) return []
   const kind = getCodeKind(code)
-  const general = versions.filter(
-    (version) =>
-      version.codeScope !== 'listed' &&
-      version.kind === kind &&
-      isInEffect(version, on) &&
-      !excludesCode(version, code) &&
-      !named.includes(version),
-  )
+  const general = versions
+    .filter(
+      (version) =>
+        version.codeScope !== 'listed' &&
+        version.kind === kind &&
+        isInEffect(version, on) &&
+        !excludesCode(version, code) &&
+        !named.includes(version),
+    )
+    // Their lists of drugs and equipment would outweigh the rest of every answer.
+    .map((version) => ({
+      ...version,
+      notes: version.levy === 'reverse_charge' ? version.notes : [],
+    }))
   return [
     ...general.filter(({ codeScope }) => codeScope === 'any'),
     ...general.filter(

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, like, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm'
 import { links, resourceImports, resources } from '#/db/schema/library.ts'
 import { rateInstruments, rateSettlements } from '#/db/schema/rates.ts'
 import type { Database } from '#/db/database.ts'
@@ -7,10 +7,8 @@ import type { InstructionKey, Settlement } from './replay/replay-types.ts'
 
 const isRateNotification = and(
   eq(resources.type, 'notification'),
-  or(
-    like(resources.path, '/notifications/central-tax-rate/%'),
-    like(resources.path, '/notifications/compensation-cess-rate/%'),
-  ),
+  // CBIC's index also lists annexures, which change nothing.
+  sql`${resources.path} ~ '^/notifications/(central-tax|compensation-cess)-rate/[0-9]+/[0-9]+(/corrigendum.*)?$'`,
 )
 
 export async function upsertInstrument(

@@ -33,10 +33,9 @@ export function listChangeDates(
 
 /** Builds the timeline of every entry that has covered `code`, newest first. */
 export function buildHistory(
-  allVersions: ReadonlyArray<SnapshotVersion>,
+  versions: ReadonlyArray<SnapshotVersion>,
   code: string,
 ): Array<RateHistoryEvent> {
-  const versions = allVersions.filter((version) => namesCode(version, code))
   const events: Array<RateHistoryEvent> = []
   let previous: Array<SnapshotVersion> = []
   for (const date of listChangeDates(versions)) {

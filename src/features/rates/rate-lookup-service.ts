@@ -4,7 +4,7 @@ import {
   restoreLeadingZero,
 } from '@kardhara/core/codes/code-tree.ts'
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
-import { getCodeKind, namesCode } from '@kardhara/core/rates/code-coverage.ts'
+import { getCodeKind } from '@kardhara/core/rates/code-coverage.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { rankByDescription } from './entry-ranking.ts'
 import {
@@ -13,7 +13,12 @@ import {
 } from './entry-selection.ts'
 import { buildAnswer } from './rate-answer.ts'
 import { buildHistory } from './rate-history.ts'
-import { getRateSnapshot } from './rate-snapshot-service.ts'
+import {
+  ANY_CHAPTER,
+  getRateSnapshot,
+  listCodeVersions,
+} from './rate-snapshot-service.ts'
+import { getServicePrecedence } from './services/service-precedence.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type {
@@ -51,11 +56,12 @@ export async function lookupRates(
   // "406" has lost its leading zero, and must not be answered from chapter 40.
   const isMalformed =
     restoreLeadingZero(code) !== code && nearest?.code !== code
-  const versions = isMalformed ? [] : snapshot.versions
-  const timeline = versions.filter((version) => namesCode(version, code))
+  const timeline = isMalformed ? [] : listCodeVersions(snapshot, code)
   const named = rankByDescription(
     selectNamedVersions(timeline, code, on),
     nearest?.description ?? '',
+  ).sort(
+    (a, b) => getServicePrecedence(b, code) - getServicePrecedence(a, code),
   )
   return {
     code,
@@ -66,7 +72,14 @@ export async function lookupRates(
       { kinds: [getCodeKind(code)], codes: [code], versions: named },
       timeline,
     ),
-    general: selectGeneralVersions(versions, named, code, on),
+    general: isMalformed
+      ? []
+      : selectGeneralVersions(
+          snapshot.versionsByChapter.get(ANY_CHAPTER) ?? [],
+          named,
+          code,
+          on,
+        ),
   }
 }
 
@@ -74,5 +87,8 @@ export async function getRateHistory(
   { database }: RateDependencies,
   code: string,
 ): Promise<Array<RateHistoryEvent>> {
-  return buildHistory((await getRateSnapshot(database)).versions, code)
+  return buildHistory(
+    listCodeVersions(await getRateSnapshot(database), code),
+    code,
+  )
 }

@@ -98,7 +98,7 @@ export function replayRates(
 ): Promise<{ versionCount: number; unappliedCount: number }> {
   return runLibraryTransaction(dependencies, async ({ database, clock }) => {
     const input = await loadReplayInput(database)
-    const { versions, unapplied } = replayInstruments(input)
+    const { versions, unapplied } = await replayInstruments(input)
     const replayHash = hashValue([versions, OUTSIDE_GST_VERSIONS])
     if (replayHash !== (await findRateState(database))?.replayHash) {
       await storeReplayedVersions(database, versions)

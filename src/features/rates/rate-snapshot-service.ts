@@ -1,7 +1,9 @@
 import { LRUCache } from 'lru-cache'
 import { shiftDate } from '@kardhara/core/format/dates.ts'
+import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { compareEntries } from './entry-order.ts'
+import { buildEntryPath } from './entry-paths.ts'
 import { createReference } from './notification-labels.ts'
 import { findRateState, findVersionToken, listVersions } from './rate-store.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -14,17 +16,26 @@ export interface SnapshotVersion extends RateVersion {
   endedByPath: string | null
 }
 
+type VersionIndex = Map<string, [SnapshotVersion, ...Array<SnapshotVersion>]>
+
 /** All that readers may see of the rates. It is a few megabytes, so each server keeps it in memory. */
 export interface RateSnapshot {
   checkedUpTo: IsoDate | null
   /** In table order, and oldest first within an entry. */
   versions: Array<SnapshotVersion>
+  /** Versions under each chapter that they name. Those that reach any chapter are also under `ANY_CHAPTER`. */
+  versionsByChapter: VersionIndex
+  versionsByEntryPath: VersionIndex
   unapplied: Array<UnappliedInstruction & { isPublished: boolean }>
 }
+
+export const ANY_CHAPTER = 'any'
 
 const EMPTY_SNAPSHOT: RateSnapshot = {
   checkedUpTo: null,
   versions: [],
+  versionsByChapter: new Map(),
+  versionsByEntryPath: new Map(),
   unapplied: [],
 }
 
@@ -67,19 +78,21 @@ async function loadSnapshot(database: Database): Promise<RateSnapshot> {
   )
   const sources = await findSummariesByPaths(database, [...sourcePaths])
   const publishedPaths = new Set(sources.map(({ path }) => path))
+  const versions = storedVersions
+    .filter(
+      ({ origin, sourcePath }) =>
+        origin !== 'editor' || publishedPaths.has(sourcePath),
+    )
+    .flatMap(expandVersion)
+    .sort(
+      (a, b) =>
+        compareEntries(a, b) || a.effectiveFrom.localeCompare(b.effectiveFrom),
+    )
   return {
     checkedUpTo,
-    versions: storedVersions
-      .filter(
-        ({ origin, sourcePath }) =>
-          origin !== 'editor' || publishedPaths.has(sourcePath),
-      )
-      .flatMap(expandVersion)
-      .sort(
-        (a, b) =>
-          compareEntries(a, b) ||
-          a.effectiveFrom.localeCompare(b.effectiveFrom),
-      ),
+    versions,
+    versionsByChapter: groupVersions(versions, listChapters),
+    versionsByEntryPath: groupVersions(versions, listEntryPaths),
     unapplied: unapplied.map((each) => ({
       ...each,
       isPublished: publishedPaths.has(each.sourcePath),
@@ -101,4 +114,45 @@ function expandVersion(stored: StoredVersion): Array<SnapshotVersion> {
     rateText: `${cessPct}%`,
   } as const
   return [version, { ...version, ...cess, id: `${version.id}-cess` }]
+}
+
+function groupVersions(
+  versions: Array<SnapshotVersion>,
+  getKeys: (version: SnapshotVersion) => Array<string>,
+): VersionIndex {
+  const index: VersionIndex = new Map()
+  for (const version of versions) {
+    for (const key of new Set(getKeys(version))) {
+      const group = index.get(key)
+      if (group) group.push(version)
+      else index.set(key, [version])
+    }
+  }
+  return index
+}
+
+function listChapters({ codes, codeScope }: SnapshotVersion): Array<string> {
+  return [
+    ...codes.map((code) => code.slice(0, 2)),
+    ...(codeScope === 'listed' ? [] : [ANY_CHAPTER]),
+  ]
+}
+
+/** The cess of an editor's version has no page of its own. */
+function listEntryPaths(version: SnapshotVersion): Array<string> {
+  return version.origin === 'editor' && version.levy === 'cess'
+    ? []
+    : [buildEntryPath(version)]
+}
+
+/** Lists the versions of any day that name `code`, a code above or below it, or its chapter. */
+export function listCodeVersions(
+  snapshot: RateSnapshot,
+  code: string,
+): Array<SnapshotVersion> {
+  return (
+    snapshot.versionsByChapter
+      .get(code.slice(0, 2))
+      ?.filter((version) => namesCode(version, code)) ?? []
+  )
 }

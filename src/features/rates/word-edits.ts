@@ -178,9 +178,10 @@ function joinFragments(fragments: Array<string>): string {
     .map((fragment) => fragment.trim())
     .filter((fragment) => fragment !== '')
     .reduce((joined, fragment) => {
-      if (joined === '') return fragment.replace(/^[,;] ?/, '')
+      if (/(?:^|[([])$/.test(joined.slice(-1)))
+        return joined + fragment.replace(/^[,;] ?/, '')
       if (/^[,;.:)\]]/.test(fragment))
         return joined.replace(/[,;]$/, '') + fragment
-      return /[([]$/.test(joined) ? joined + fragment : `${joined} ${fragment}`
+      return `${joined} ${fragment}`
     }, '')
 }

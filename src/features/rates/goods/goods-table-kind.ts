@@ -1,3 +1,4 @@
+import { parseDate } from '@kardhara/core/format/parse-dates.ts'
 import { readCoverage, readRate } from './goods-cells.ts'
 import { createNoteSelector, readCondition } from './goods-conditions.ts'
 import { applyGoodsEdit, restateGoodsEntry } from './goods-edits.ts'
@@ -9,6 +10,9 @@ import type {
   GoodsRow,
   GoodsTable,
 } from './goods-table.ts'
+
+const BACKDATING =
+  /\b(?:exemption|entry) applies .{0,120}?with effect from (.{0,30})/
 
 /** Tables are immutable and successive ones share most rows, so each row is parsed once. */
 const entryCaches = new WeakMap<
@@ -40,6 +44,9 @@ function listGoodsEntries(table: GoodsTable): Array<TableEntry> {
       description: breakIntoLines(row.cells.description ?? ''),
       condition: readCondition(table.passages, row.cells),
       notes: selectNotes(row.cells),
+      validFrom: parseDate(
+        BACKDATING.exec(row.cells.description ?? '')?.[1] ?? '',
+      ),
       ...coverage,
       ...rate,
     }

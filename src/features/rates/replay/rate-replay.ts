@@ -1,3 +1,4 @@
+import pMap from 'p-map'
 import { shiftDate } from '@kardhara/core/format/dates.ts'
 import { goodsTableKind } from '../goods/goods-table-kind.ts'
 import { serviceTableKind } from '../services/service-table-kind.ts'
@@ -17,25 +18,30 @@ import type { TableLifetime } from './version-periods.ts'
 const NO_OTHER_INPUT = { drafts: [], unreadNotifications: [], settlements: [] }
 
 /** Derives every rate version from the notifications. The order of the input does not matter. */
-export function replayInstruments(rawInput: ReplayInput): ReplayResult {
+export async function replayInstruments(
+  rawInput: ReplayInput,
+): Promise<ReplayResult> {
   const input = addMissingPredecessors(resolveTwins(rawInput))
-  const results = input.published
-    .toSorted((a, b) => a.path.localeCompare(b.path))
-    .map((instrument) => replayPrincipal(instrument, input))
+  const results = await pMap(
+    input.published.toSorted((a, b) => a.path.localeCompare(b.path)),
+    (instrument) => replayPrincipal(instrument, input),
+    { concurrency: 1 },
+  )
+  const draftTables = await pMap(input.drafts, describeDraftTable)
   return {
     versions: results.flatMap(({ versions }) => versions),
     unapplied: [
       ...results.flatMap(({ unapplied }) => unapplied),
-      ...input.drafts.flatMap(describeDraftTable),
+      ...draftTables.flat(),
       ...listUntargetedNotifications(input),
     ],
   }
 }
 
-function replayPrincipal(
+async function replayPrincipal(
   principal: RateInstrument,
   input: ReplayInput,
-): ReplayResult {
+): Promise<ReplayResult> {
   if (!principal.table) return { versions: [], unapplied: [] }
   const lifetime = getLifetime(principal, input)
   const instruments = [...input.published, ...input.drafts]
@@ -129,14 +135,14 @@ function addMissingPredecessors(input: ReplayInput): ReplayInput {
   }
 }
 
-function describeDraftTable(
+async function describeDraftTable(
   draft: RateInstrument,
-): Array<UnappliedInstruction> {
-  const { versions } = replayPrincipal(draft, {
+): Promise<Array<UnappliedInstruction>> {
+  if (!draft.table) return []
+  const { versions } = await replayPrincipal(draft, {
     ...NO_OTHER_INPUT,
     published: [draft],
   })
-  if (!draft.table) return []
   const codes = [...new Set(versions.flatMap((version) => version.codes))]
   return [
     {

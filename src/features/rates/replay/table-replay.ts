@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { isDeepStrictEqual } from 'node:util'
 import { advanceState, createInitialState } from './table-states.ts'
 import { buildVersions } from './version-periods.ts'
@@ -16,18 +17,20 @@ import type { EntryRevision, TableLifetime } from './version-periods.ts'
  * table of a day is the result of all the instructions that have started by then,
  * so a back-dated one changes the past and a post-dated one waits.
  */
-export function replayTable<TTable, TEdit>(
+export async function replayTable<TTable, TEdit>(
   kind: TableKind<TTable, TEdit>,
   table: TTable,
   lifetime: TableLifetime,
   instructions: ReadonlyArray<ScheduledInstruction<TEdit>>,
-): ReplayResult {
+): Promise<ReplayResult> {
   const initialState = createInitialState(kind, lifetime.principalPath, table)
   const revisionsByKey = new Map<string, Array<EntryRevision>>()
   const unapplied = new Map<ScheduledInstruction<TEdit>, UnappliedInstruction>()
   let states: Array<TableState<TTable, TEdit>> = []
 
   for (const date of listChangeDates(lifetime, instructions)) {
+    // A whole replay takes seconds, during which the server must keep answering.
+    await setImmediate()
     const started = instructions.filter(
       ({ effectiveFrom }) => effectiveFrom <= date,
     )

@@ -96,4 +96,9 @@ export const GOODS_CORRECTIONS: ReadonlyArray<GoodsCorrection> = [
     clauses: ['(B)(vii)'],
     misquote: [' or ', ' / '],
   },
+  {
+    notificationPath: `${SERIES}/2022/6`,
+    clauses: ['(1)(B)(xi)'],
+    misquote: ['as in', 'as specified in'],
+  },
 ]

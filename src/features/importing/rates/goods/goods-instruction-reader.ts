@@ -39,10 +39,11 @@ function correctQuotations(
 ): InstructionText {
   if (!correction?.misquote) return instruction
   const [printed, actual] = correction.misquote
-  const [words = '', ...others] = instruction.quotations
   return {
     ...instruction,
-    quotations: [words.replace(printed, actual), ...others],
+    quotations: instruction.quotations.map((words) =>
+      words.replace(printed, actual),
+    ),
   }
 }
 

@@ -44,6 +44,7 @@ function Statement({
     </>
   )
 
+  if (kind === 'note') return <Text variant="caption">{content}</Text>
   if (kind === 'caveat') {
     return (
       <View className="flex-row gap-2">

@@ -1,5 +1,107 @@
+import { parseCitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
+import { splitAnchor } from '@kardhara/core/citations/paths.ts'
+import { getIndianDate } from '@kardhara/core/format/dates.ts'
+import {
+  asksDueDate,
+  filterByForm,
+  selectOccurrences,
+} from './deadline-question.ts'
+import { readRateQuestion } from './rate-question.ts'
+import { createSourceFinder, toQuestionWords } from './source-service.ts'
+import { listDeadlines } from '#/features/deadlines/deadline-service.ts'
+import { findSummariesByPaths } from '#/features/library/summary-store.ts'
+import { lookupRates } from '#/features/rates/rate-lookup-service.ts'
+import { searchRates } from '#/features/rates/rate-search-service.ts'
+import { retrieveResources } from '#/features/search/retrieval-service.ts'
+import type {
+  Evidence,
+  RateEvidence,
+} from '@kardhara/core/assistant/evidence.ts'
+import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
 
-export function createEvidenceGatherer(_dependencies: Dependencies) {
-  return (question: string) => Promise.resolve({ question })
+type EvidenceDependencies = Pick<
+  Dependencies,
+  'database' | 'clock' | 'embedder'
+>
+
+async function findRates(
+  dependencies: EvidenceDependencies,
+  question: string,
+): Promise<RateEvidence | null> {
+  const rateQuestion = readRateQuestion(question)
+  if (!rateQuestion) return null
+  const { subject: query, code, on, asksWhoPays } = rateQuestion
+  if (code) {
+    const { nearestCode, ...answer } = await lookupRates(dependencies, {
+      code,
+      on,
+    })
+    return {
+      ...answer,
+      codes: nearestCode ? [nearestCode] : [],
+      subjectWords: [],
+      asksWhoPays,
+    }
+  }
+  const [answer, { analysis }] = await Promise.all([
+    searchRates(dependencies, { query, on }),
+    retrieveResources(dependencies, { query, types: ['rate_entry'] }),
+  ])
+  return { ...answer, subjectWords: toQuestionWords(analysis), asksWhoPays }
+}
+
+async function findCitedResources(database: Database, question: string) {
+  const citation = parseCitationQuery(question)
+  if (!citation || citation.kind === 'code')
+    return { cited: [], citesMissingResource: false }
+  const { candidates, kind } = citation
+  const held = await findSummariesByPaths(
+    database,
+    candidates.map(({ path }) => path),
+  )
+  const getNumber = (path: string) =>
+    kind === 'section' ? path.split('/').at(-1) : path
+  // A bare "section 16" has a candidate in each Act, and means the first that exists.
+  const cited = candidates
+    .filter(({ path }) => held.some((resource) => resource.path === path))
+    .filter(
+      ({ path }, index, all) =>
+        all.findIndex((other) => getNumber(other.path) === getNumber(path)) ===
+        index,
+    )
+  return { cited, citesMissingResource: cited.length === 0 }
+}
+
+export function createEvidenceGatherer(dependencies: EvidenceDependencies) {
+  const findSources = createSourceFinder(dependencies)
+
+  return async function gatherEvidence(
+    typedQuestion: string,
+  ): Promise<Evidence> {
+    const question = typedQuestion
+      .normalize('NFKC')
+      .replace(/\s+/g, ' ')
+      .replaceAll('’', "'")
+    const today = getIndianDate(dependencies.clock.now())
+    const [{ cited, citesMissingResource }, rates, allDeadlines] =
+      await Promise.all([
+        findCitedResources(dependencies.database, question),
+        findRates(dependencies, question),
+        asksDueDate(question) ? listDeadlines(dependencies) : [],
+      ])
+    const deadlines = filterByForm(allDeadlines, question)
+    const deadlineSources = (deadlines[0]?.sourceLinks ?? []).flatMap(
+      ({ path }) =>
+        path && !path.startsWith('/notifications/') ? [splitAnchor(path)] : [],
+    )
+    return {
+      question,
+      today,
+      citesMissingResource,
+      rates,
+      deadlines: selectOccurrences(deadlines, question, today),
+      ...(await findSources(question, [...cited, ...deadlineSources])),
+    }
+  }
 }

@@ -4,8 +4,8 @@ import type { TextRange } from '../search/search-results.ts'
 export const NOT_FOUND_TEXT = "I couldn't find this in the library"
 
 export interface StatementContent {
-  /** A `value` comes from a rate table or from Deadlines. A `caveat` limits the statements before it. */
-  kind: 'quotation' | 'value' | 'caveat'
+  /** A `value` comes from a rate table or from Deadlines. A `caveat` limits the statements before it, and a `note` adds to them. */
+  kind: 'quotation' | 'value' | 'caveat' | 'note'
   /** A quotation's source, or a table's value: "Section 107(1), CGST Act", "5%". */
   lead: string | null
   text: string

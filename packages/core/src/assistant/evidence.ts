@@ -1,3 +1,47 @@
+import type { Deadline } from '../deadlines/deadline.ts'
+import type { IsoDate } from '../format/dates.ts'
+import type { ResourceDetail } from '../library/resource-detail.ts'
+import type { RateSearch } from '../rates/rate-replies.ts'
+
+/** A word of the question, with the stem and the glossary concepts that may stand for it. */
+export interface QuestionWord {
+  text: string
+  terms: Array<string>
+  idf: number
+  /** False when the library never uses the word. */
+  isKnown: boolean
+}
+
+export interface EvidenceSource {
+  resource: ResourceDetail
+  /** The search score as a share of the best one; 0 for a source that was only cited. */
+  relevance: number
+  /** The blocks that search matched, best first. `blockEnd` is exclusive. */
+  passages: Array<{ blockStart: number; blockEnd: number }>
+  /** Everyday descriptions of the resource, or of the clause at `anchor`. */
+  topics: Array<{ anchor: string | null; phrases: Array<string> }>
+  /** Set when the question cites this resource by number. */
+  citation: { anchor: string | null } | null
+  /** The held notifications that later amended this one or its principal, newest first. */
+  laterNotifications: Array<ResourceDetail>
+}
+
+export interface RateEvidence extends RateSearch {
+  /** The words that name the goods or service. Empty when a code names them. */
+  subjectWords: Array<QuestionWord>
+  asksWhoPays: boolean
+}
+
+/** What the backend retrieved for one question. */
 export interface Evidence {
   question: string
+  today: IsoDate
+  words: Array<QuestionWord>
+  sources: Array<EvidenceSource>
+  /** True when the question cites a provision or document that the library lacks. */
+  citesMissingResource: boolean
+  /** Set when the question asks for the rate on some goods or service. */
+  rates: RateEvidence | null
+  /** The occurrences that the question asks about, earliest first. */
+  deadlines: Array<Deadline>
 }

@@ -56,26 +56,14 @@ export function formatCitation(
   return parts.filter(Boolean).join(', ')
 }
 
-/** Names a cited path from the path alone, for a target that the library may not hold. */
-export function describePath(path: string, clauseRef = ''): string {
-  const [, collection, series = '', first = '', number] = path.split('/')
-  const statute = findStatute(path)
-  if (statute) {
-    const [, ordinal] = first.split('-')
-    const name = first.startsWith('schedule')
-      ? `Schedule ${'I'.repeat(Number(ordinal ?? 0))}`.trim()
-      : `${collection === 'rules' ? 'Rule' : 'Section'} ${first.toUpperCase()}`
-    return `${name}${clauseRef}, ${statute.shortTitle}`
-  }
-  if (collection === 'circulars') {
-    return `Circular ${first}${series === 'cgst' ? '' : ` (${series.toUpperCase()})`}`
-  }
-  if (series === REMOVAL_ORDER_SERIES) {
-    return `Removal of Difficulties Order ${number}/${first}`
-  }
+/** Names a notification or order from its path alone, for one that the library may not hold. */
+export function describePath(path: string): string {
+  const [, collection, series = '', year, number] = path.split('/')
+  if (series === REMOVAL_ORDER_SERIES)
+    return `Removal of Difficulties Order ${number}/${year}`
   const knownSeries = parseSeries(series.replaceAll('-', ' '))
   const seriesName = knownSeries
     ? SERIES_NAMES[knownSeries]
     : series.toUpperCase()
-  return `${collection === 'orders' ? 'Order' : 'Notification'} ${number}/${first}-${seriesName}`
+  return `${collection === 'orders' ? 'Order' : 'Notification'} ${number}/${year}-${seriesName}`
 }

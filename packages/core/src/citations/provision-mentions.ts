@@ -22,7 +22,7 @@ const NUMBER = new RegExp(
   'iy',
 )
 const SPACED_SUFFIX = /^(\d{1,3}) ([A-H])(?=\s?\(|\s(?:of|and|or)\b|[,;]|$)/
-const SCHEDULE_NUMBER = /(iii|ii|i|[123])(?![a-z0-9]|\.\w)()/iy
+const SCHEDULE_NUMBER = /(iv|vi{0,2}|i{1,3}|[1-7])(?![a-z0-9]|\.\w)()/iy
 const ORDINAL_SCHEDULE = /\b(first|second|third)\sschedule\b/gi
 const SEPARATOR =
   /\s{0,2}(?:,\s{0,2}(?:and\s|or\s)?|(?:and\/or|and|or|&)\s{1,2}|(to)\s{1,2})/iy
@@ -37,14 +37,8 @@ const PART_PREFIX = new RegExp(
   'i',
 )
 
-const SCHEDULE_ORDINALS: Record<string, string> = {
-  i: '1',
-  ii: '2',
-  iii: '3',
-  first: '1',
-  second: '2',
-  third: '3',
-}
+const SCHEDULE_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii']
+const SCHEDULE_ORDINALS = ['first', 'second', 'third']
 
 const removeSpaces = (text: string) => text.replace(/\s/g, '')
 
@@ -62,7 +56,9 @@ function readMention(
     kind,
     start: index,
     end: index + matched.length,
-    number: SCHEDULE_ORDINALS[number.toLowerCase()] ?? number,
+    number: String(
+      SCHEDULE_NUMERALS.indexOf(number.toLowerCase()) + 1 || number,
+    ),
     clauseRef: removeSpaces(labels),
     isImplied: false,
   }
@@ -156,7 +152,9 @@ export function findProvisionMentions(text: string): Array<ProvisionMention> {
       kind: 'schedule',
       start: match.index,
       end: match.index + match[0].length,
-      number: SCHEDULE_ORDINALS[match[1]?.toLowerCase() ?? ''] ?? '',
+      number: String(
+        SCHEDULE_ORDINALS.indexOf(match[1]?.toLowerCase() ?? '') + 1,
+      ),
       clauseRef: '',
       isImplied: false,
     }),

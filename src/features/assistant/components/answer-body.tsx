@@ -68,6 +68,7 @@ function Statement({
     </>
   )
 
+  if (kind === 'note') return <p className="-mt-1 text-muted">{content}</p>
   if (kind === 'caveat') {
     return (
       <div className="flex gap-2 text-muted">

@@ -5,6 +5,10 @@ const UNFINISHED_CELL = /(?:\b(?:the|of|and|or|than)|\/|^Sl?\.)$/i
 
 const removeSpaces = (text: string) => text.replaceAll(' ', '')
 
+function isWholeRow(cells: Array<string>, line: string): boolean {
+  return cells.length > 1 && removeSpaces(cells.join('')) === removeSpaces(line)
+}
+
 /** Returns the lines after `index` that repeat that line from its start. */
 function readRepeatedLines(lines: Array<string>, index: number): Array<string> {
   const row = removeSpaces(lines[index] ?? '')
@@ -48,10 +52,12 @@ export function restoreTables(lines: Array<string>): Array<string> {
   let hasLostCells = false
   for (let index = 0; index < lines.length; index++) {
     const line = lines[index] ?? ''
-    const cells = readRepeatedLines(lines, index)
-    index += cells.length
-    const isRow =
-      cells.length > 1 && removeSpaces(cells.join('')) === removeSpaces(line)
+    const repeated = readRepeatedLines(lines, index)
+    index += repeated.length
+    // Of two equal neighbouring cells, only one is repeated.
+    const doubled = [...repeated, ...repeated.slice(-1)]
+    const cells = isWholeRow(doubled, line) ? doubled : repeated
+    const isRow = isWholeRow(cells, line)
     if (isRow && !hasLostCells) {
       rows.push(cells)
       continue

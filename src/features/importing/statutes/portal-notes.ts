@@ -7,8 +7,9 @@ const NUMBERED_NOTE = /^(\d{1,2}) ?\. /
 const ASTERISK_NOTE = /^(\*{1,2}) ?(?=[a-z]{2})/i
 const ASTERISK_MARKER = /^(\*{1,2}) ?/
 const ANY_MARKER = new RegExp(MARKER, 'g')
-/** A marker with no bracket of its own: "[***] 2" at the end of a paragraph. */
-const TRAILING_MARKER = /(?<=\]) (\d{1,2})$/
+/** A marker with no bracket of its own: "[***] 2", or "within 1 three months". */
+const BARE_MARKER =
+  / (\d{1,2})(?:(?<=\] \d+)$|(?= (?:one|two|three|six|[a-z]{3,5}ty) (?:day|month|year)))/
 
 /** Splits the lines under a heading into the provision's paragraphs and the notes after them. */
 export function splitNotes(
@@ -49,7 +50,7 @@ export function splitNotes(
     paragraphs: paragraphs.map((paragraph) =>
       paragraph
         .replace(ASTERISK_MARKER, (_, id: string) => formatMarker(id))
-        .replace(TRAILING_MARKER, (matched, id: string) =>
+        .replace(BARE_MARKER, (matched, id: string) =>
           notes.has(id) ? formatMarker(id) : matched,
         ),
     ),

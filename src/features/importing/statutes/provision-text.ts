@@ -114,12 +114,22 @@ export function readProvisionText(
 
   // Pending words keep their brackets where they are only part of a clause.
   const bare = parseMarkedText(markedText)
-  const inlineIds = new Set(
-    bare.ranges
-      .filter((range) => isPending(range) && range.start > bare.heading.length)
-      .filter((range) => !bare.extents.some((each) => coversBlock(range, each)))
-      .map(({ id }) => id),
-  )
+  const inlineRanges = bare.ranges
+    .filter((range) => isPending(range) && range.start > bare.heading.length)
+    .filter((range) => !bare.extents.some((each) => coversBlock(range, each)))
+  for (const range of inlineRanges) {
+    const note = notes.get(range.id)?.fields
+    // Words that a later amendment in force has changed are themselves in force.
+    const isOvertaken = bare.ranges.some(
+      (inner) =>
+        range.start < inner.start &&
+        inner.start < range.end &&
+        !isPending(inner) &&
+        (notes.get(inner.id)?.fields.madeOn ?? '') > (note?.madeOn ?? ''),
+    )
+    if (note && isOvertaken) note.isNotInForce = false
+  }
+  const inlineIds = new Set(inlineRanges.filter(isPending).map(({ id }) => id))
   const { heading, ranges, parsed, extents } =
     inlineIds.size > 0 ? parseMarkedText(markedText, inlineIds) : bare
 

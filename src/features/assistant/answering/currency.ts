@@ -1,0 +1,162 @@
+import { findCitations } from '@kardhara/core/citations/find-citations.ts'
+import { formatShortCitation } from '@kardhara/core/citations/format-citation.ts'
+import { countDaysBetween, formatDate } from '@kardhara/core/format/dates.ts'
+import { listExcerpts } from './excerpts.ts'
+import { createCaveat, referTo } from './statements.ts'
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type { DisplayStatus } from '@kardhara/core/library/resource.ts'
+import type { SourcedStatement } from '@kardhara/core/ports/answerer.ts'
+import type { RankedExcerpt } from './excerpt-ranking.ts'
+import type { Figure } from './figures.ts'
+
+const CURRENT_STATUSES: ReadonlyArray<DisplayStatus> = [
+  'in_force',
+  'amended',
+  'dated',
+]
+const OLD_FAQ_AGE_DAYS = 3 * 365
+const SUBSTITUTION = /\bfor the (?:words?|figures?)\b.*\bshall be substituted/i
+
+const isAmount = ({ kind }: Figure) => kind !== 'form' && kind !== 'officer'
+
+export function hasCurrentStatus({ displayStatus }: ResourceDetail): boolean {
+  return CURRENT_STATUSES.includes(displayStatus)
+}
+
+export function isOldFaq(
+  { type, issuedOn }: ResourceDetail,
+  today: IsoDate,
+): boolean {
+  return (
+    type === 'faq' &&
+    issuedOn !== null &&
+    countDaysBetween(issuedOn, today) > OLD_FAQ_AGE_DAYS
+  )
+}
+
+function wasAmendedAfter(
+  { source, excerpt }: RankedExcerpt,
+  date: IsoDate,
+): boolean {
+  const subSection = /^\(\d+\w?\)/.exec(excerpt.clauseRef)?.[0] ?? ''
+  return source.resource.amendmentNotes.some(
+    ({ clauseRef, madeOn, effectiveFrom, isNotInForce }) =>
+      madeOn !== null &&
+      !isNotInForce &&
+      (madeOn > date || (effectiveFrom ?? '') > date) &&
+      (clauseRef === '' || clauseRef.startsWith(subSection)),
+  )
+}
+
+function citesAmendedClause({ source, excerpt }: RankedExcerpt): boolean {
+  const citations = findCitations(excerpt.text, { statutePath: '/acts/cgst' })
+  return source.resource.laterAmendments.some(({ provision, clauseRefs }) =>
+    citations.some(
+      ({ paths, clauseRef }) =>
+        paths[0] === provision.path &&
+        (clauseRefs.length === 0 ||
+          clauseRefs.some(
+            (amended) =>
+              amended.startsWith(clauseRef) || clauseRef.startsWith(amended),
+          )),
+    ),
+  )
+}
+
+/**
+ * Decides whether a document's excerpt may be given as today's law. `provisions` are
+ * the best-ranked excerpts of the Acts and Rules, against which older documents are checked.
+ */
+export function isCurrentLaw(
+  candidate: RankedExcerpt,
+  provisions: Array<RankedExcerpt>,
+  today: IsoDate,
+): boolean {
+  const { resource, citation } = candidate.source
+  if (!hasCurrentStatus(resource)) return false
+  if (resource.provision || citation || !resource.issuedOn) return true
+
+  const currentKeys = provisions.flatMap(({ excerpt }) =>
+    excerpt.figures.map(({ key }) => key),
+  )
+  const areConfirmed = (figures: Array<Figure>) =>
+    figures.filter(isAmount).every(({ key }) => currentKeys.includes(key))
+  const [governing] = provisions
+  const isOvertaken =
+    governing !== undefined && wasAmendedAfter(governing, resource.issuedOn)
+
+  if (isOldFaq(resource, today)) {
+    return (
+      !isOvertaken &&
+      resource.laterAmendments.length === 0 &&
+      areConfirmed(candidate.excerpt.figures)
+    )
+  }
+  const mayRestateOldLaw =
+    citesAmendedClause(candidate) ||
+    (resource.type === 'circular' &&
+      isOvertaken &&
+      governing.score > candidate.score - 1)
+  return !mayRestateOldLaw || areConfirmed(candidate.answers)
+}
+
+/** Finds the latest notification that substituted another figure for one in `candidate`. */
+export function findReplacement({ source, excerpt }: RankedExcerpt) {
+  const kinds = excerpt.figures
+    .map(({ kind }) => kind)
+    .filter(
+      (kind) => kind === 'money' || kind === 'percent' || kind === 'duration',
+    )
+  for (const resource of source.laterNotifications) {
+    for (const replacement of listExcerpts(resource)) {
+      const kind = kinds.find((each) =>
+        replacement.figures.some((figure) => figure.kind === each),
+      )
+      if (kind && SUBSTITUTION.test(replacement.text))
+        return { resource, excerpt: replacement, kind }
+    }
+  }
+  return undefined
+}
+
+export function isSubstitution({ excerpt }: RankedExcerpt): boolean {
+  return SUBSTITUTION.test(excerpt.text)
+}
+
+/** Returns what a reader must know before relying on `quotedText`. */
+export function findCaveat(
+  { source, excerpt }: RankedExcerpt,
+  quotedText: string,
+  today: IsoDate,
+): SourcedStatement | undefined {
+  const { resource } = source
+  const name = formatShortCitation(resource)
+  const amendment = [
+    ...resource.unconsolidatedAmendments,
+    ...resource.statusCauses.map((cause) => cause.resource),
+  ]
+    .sort((left, right) =>
+      (left.issuedOn ?? '').localeCompare(right.issuedOn ?? ''),
+    )
+    .at(-1)
+  const hasPendingWords = resource.amendmentNotes.some(
+    (note) => note.isNotInForce && note.anchors.includes(excerpt.anchor),
+  )
+
+  if (hasPendingWords && /[[\]]/.test(quotedText))
+    return createCaveat('The words in square brackets are not yet in force.')
+  if (amendment)
+    return createCaveat(
+      `${name} has since been amended.`,
+      referTo(amendment.path),
+    )
+  if (resource.provision?.textLoss === 'partial')
+    return createCaveat(`The library's text of ${name} is incomplete.`)
+  if (isOldFaq(resource, today) && resource.issuedOn) {
+    return createCaveat(
+      `This FAQ gives the law as on ${formatDate(resource.issuedOn)}.`,
+    )
+  }
+  return undefined
+}

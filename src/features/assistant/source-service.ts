@@ -1,0 +1,135 @@
+import { listAmendedPaths } from './amendment-store.ts'
+import { readPartyWords } from './case-question.ts'
+import { createDetailReader } from '#/features/library/detail-service.ts'
+import { createLibraryCache } from '#/features/library/library-cache-service.ts'
+import { findSummariesByPaths } from '#/features/library/summary-store.ts'
+import { retrieveResources } from '#/features/search/retrieval-service.ts'
+import { findTopics } from '#/features/search/topics.ts'
+import type {
+  EvidenceSource,
+  QuestionWord,
+} from '@kardhara/core/assistant/evidence.ts'
+import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { QueryAnalysis } from '#/features/search/query-analysis.ts'
+import type { ResourceMatch } from '#/features/search/resource-matches.ts'
+import type { SearchDependencies } from '#/features/search/retrieval-service.ts'
+
+const SOURCE_COUNTS: Partial<Record<ResourceType, number>> = {
+  act_section: 8,
+  rule: 7,
+  circular: 4,
+  notification: 5,
+  faq: 5,
+}
+const CASE_COUNTS = { case_law: 5 }
+const LATER_NOTIFICATION_COUNT = 4
+/** The notification that made the CGST Rules. Its amendments are read in the Rules themselves. */
+const RULES_NOTIFICATION_PATH = '/notifications/central-tax/2017/3'
+/** Words that shape a question and say nothing of its subject. */
+const FRAMING_WORDS =
+  /\bhow (?:long|many|much|soon|early|often|quickly)\b|\b(?:tell me|explain|summari[sz]e|says?|now(?:adays)?|currently|today|yesterday|actually|exactly|(?:under|in) gst|these days)\b/gi
+
+export function toQuestionWords({
+  units,
+  unknownWords,
+}: QueryAnalysis): Array<QuestionWord> {
+  return units.map((unit) => ({
+    ...unit,
+    isKnown: !unknownWords.includes(unit.text),
+  }))
+}
+
+function selectMatches(
+  matches: Array<ResourceMatch>,
+  counts: typeof SOURCE_COUNTS,
+) {
+  // A rate notification's own text is out of date; its entries are read from the rate tables.
+  const quotable = matches.filter(
+    ({ resource }) =>
+      resource.type !== 'notification' ||
+      (resource.displayStatus !== 'unverified' &&
+        !resource.path.includes('-rate/')),
+  )
+  return Object.entries(counts).flatMap(([type, count]) =>
+    quotable.filter(({ resource }) => resource.type === type).slice(0, count),
+  )
+}
+
+/** Returns a function that loads the resources that a question cites or that search finds for it. */
+export function createSourceFinder(dependencies: SearchDependencies) {
+  const { database } = dependencies
+  const readDetail = createDetailReader(database)
+  const readCached = createLibraryCache(database)
+  const loadResource = (path: string) =>
+    readCached([path], () => readDetail(path))
+
+  async function loadLaterNotifications(
+    resource: ResourceDetail,
+    principalPaths: Array<string>,
+  ) {
+    if (resource.type !== 'notification') return []
+    const summaries = await findSummariesByPaths(database, principalPaths)
+    const principals = await Promise.all(
+      summaries.map(({ path }) => loadResource(path)),
+    )
+    const later = [resource, ...principals]
+      .flatMap(({ statusCauses }) =>
+        statusCauses.map((cause) => cause.resource),
+      )
+      .filter(({ issuedOn }) => (issuedOn ?? '') > (resource.issuedOn ?? ''))
+      .sort((left, right) =>
+        (right.issuedOn ?? '').localeCompare(left.issuedOn ?? ''),
+      )
+    return Promise.all(
+      later
+        .slice(0, LATER_NOTIFICATION_COUNT)
+        .map(({ path }) => loadResource(path)),
+    )
+  }
+
+  return async function findSources(
+    question: string,
+    cited: Array<CitationCandidate>,
+  ) {
+    const counts =
+      readPartyWords(question).length > 0 ? CASE_COUNTS : SOURCE_COUNTS
+    const { analysis, matches } = await retrieveResources(dependencies, {
+      query: question.replace(FRAMING_WORDS, ' '),
+      types: Object.keys(counts) as Array<ResourceType>,
+    })
+    const paths = [
+      ...cited,
+      ...selectMatches(matches, counts).map(({ resource }) => resource),
+    ].map(({ path }) => path)
+    const resources = await Promise.all([...new Set(paths)].map(loadResource))
+    const amended = await listAmendedPaths(
+      database,
+      resources.map(({ id }) => id),
+    )
+
+    const sources: Array<EvidenceSource> = []
+    for (const resource of resources) {
+      const match = matches.find((each) => each.resource.id === resource.id)
+      const citation = cited.find(({ path }) => path === resource.path) ?? null
+      const principalPaths = amended
+        .filter(({ resourceId }) => resourceId === resource.id)
+        .map(({ path }) => path)
+      if (!citation && principalPaths.includes(RULES_NOTIFICATION_PATH))
+        continue
+      sources.push({
+        resource,
+        citation,
+        relevance: (match?.score ?? 0) / (matches[0]?.score ?? 1),
+        passages: match?.passages ?? [],
+        topics: findTopics(resource.path),
+        laterNotifications: await loadLaterNotifications(
+          resource,
+          principalPaths,
+        ),
+      })
+    }
+    return { words: toQuestionWords(analysis), sources }
+  }
+}

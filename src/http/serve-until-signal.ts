@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { startJobRunner } from '#/integrations/jobs/job-runner.ts'
 import { StartupError } from '#/startup-error.ts'
 import type { Server } from 'node:http'
+import type { AddressInfo } from 'node:net'
 import type { Backend } from '#/create-backend.ts'
 
 const SHUTDOWN_TIMEOUT_MS = 25_000
@@ -25,7 +26,7 @@ export async function serveUntilSignal(
   }
   const jobRunner = await startJobRunner(dependencies, jobs)
   logger.info(
-    { url: settings.PUBLIC_URL, port: settings.PORT },
+    { url: settings.PUBLIC_URL, port: (server.address() as AddressInfo).port },
     'Kardhara is ready',
   )
 

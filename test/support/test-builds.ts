@@ -19,7 +19,8 @@ export default async function buildApps() {
       : [
           {
             name: 'phone',
-            command: 'npx expo export dev/phone --platform web',
+            command: 'npx expo export --platform web',
+            cwd: `${PROJECT_DIRECTORY}dev/phone`,
             env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
           },
         ]),

@@ -30,6 +30,7 @@ import { SearchField } from '@/components/ui/search-field.tsx'
 import { SelectChip } from '@/components/ui/select.tsx'
 import { Sheet } from '@/components/ui/sheet.tsx'
 import { Text } from '@/components/ui/text.tsx'
+import { WatcherStatus } from '@/features/watcher/watcher-status.tsx'
 import { openPath } from '@/navigation/open-path.ts'
 import { EditorFrame, EditorGate } from './editor-frame.tsx'
 import type {
@@ -153,6 +154,7 @@ function Queue({ view }: { view: QueueView }) {
         {...list}
         header={
           <View className="gap-3">
+            {view === 'drafts' && <WatcherStatus />}
             <SearchField
               label={search.label}
               value={search.value}

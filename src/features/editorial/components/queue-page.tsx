@@ -20,6 +20,7 @@ import { Field } from '#/components/ui/field.tsx'
 import { SearchInput } from '#/components/ui/input.tsx'
 import { Menu } from '#/components/ui/menu.tsx'
 import { Select } from '#/components/ui/select.tsx'
+import { WatcherStatus } from '#/features/watcher/components/watcher-status.tsx'
 import { EditorFrame } from './editor-frame.tsx'
 import { QueueTable } from './queue-table.tsx'
 import type { BatchPublishing } from '@kardhara/client/editorial/use-editor-queue.ts'
@@ -107,6 +108,7 @@ export function QueuePage() {
   const view = parseQueueView(params.view)
   return (
     <EditorFrame section={view} actions={<NewResourceMenu />}>
+      {view === 'drafts' && <WatcherStatus />}
       <Queue key={view} view={view} />
     </EditorFrame>
   )

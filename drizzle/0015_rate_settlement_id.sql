@@ -1,0 +1,1 @@
+ALTER TABLE "rate_settlements" ADD COLUMN "id" uuid DEFAULT gen_random_uuid() NOT NULL;

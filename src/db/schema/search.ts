@@ -1,6 +1,7 @@
 import { EMBEDDING_DIMENSIONS } from '@kardhara/core/ports/embedder.ts'
 import { sql } from 'drizzle-orm'
 import {
+  boolean,
   customType,
   halfvec,
   index,
@@ -28,6 +29,7 @@ export const searchDocuments = pgTable('search_documents', {
   modelId: text(),
   /** A resource's passages have consecutive ids. */
   firstPassageId: integer().notNull(),
+  passageCount: integer().notNull().default(1),
   terms: text().array().notNull(),
 })
 
@@ -41,6 +43,8 @@ export const searchPassages = pgTable(
     blockStart: integer().notNull(),
     blockEnd: integer().notNull(),
     anchor: text(),
+    /** True when the passage was indexed by a topic's phrases in place of `text`. */
+    isTopic: boolean().notNull().default(false),
     text: text().notNull(),
   },
   (table) => [index('search_passages_resource').on(table.resourceId)],

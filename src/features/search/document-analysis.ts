@@ -21,7 +21,7 @@ import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Passage } from './passages.ts'
 
 /** Increment after a change to the tokenizer, passages or field weights. */
-const ANALYZER_REVISION = 1
+const ANALYZER_REVISION = 3
 
 /** Recorded with each indexed resource, so that a changed analyzer or glossary re-indexes the library. */
 export const ANALYZER_VERSION = createHash('sha256')

@@ -75,6 +75,7 @@ export async function buildIndexRows(
       analyzerVersion: ANALYZER_VERSION,
       modelId: embedder?.modelId ?? null,
       firstPassageId,
+      passageCount: nextPassageId + rows.passages.length - firstPassageId,
       terms: [...terms],
     })
   }

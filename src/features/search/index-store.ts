@@ -164,11 +164,12 @@ export async function insertIndexRows(
 ): Promise<void> {
   await database.insert(searchDocuments).values(documents)
   await database.execute(sql`
-    insert into search_passages (id, resource_id, block_start, block_end, anchor, text)
+    insert into search_passages (id, resource_id, block_start, block_end, anchor, text, is_topic)
     select * from unnest(
       ${bindColumn(passages, 'id')}::int[], ${bindColumn(passages, 'resourceId')}::uuid[],
       ${bindColumn(passages, 'blockStart')}::int[], ${bindColumn(passages, 'blockEnd')}::int[],
-      ${bindColumn(passages, 'anchor')}::text[], ${bindColumn(passages, 'text')}::text[])`)
+      ${bindColumn(passages, 'anchor')}::text[], ${bindColumn(passages, 'text')}::text[],
+      ${bindColumn(passages, 'isTopic')}::boolean[])`)
   await database.execute(sql`
     insert into search_vectors (passage_id, type, embedding)
     select * from unnest(

@@ -5,12 +5,16 @@ import type { QueryTerm } from './query-analysis.ts'
 
 export interface KeywordScores {
   getPassageScore: (passageId: number) => number
-  /** BM25 with each term taken from the resource's best passage for it. */
+  /** BM25 over the whole resource, which rewards a term that recurs in many passages. */
   getResourceScore: (firstPassageId: number) => number
   hasPassageTerm: (passageId: number, term: string) => boolean
   hasResourceTerm: (firstPassageId: number, term: string) => boolean
   /** Returns the best `limit` resources of `type`, each as its matching passage ids, best first. */
   listTopResources: (type: ResourceType, limit: number) => Array<Array<number>>
+}
+
+function saturate(impactSum: number): number {
+  return (MAX_IMPACT * impactSum) / (impactSum + MAX_IMPACT / 2)
 }
 
 /** Sums exact BM25 scores over `postingRows`, in arrays indexed by passage id. */
@@ -39,18 +43,17 @@ export function computeKeywordScores(
     const factor = factorsByTerm.get(row.term) ?? 0
     const matchedResources = resourcesByType.get(row.type) ?? []
     resourcesByType.set(row.type, matchedResources)
-    let bestImpact = 0
+    let impactSum = 0
     forEachPosting(row, (firstPassageId, ordinal, impact) => {
       const resource = firstPassageId - start
       const passage = resource + ordinal
       const resourceMask = resourceMasks[resource] ?? 0
       if (resourceMask === 0) matchedResources.push(resource)
-      if ((resourceMask & bit) === 0) bestImpact = 0
-      if (impact > bestImpact) {
-        resourceScores[resource] =
-          (resourceScores[resource] ?? 0) + (impact - bestImpact) * factor
-        bestImpact = impact
-      }
+      // A resource's postings for one term are adjacent.
+      if ((resourceMask & bit) === 0) impactSum = 0
+      const gain = saturate(impactSum + impact) - saturate(impactSum)
+      resourceScores[resource] = (resourceScores[resource] ?? 0) + gain * factor
+      impactSum += impact
       const score = (passageScores[passage] ?? 0) + impact * factor
       passageScores[passage] = score
       passageMasks[passage] = (passageMasks[passage] ?? 0) | bit

@@ -1,5 +1,6 @@
 import { findTermOccurrences } from '@kardhara/core/search/text-analysis.ts'
 import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
+import { CONVERSATIONAL_WORDS } from '@kardhara/core/search/stop-words.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { computeIdf, countPassages } from './term-statistics.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
@@ -32,7 +33,10 @@ export interface QueryAnalysis {
 const MAX_TERM_COUNT = 31
 
 export const TERM_WEIGHTS = {
-  word: 1,
+  conversational: 0.4,
+  synonymWord: 0.7,
+  phraseConcept: 1,
+  phraseHint: 0.8,
   /** A word inside a glossary phrase shares its weight with the concept. */
   phraseWord: 0.5,
   concept: 0.7,
@@ -46,15 +50,24 @@ function contains(outer: TermOccurrence, inner: TermOccurrence): boolean {
 }
 
 function weighOccurrence(
+  query: string,
   occurrence: TermOccurrence,
   concepts: ReadonlyArray<TermOccurrence>,
 ): number {
-  if (isConceptTerm(occurrence.term))
+  const isPhrase = ({ start, end }: TermOccurrence) =>
+    /\W/.test(query.slice(start, end))
+  if (isConceptTerm(occurrence.term)) {
+    if (isPhrase(occurrence))
+      return occurrence.isHint
+        ? TERM_WEIGHTS.phraseHint
+        : TERM_WEIGHTS.phraseConcept
     return occurrence.isHint ? TERM_WEIGHTS.hint : TERM_WEIGHTS.concept
-  const isPhraseWord = concepts.some(
+  }
+  const covering = concepts.filter(
     (concept) => !concept.isHint && contains(concept, occurrence),
   )
-  return isPhraseWord ? TERM_WEIGHTS.phraseWord : TERM_WEIGHTS.word
+  if (covering.some(isPhrase)) return TERM_WEIGHTS.phraseWord
+  return covering.length > 0 ? TERM_WEIGHTS.synonymWord : 1
 }
 
 export function analyzeQuery(
@@ -73,11 +86,16 @@ export function analyzeQuery(
   const unitsByStem = new Map<string, QueryUnit>()
   for (const occurrence of occurrences) {
     const { term, start, end } = occurrence
+    const salience = CONVERSATIONAL_WORDS.has(
+      query.slice(start, end).toLowerCase(),
+    )
+      ? TERM_WEIGHTS.conversational
+      : 1
     weightsByTerm.set(
       term,
       Math.max(
         weightsByTerm.get(term) ?? 0,
-        weighOccurrence(occurrence, concepts),
+        salience * weighOccurrence(query, occurrence, concepts),
       ),
     )
     if (isConceptTerm(term)) continue
@@ -87,7 +105,7 @@ export function analyzeQuery(
     unitsByStem.set(term, {
       text: query.slice(start, end),
       terms: [term, ...conceptTerms],
-      idf: getIdf(term),
+      idf: salience * getIdf(term),
     })
   }
 

@@ -1,21 +1,20 @@
-import { findStatute } from '@kardhara/core/library/statutes.ts'
 import type {
   DisplayStatus,
   ResourceSummary,
   ResourceType,
 } from '@kardhara/core/library/resource.ts'
-import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 
 /** Each signal runs from 0 to 1. */
 export const SIGNAL_WEIGHTS = {
-  passageScore: 1,
+  passageScore: 0.5,
   resourceScore: 0.4,
-  passageCoverage: 0.3,
-  resourceCoverage: 0.1,
-  titleCoverage: 0.15,
-  titlePrecision: 0.15,
-  similarity: 1,
-  linkSupport: 0.1,
+  passageCoverage: 0.7,
+  resourceCoverage: 0.4,
+  titleCoverage: 0.3,
+  titlePrecision: 0.2,
+  similarity: 1.2,
+  topicMatch: 0.2,
+  resourceLength: -0.35,
 }
 
 export type RankingSignals = Record<keyof typeof SIGNAL_WEIGHTS, number>
@@ -42,11 +41,10 @@ export const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
   omitted: 0.8,
 }
 
-/** These Acts largely repeat the CGST Act for a narrower field. */
-export const STATUTE_AUTHORITY: Partial<Record<StatutePath, number>> = {
-  '/acts/utgst': 0.88,
-  '/acts/compensation': 0.95,
-}
+/** These largely repeat the CGST Act or a Central Tax notification for a narrower field. */
+const TWIN_PATH =
+  /^\/(?:acts\/(?:utgst|compensation)|notifications\/(?:union-territory-tax|union-territory-tax-rate|integrated-tax-rate))\//
+export const TWIN = { authority: 0.88 }
 
 /** A result's score is multiplied by these once for each earlier result of its type, and of its tariff heading. */
 export const REPEAT_FACTORS = { type: 0.93, heading: 0.8 }
@@ -60,12 +58,11 @@ export function computeScore(
     (total, name) => total + SIGNAL_WEIGHTS[name] * signals[name],
     0,
   )
-  const statute = findStatute(resource.path)
   return (
     relevance *
     TYPE_AUTHORITY[resource.type] *
     (STATUS_AUTHORITY[resource.displayStatus] ?? 1) *
-    ((statute && STATUTE_AUTHORITY[statute.path]) ?? 1)
+    (TWIN_PATH.test(resource.path) ? TWIN.authority : 1)
   )
 }
 

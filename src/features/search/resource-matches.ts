@@ -14,6 +14,7 @@ type CandidatePassage = Awaited<
 >[number]
 
 export const PASSAGES_PER_MATCH = 3
+const LONG_RESOURCE_PASSAGE_COUNT = 150
 
 export interface PassageMatch {
   passageId: number
@@ -73,62 +74,77 @@ export function buildMatches(
     ),
   )
 
+  const scoredPassages = candidates
+    .map((candidate) => {
+      const keywordScore =
+        keywords.getPassageScore(candidate.passageId) / topPassageScore
+      const coverage = computeCoverage(units, (term) =>
+        keywords.hasPassageTerm(candidate.passageId, term),
+      )
+      const score =
+        SIGNAL_WEIGHTS.passageScore * keywordScore +
+        SIGNAL_WEIGHTS.passageCoverage * coverage +
+        SIGNAL_WEIGHTS.similarity * candidate.similarity
+      return { candidate, keywordScore, coverage, score }
+    })
+    .sort(
+      (left, right) =>
+        right.score - left.score ||
+        left.candidate.passageId - right.candidate.passageId,
+    )
+
   const groups = new Map<
     number,
-    { resource: ResourceSummary; passages: Array<CandidatePassage> }
+    { best: CandidatePassage; passages: typeof scoredPassages }
   >()
-  for (const candidate of candidates) {
+  for (const passage of scoredPassages) {
+    const { candidate } = passage
     const group = groups.get(candidate.firstPassageId) ?? {
-      resource: candidate.resource,
+      best: candidate,
       passages: [],
     }
     groups.set(candidate.firstPassageId, group)
-    group.passages.push(candidate)
+    group.passages.push(passage)
   }
 
-  const matches = [...groups].map(
-    ([firstPassageId, { resource, passages }]) => {
-      const getKeywordScore = ({ passageId }: CandidatePassage) =>
-        keywords.getPassageScore(passageId) / topPassageScore
-      const getCoverage = ({ passageId }: CandidatePassage) =>
-        computeCoverage(units, (term) =>
-          keywords.hasPassageTerm(passageId, term),
-        )
-      const signals: RankingSignals = {
-        passageScore: Math.max(...passages.map(getKeywordScore)),
-        resourceScore:
-          keywords.getResourceScore(firstPassageId) / topResourceScore,
-        passageCoverage: Math.max(...passages.map(getCoverage)),
-        resourceCoverage: computeCoverage(units, (term) =>
-          keywords.hasResourceTerm(firstPassageId, term),
+  const matches = [...groups.values()].map(({ best, passages }) => {
+    const { resource, firstPassageId, passageCount, isTopic } = best
+    const signals: RankingSignals = {
+      passageScore: Math.max(
+        ...passages.map(({ keywordScore }) => keywordScore),
+      ),
+      resourceScore:
+        keywords.getResourceScore(firstPassageId) / topResourceScore,
+      passageCoverage: Math.max(...passages.map(({ coverage }) => coverage)),
+      resourceCoverage: computeCoverage(units, (term) =>
+        keywords.hasResourceTerm(firstPassageId, term),
+      ),
+      ...compareTitle(resource.title, units),
+      similarity: Math.max(
+        0,
+        ...passages.map(({ candidate }) => candidate.similarity),
+      ),
+      topicMatch: Number(isTopic),
+      resourceLength: Math.min(
+        Math.log(passageCount) / Math.log(LONG_RESOURCE_PASSAGE_COUNT),
+        1,
+      ),
+    }
+    return {
+      resource,
+      score: computeScore(resource, signals),
+      coverage: signals.passageCoverage,
+      similarity: signals.similarity,
+      signals,
+      passages: passages
+        .slice(0, PASSAGES_PER_MATCH)
+        .map(
+          ({
+            candidate: { passageId, blockStart, blockEnd, anchor },
+            score,
+          }) => ({ passageId, blockStart, blockEnd, anchor, score }),
         ),
-        ...compareTitle(resource.title, units),
-        similarity: Math.max(
-          0,
-          ...passages.map(({ similarity }) => similarity),
-        ),
-        linkSupport: 0,
-      }
-      return {
-        resource,
-        score: computeScore(resource, signals),
-        coverage: signals.passageCoverage,
-        similarity: signals.similarity,
-        signals,
-        passages: passages
-          .map((passage) => ({
-            passageId: passage.passageId,
-            blockStart: passage.blockStart,
-            blockEnd: passage.blockEnd,
-            anchor: passage.anchor,
-            score:
-              SIGNAL_WEIGHTS.passageScore * getKeywordScore(passage) +
-              SIGNAL_WEIGHTS.similarity * passage.similarity,
-          }))
-          .sort((left, right) => right.score - left.score)
-          .slice(0, PASSAGES_PER_MATCH),
-      }
-    },
-  )
+    }
+  })
   return sortByScore(matches)
 }

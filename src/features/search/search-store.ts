@@ -113,7 +113,8 @@ export function listCandidatePassages(
       anchor: searchPassages.anchor,
       similarity: sql<number>`coalesce(-(${searchVectors.embedding} <#> ${vector}::halfvec), 0)`,
       firstPassageId: searchDocuments.firstPassageId,
-      isReferenceOnly: resources.isReferenceOnly,
+      passageCount: searchDocuments.passageCount,
+      isTopic: searchPassages.isTopic,
       resource: summaryColumns,
     })
     .from(searchPassages)

@@ -1,7 +1,7 @@
-import { CONCEPT_ENTRIES } from '@kardhara/core/search/concepts.ts'
 import { isContentToken } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { distance } from 'fastest-levenshtein'
+import { isKnownWord } from './known-words.ts'
 import { listTermFrequencies, listWords } from './search-store.ts'
 import { countPassages } from './term-statistics.ts'
 import type { Database } from '#/db/database.ts'
@@ -12,12 +12,8 @@ const MAX_WORD_LENGTH = 24
 /** Scanned documents hold typing errors of their own, so a word this rare may still be one. */
 const MAX_MISSPELLING_PASSAGE_COUNT = 3
 /** How many times more common than such a word its correction must be. */
-const MIN_FREQUENCY_RATIO = 100
-const TWO_EDIT_WORD_LENGTH = 9
-
-const GLOSSARY_STEMS = new Set(
-  tokenizeText(CONCEPT_ENTRIES.join('\n')).map(({ stem }) => stem),
-)
+const MIN_FREQUENCY_RATIO = 50
+const TWO_EDIT_WORD_LENGTH = 8
 
 function isTransposition(typed: string, word: string): boolean {
   const index = [...typed].findIndex(
@@ -92,8 +88,9 @@ export async function correctSpelling(
       (token) =>
         /^[a-z]{5,24}$/.test(token.word) &&
         isContentToken(token) &&
-        !GLOSSARY_STEMS.has(token.stem) &&
-        countPassages(frequencies, token.stem) <= MAX_MISSPELLING_PASSAGE_COUNT,
+        countPassages(frequencies, token.stem) <=
+          MAX_MISSPELLING_PASSAGE_COUNT &&
+        !isKnownWord(token.word),
     )
     .slice(0, MAX_CORRECTION_COUNT)
 
@@ -133,7 +130,7 @@ export async function completeLastWord(
   const [commonest] = candidates
   return commonest &&
     commonest.passageCount > typedPassageCount * MIN_FREQUENCY_RATIO &&
-    !GLOSSARY_STEMS.has(token.stem)
+    !(typedPassageCount > 0 && isKnownWord(token.word))
     ? query.slice(0, token.start) + commonest.word
     : query
 }

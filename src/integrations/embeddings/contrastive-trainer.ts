@@ -27,7 +27,7 @@ export interface TrainingOptions {
   onProgress?: (step: number, loss: number) => void
 }
 
-export const HYPER = { temperature: 0.07, learningRate: 0.25 }
+export const HYPER = { temperature: 0.08, learningRate: 0.3 }
 
 function initializeModel({
   importanceByTerm,

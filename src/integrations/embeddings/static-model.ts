@@ -41,7 +41,7 @@ export function addScaled(
   source: Float32Array,
   factor: number,
 ): void {
-  for (let index = 0; index < target.length; index += 1) {
+  for (let index = 0; index < EMBEDDING_DIMENSIONS; index += 1) {
     target[index] = (target[index] ?? 0) + factor * (source[index] ?? 0)
   }
 }
@@ -51,7 +51,7 @@ export function computeDotProduct(
   right: Float32Array,
 ): number {
   let sum = 0
-  for (let index = 0; index < left.length; index += 1) {
+  for (let index = 0; index < EMBEDDING_DIMENSIONS; index += 1) {
     sum += (left[index] ?? 0) * (right[index] ?? 0)
   }
   return sum

@@ -46,10 +46,10 @@ function createNode(): TrieNode {
 
 function insertPhrase(root: TrieNode, phrase: string): TrieNode {
   let node = root
-  for (const { word, stem } of tokenizeText(phrase)) {
+  for (const { word, lemma } of tokenizeText(phrase)) {
     if (DETERMINERS.has(word)) continue
-    const child = node.children.get(stem) ?? createNode()
-    node.children.set(stem, child)
+    const child = node.children.get(lemma) ?? createNode()
+    node.children.set(lemma, child)
     node = child
   }
   return node
@@ -79,14 +79,14 @@ export function findConcepts(
 ): Array<ConceptMatch> {
   const matches: Array<ConceptMatch> = []
   for (const [tokenStart, firstToken] of tokens.entries()) {
-    let node = PHRASE_TRIE.children.get(firstToken.stem)
+    let node = PHRASE_TRIE.children.get(firstToken.lemma)
     let tokenEnd = tokenStart + 1
     while (node) {
       for (const [term, isHint] of node.isHintByTerm) {
         matches.push({ term, isHint, tokenStart, tokenEnd })
       }
       if (DETERMINERS.has(tokens[tokenEnd]?.word ?? '')) tokenEnd += 1
-      node = node.children.get(tokens[tokenEnd]?.stem ?? '')
+      node = node.children.get(tokens[tokenEnd]?.lemma ?? '')
       tokenEnd += 1
     }
   }

@@ -1,4 +1,5 @@
 import type { TextRange } from './search-results.ts'
+import type { WordStems } from './stemming.ts'
 
 const UNITS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
@@ -25,7 +26,7 @@ function extendNumber(total: number, word: string): number | null {
 
 /** Statutes spell numbers out and readers type digits, so "one hundred and eighty" becomes the single token "180". */
 export function mergeNumberWords<
-  TToken extends TextRange & { word: string; stem: string },
+  TToken extends TextRange & WordStems & { word: string },
 >(tokens: ReadonlyArray<TToken>): Array<TToken> {
   const merged: Array<TToken> = []
   let resumeIndex = 0
@@ -49,7 +50,8 @@ export function mergeNumberWords<
       end = next.end
       resumeIndex = nextIndex + 1
     }
-    merged.push({ ...token, end, word: String(total), stem: String(total) })
+    const word = String(total)
+    merged.push({ ...token, end, word, stem: word, lemma: word })
   }
   return merged
 }

@@ -8,6 +8,7 @@ import { stemmer } from 'stemmer'
  */
 const STEM_GROUPS = [
   'composition compositions',
+  'use uses used using',
   'customs',
   'customer customers',
   'officer officers',
@@ -29,6 +30,20 @@ const STEM_GROUPS = [
   'information',
   'important importance',
   'news',
+  'available availability',
+  'community communities',
+  'liquidate liquidation liquidator liquidators',
+  'utility utilities',
+  'production',
+  'respondent respondents',
+  'commissioning',
+  'secondment seconded',
+  'servicing serviced',
+  'bearings',
+  'coaching',
+  'advertise advertised advertising advertisement advertisements',
+  'ites',
+  'add adds added adding',
   'parking',
   'catering caterer caterers',
   'pay pays paid paying payment payments payable',
@@ -86,15 +101,41 @@ const STEM_OVERRIDES = new Map(
   }),
 )
 
-const stemCache = new LRUCache<string, string>({
-  max: 50_000,
-  // The Porter rules know only the American "-ize" suffixes.
-  memoMethod: (word) =>
-    stemmer(
-      word.replace(/(?<=...)is(?=(?:e|es|ed|er|ers|ing|ations?)$)/, 'iz'),
-    ),
-})
+/** Removes only a plural, "-ed" or "-ing" ending. */
+function removeInflection(word: string): string {
+  if (word.length <= 3) return word
+  return word
+    .replace(/(?<=..)ie[sd]$/, 'y')
+    .replace(/(?<=[^su])s$/, '')
+    .replace(/(?<=^[^aeiou][aeiou][^aeiouwxy])(?:ed|ing)$/, 'e')
+    .replace(/(?<=[aeiou].*[^e])(?:ed|ing)$/, '')
+    .replace(/(?<=..([bdglmnprt]))\1$|(?<=....|x)e$/, '')
+}
 
-export function stemWord(word: string): string {
-  return STEM_OVERRIDES.get(word) ?? stemCache.memo(word)
+export interface WordStems {
+  /** The Porter stem, under which the word is indexed. */
+  stem: string
+  /** A lighter stem for glossary phrases, which must not take "liquid" for "liquidation". */
+  lemma: string
+}
+
+const stemCache = new LRUCache<string, WordStems>({ max: 50_000 })
+
+function computeStems(word: string): WordStems {
+  const override = STEM_OVERRIDES.get(word)
+  if (override) return { stem: override, lemma: override }
+  // The Porter rules know only the American "-ize" suffixes.
+  const spelling = word.replace(
+    /(?<=...)is(?=(?:e|es|ed|er|ers|ing|ations?)$)/,
+    'iz',
+  )
+  return { stem: stemmer(spelling), lemma: removeInflection(spelling) }
+}
+
+export function stemWord(word: string): WordStems {
+  const cached = stemCache.get(word)
+  if (cached) return cached
+  const stems = computeStems(word)
+  stemCache.set(word, stems)
+  return stems
 }

@@ -14,7 +14,7 @@ export const SAMPLING = {
   batchSize: 192,
   tariffShare: 0.3,
   dropout: 0.2,
-  noise: 0.5,
+  noise: 0.4,
   topic: 3,
   title: 2,
   excerpt: 4,

@@ -1,0 +1,19 @@
+import { readFileSync } from 'node:fs'
+import { CONCEPT_ENTRIES } from '@kardhara/core/search/concepts.ts'
+import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
+import wordListPath from 'word-list'
+import { TOPICS } from './topics.ts'
+
+// Searched as one string, which takes a tenth of the memory of a set.
+const ENGLISH_WORDS = `\n${readFileSync(wordListPath, 'latin1')}\n`
+
+const GLOSSARY_WORDS = new Set(
+  [...CONCEPT_ENTRIES, ...TOPICS.flatMap(({ phrases }) => phrases)]
+    .flatMap(tokenizeText)
+    .map(({ word }) => word),
+)
+
+/** True when the lower-case `word` is in the glossary or is ordinary English. */
+export function isKnownWord(word: string): boolean {
+  return GLOSSARY_WORDS.has(word) || ENGLISH_WORDS.includes(`\n${word}\n`)
+}

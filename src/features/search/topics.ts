@@ -1,13 +1,13 @@
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
-import cgstActTopics from './topics/cgst-act.json'
-import cgstRuleTopics from './topics/cgst-rules.json'
-import documentTopics from './topics/documents.json'
-import foodTopics from './topics/goods-01-24.json'
-import materialTopics from './topics/goods-25-49.json'
-import textileAndMetalTopics from './topics/goods-50-83.json'
-import equipmentTopics from './topics/goods-84-98.json'
-import otherActTopics from './topics/other-acts.json'
-import serviceTopics from './topics/services.json'
+import cgstActTopics from './topics/cgst-act.json' with { type: 'json' }
+import cgstRuleTopics from './topics/cgst-rules.json' with { type: 'json' }
+import documentTopics from './topics/documents.json' with { type: 'json' }
+import foodTopics from './topics/goods-01-24.json' with { type: 'json' }
+import materialTopics from './topics/goods-25-49.json' with { type: 'json' }
+import textileAndMetalTopics from './topics/goods-50-83.json' with { type: 'json' }
+import equipmentTopics from './topics/goods-84-98.json' with { type: 'json' }
+import otherActTopics from './topics/other-acts.json' with { type: 'json' }
+import serviceTopics from './topics/services.json' with { type: 'json' }
 
 /** What people call a provision, code or document. Topics are searched and never shown. */
 export interface Topic {

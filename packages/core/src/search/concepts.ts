@@ -1,6 +1,6 @@
-import everydayConcepts from './glossary/everyday.json'
-import legalConcepts from './glossary/law.json'
-import tradeConcepts from './glossary/trade.json'
+import everydayConcepts from './glossary/everyday.json' with { type: 'json' }
+import legalConcepts from './glossary/law.json' with { type: 'json' }
+import tradeConcepts from './glossary/trade.json' with { type: 'json' }
 import { DETERMINERS } from './stop-words.ts'
 import { tokenizeText } from './tokenizer.ts'
 import type { Token } from './tokenizer.ts'

@@ -15,6 +15,7 @@ import { ratesStrings } from './rates.ts'
 import { readerStrings } from './reader.ts'
 import { searchStrings } from './search.ts'
 import { shellStrings } from './shell.ts'
+import { watcherStrings } from './watcher.ts'
 
 /** One i18next namespace a feature. */
 export const englishCatalog = {
@@ -35,4 +36,5 @@ export const englishCatalog = {
   reader: readerStrings,
   search: searchStrings,
   shell: shellStrings,
+  watcher: watcherStrings,
 }

@@ -52,7 +52,7 @@ function parseIdentity(
 export function createReferenceRecord(
   record: ListingRecord,
   isCorrection = false,
-): ImportedResource {
+): ImportedResource & { officialUrl: string } {
   const title = cleanText(record.subject).replace(/ ?\.$/, '')
   const isCircular = record.kind === 'circular'
   const fields = {

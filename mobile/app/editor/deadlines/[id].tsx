@@ -1,0 +1,1 @@
+export { DeadlineEditorScreen as default } from '@/features/deadlines/deadline-editor-screen.tsx'

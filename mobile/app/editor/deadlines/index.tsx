@@ -1,0 +1,1 @@
+export { DeadlineListEditorScreen as default } from '@/features/deadlines/deadline-list-editor-screen.tsx'

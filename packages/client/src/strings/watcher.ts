@@ -1,0 +1,21 @@
+export const watcherStrings = {
+  title: 'CBIC watcher',
+  off: 'The CBIC watcher is off, so new notifications and circulars must be uploaded. The operator can turn it on.',
+  lastSuccess: 'Last succeeded on {{time}}.',
+  neverSucceeded: 'It has not succeeded yet.',
+  failure: 'Failed on {{time}}. {{reason}}',
+  polling: 'Checking now.',
+  nextPoll: 'Next check on {{time}}.',
+  backfilling: 'Listing every year since {{year}}.',
+  pending_one: '{{count}} document is waiting to be fetched.',
+  pending_other: '{{count}} documents are waiting to be fetched.',
+  failed_one: '{{count}} document must be added by hand',
+  failed_other: '{{count}} documents must be added by hand',
+  checkNow: 'Check now',
+  backfill: {
+    action: 'Fetch earlier years',
+    body: 'Every notification and circular since this year that the library lacks will arrive as a draft. This can take some hours.',
+    year: 'From the year',
+    confirm: 'Start',
+  },
+} as const

@@ -1,0 +1,152 @@
+import { useDeadlineActions } from '@kardhara/client/deadlines/use-deadline-editor.ts'
+import {
+  EXTENSION_FIELDS,
+  useExtensionForm,
+} from '@kardhara/client/deadlines/use-extension-form.ts'
+import { CalendarPlus, Trash2, X } from 'lucide-react'
+import { useTranslation } from 'react-i18next'
+import { Section } from '#/components/data/page.tsx'
+import { Button, IconButton } from '#/components/ui/button.tsx'
+import { Card } from '#/components/ui/card.tsx'
+import { ConfirmDialog } from '#/components/ui/dialog.tsx'
+import { Form, FormError } from '#/components/ui/form.tsx'
+import { Notice } from '#/components/ui/notice.tsx'
+import { DeadlineField } from './deadline-form.tsx'
+import { ExtensionNote } from './deadline-parts.tsx'
+import type { DeadlineDetail } from '@kardhara/client/deadlines/use-deadline-editor.ts'
+import type { Deadline } from '@kardhara/core/deadlines/deadline.ts'
+
+function ExtensionDialog({
+  deadline,
+  ...dialogProps
+}: {
+  deadline: Deadline
+  isOpen: boolean
+  onClose: () => void
+}) {
+  const { t } = useTranslation('deadlines', { keyPrefix: 'editor.extensions' })
+  const { form, submit, isPending, errorMessage } = useExtensionForm(
+    deadline,
+    dialogProps.onClose,
+  )
+  return (
+    <ConfirmDialog
+      title={t('dialogTitle')}
+      confirmLabel={t('confirm')}
+      isLoading={isPending}
+      onConfirm={submit}
+      {...dialogProps}
+    >
+      <Form onSubmit={submit}>
+        {EXTENSION_FIELDS.map(({ name, control }) => (
+          <form.Field key={name} name={name}>
+            {(field) => (
+              <DeadlineField
+                control={control}
+                field={field}
+                label={t(name)}
+                hint={t(`${name}Hint`)}
+              />
+            )}
+          </form.Field>
+        ))}
+        <FormError message={errorMessage} />
+      </Form>
+    </ConfirmDialog>
+  )
+}
+
+export function DeadlineActions({
+  detail,
+  reload,
+}: {
+  detail: DeadlineDetail
+  reload: () => void
+}) {
+  const { t } = useTranslation('deadlines', { keyPrefix: 'editor' })
+  const actions = useDeadlineActions(detail, reload)
+  const closeDialog = () => actions.setOpenDialog(null)
+  const { isRemoved } = detail.deadline
+  const extendButton = !isRemoved && (
+    <Button
+      variant="secondary"
+      size="sm"
+      icon={CalendarPlus}
+      onClick={() => actions.setOpenDialog('extend')}
+    >
+      {t('extensions.add')}
+    </Button>
+  )
+  return (
+    <div className="flex min-w-0 flex-col gap-6">
+      {isRemoved && <Notice tone="danger">{t('remove.notice')}</Notice>}
+      <Section title={t('extensions.title')} action={extendButton}>
+        {actions.extensions.length === 0 && (
+          <p className="text-muted">{t('extensions.none')}</p>
+        )}
+        {actions.extensions.map((extension) => (
+          <div key={extension.label} className="flex items-center gap-1">
+            <ExtensionNote extension={extension} />
+            <IconButton
+              icon={X}
+              label={t('extensions.remove')}
+              disabled={actions.isPending}
+              onClick={extension.remove}
+            />
+          </div>
+        ))}
+      </Section>
+      <Section title={t('history.title')}>
+        <Card variant="list">
+          {actions.history.map((change) => (
+            <div
+              key={change.revision}
+              className="flex items-center justify-between gap-3 px-4 py-3"
+            >
+              <div>
+                <p className="font-medium">{change.title}</p>
+                <p className="text-xs text-muted">{change.details}</p>
+              </div>
+              {change.canRestore && (
+                <Button
+                  variant="secondary"
+                  size="sm"
+                  disabled={actions.isPending}
+                  onClick={change.restore}
+                >
+                  {t('history.restore')}
+                </Button>
+              )}
+            </div>
+          ))}
+        </Card>
+      </Section>
+      {!isRemoved && (
+        <Button
+          variant="secondary"
+          icon={Trash2}
+          className="self-start text-danger"
+          onClick={() => actions.setOpenDialog('remove')}
+        >
+          {t('remove.action')}
+        </Button>
+      )}
+      <ExtensionDialog
+        deadline={detail.deadline}
+        isOpen={actions.openDialog === 'extend'}
+        onClose={closeDialog}
+      />
+      <ConfirmDialog
+        isOpen={actions.openDialog === 'remove'}
+        isDestructive
+        title={t('remove.title')}
+        confirmLabel={t('remove.action')}
+        isLoading={actions.isPending}
+        onConfirm={actions.removeDeadline}
+        onClose={closeDialog}
+      >
+        <p className="text-muted">{t('remove.body')}</p>
+      </ConfirmDialog>
+    </div>
+  )
+}

@@ -5,6 +5,8 @@ import type { SessionDependencies } from '#/features/account/session-service.ts'
 import type { User } from '#/features/account/user-store.ts'
 import type { TestBackend } from './test-backend.ts'
 
+type CallableBackend = Pick<TestBackend, 'dependencies' | 'createCaller'>
+
 export type AccountOptions = Partial<
   Pick<User, 'email' | 'displayName' | 'isEditor' | 'termsAcceptedAt'>
 >
@@ -25,14 +27,17 @@ export async function createSignedInAccount(
 }
 
 export async function signInMember(
-  backend: TestBackend,
+  backend: CallableBackend,
   options?: AccountOptions,
 ) {
   const account = await createSignedInAccount(backend.dependencies, options)
   return { ...account, caller: backend.createCaller(account) }
 }
 
-export function signInEditor(backend: TestBackend, options?: AccountOptions) {
+export function signInEditor(
+  backend: CallableBackend,
+  options?: AccountOptions,
+) {
   return signInMember(backend, {
     displayName: 'Test Editor',
     isEditor: true,

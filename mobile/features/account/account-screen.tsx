@@ -64,7 +64,7 @@ export function AccountScreen() {
   const { t } = useTranslation(['account', 'discussions'])
   const { state, isSignedIn } = useProfileState()
   const { signOut, isSigningOut, requestDeletion, confirmation } =
-    useAccountActions(showToast)
+    useAccountActions()
 
   return (
     <Screen title={t('title')}>

@@ -30,7 +30,6 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const replies = useReplies(id)
   const actions = usePostActions(discussion, {
     openPath,
-    showToast,
     onDiscussionGone: goBack,
   })
   const [menuPost, setMenuPost] = useState<Post | null>(null)

@@ -8,12 +8,11 @@ import { Avatar } from '@/components/ui/avatar.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Card } from '@/components/ui/card.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { showToast } from '@/components/ui/toast.tsx'
 import type { MemberListName } from '@kardhara/client/discussions/use-moderation-lists.ts'
 
 export function MemberList({ list }: { list: MemberListName }) {
   const { t } = useTranslation('discussions')
-  const { state, releaseMember } = useMemberList(list, showToast)
+  const { state, releaseMember } = useMemberList(list)
 
   return (
     <ScreenStateView

@@ -12,7 +12,6 @@ import { Chip } from '@/components/ui/chips.tsx'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet.tsx'
 import { FormError } from '@/components/ui/form-error.tsx'
 import { Sheet } from '@/components/ui/sheet.tsx'
-import { showToast } from '@/components/ui/toast.tsx'
 import { ReplyForm } from './reply-form.tsx'
 import type { PostActions } from '@kardhara/client/discussions/use-post-actions.ts'
 import type { Post } from '@kardhara/core/discussions/discussion.ts'
@@ -62,7 +61,7 @@ function ReportSheet({ post, onClose }: PostSheetProps) {
   const { t } = useTranslation('discussions')
   const { reasonChoice, sendReport, isPending, errorMessage } = useReportForm(
     post,
-    { onClose, showToast },
+    onClose,
   )
 
   return (

@@ -11,7 +11,6 @@ import { Badge } from '@/components/ui/badge.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Card } from '@/components/ui/card.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { showToast } from '@/components/ui/toast.tsx'
 import { AnswerReports } from '@/features/assistant/answer-reports.tsx'
 import { EditorFrame } from '@/features/editorial/editor-frame.tsx'
 import { openPath } from '@/navigation/open-path.ts'
@@ -60,7 +59,7 @@ function ReportCard({ post, byline, reasonLabels, actions }: ReportedPostView) {
 
 function ReportList() {
   const { t } = useTranslation('discussions')
-  const { list, buildView, confirmation } = useReportedPosts(showToast)
+  const { list, buildView, confirmation } = useReportedPosts()
   return (
     <>
       <PagedList

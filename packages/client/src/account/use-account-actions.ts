@@ -10,7 +10,7 @@ import { clearAccountStorage } from './account-storage.ts'
 import { isSessionError } from './session-watcher.ts'
 
 /** Signing out and deleting the account. Both leave none of the account's data on the device. */
-export function useAccountActions(showToast: (message: string) => void) {
+export function useAccountActions() {
   const { t } = useTranslation('account')
   const client = useAppClient()
   const { session, platform, trpcClient, queryClient } = client
@@ -24,7 +24,7 @@ export function useAccountActions(showToast: (message: string) => void) {
     updateAppearance(DEFAULT_APPEARANCE)
     await getPushService(client).clearTopics()
     await clearAccountStorage(platform.storage)
-    showToast(message)
+    platform.showToast(message)
   }
 
   const signOutMutation = useMutation({

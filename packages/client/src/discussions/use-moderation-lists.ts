@@ -18,12 +18,12 @@ export interface ReportedPostView {
   actions: Array<{ label: string; isDestructive?: boolean; run: () => void }>
 }
 
-export function useReportedPosts(showToast: (message: string) => void) {
+export function useReportedPosts() {
   const { t } = useTranslation('discussions')
   const { trpc, trpcClient } = useAppClient()
   const { formatAge } = usePostLabels()
   const { confirmation, dismissReports, removePost, suspendMember } =
-    useModeration(showToast)
+    useModeration()
   const list = usePagedQuery({
     queryKey: trpc.discussions.reportedPosts.queryKey(),
     fetchPage: (page) => trpcClient.discussions.reportedPosts.query({ page }),
@@ -64,11 +64,8 @@ export function useReportedPosts(showToast: (message: string) => void) {
 export type MemberListName = 'blockedMembers' | 'suspendedMembers'
 
 /** `releaseMember` unblocks or reinstates, which takes the member off the list. */
-export function useMemberList(
-  list: MemberListName,
-  showToast: (message: string) => void,
-) {
-  const { unblockMember, reinstateMember } = useModeration(showToast)
+export function useMemberList(list: MemberListName) {
+  const { unblockMember, reinstateMember } = useModeration()
   const query = useQuery(useAppClient().trpc.discussions[list].queryOptions())
   return {
     state: useScreenState<Array<Author>>(

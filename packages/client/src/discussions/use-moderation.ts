@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 import { useTRPCClient } from '../api/trpc.ts'
 import { useErrorTranslator } from '../api/use-error-translator.ts'
+import { usePlatform } from '../app-context.ts'
 import { useConfirmation } from '../state/use-confirmation.ts'
 import { useDiscussionRefresh } from './use-discussion-refresh.ts'
 import type { PostReference } from '@kardhara/core/discussions/discussion-inputs.ts'
@@ -9,10 +10,11 @@ import type { Author } from '@kardhara/core/discussions/discussion.ts'
 
 type ActionName = 'delete' | 'block' | 'remove' | 'suspend'
 
-/** Actions on posts and members. Destructive ones ask first; the others report through `showToast`. */
-export function useModeration(showToast: (message: string) => void) {
+/** Actions on posts and members. Destructive ones ask first; the others report a failure in a toast. */
+export function useModeration() {
   const { t } = useTranslation('discussions')
   const { discussions } = useTRPCClient()
+  const { showToast } = usePlatform()
   const translateError = useErrorTranslator()
   const refreshDiscussions = useDiscussionRefresh()
   const confirmation = useConfirmation()

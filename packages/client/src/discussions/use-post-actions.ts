@@ -16,7 +16,6 @@ export interface PostAction {
 
 interface PostActionOptions {
   openPath: (path: string) => void
-  showToast: (message: string) => void
   /** Runs when an action leaves nothing of the discussion for this member to see. */
   onDiscussionGone: () => void
 }
@@ -24,10 +23,10 @@ interface PostActionOptions {
 /** The menu of each post in a discussion, and the state of the dialogs that it opens. */
 export function usePostActions(
   discussion: DiscussionDetail,
-  { openPath, showToast, onDiscussionGone }: PostActionOptions,
+  { openPath, onDiscussionGone }: PostActionOptions,
 ) {
   const { member } = useSession()
-  const moderation = useModeration(showToast)
+  const moderation = useModeration()
   const [dialog, setDialog] = useState<{
     name: 'edit' | 'report'
     post: Post

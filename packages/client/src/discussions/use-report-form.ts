@@ -4,21 +4,18 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTRPC } from '../api/trpc.ts'
 import { useErrorTranslator } from '../api/use-error-translator.ts'
+import { usePlatform } from '../app-context.ts'
 import type {
   Post,
   ReportReason,
 } from '@kardhara/core/discussions/discussion.ts'
 
-interface ReportFormOptions {
-  onClose: () => void
-  showToast: (message: string) => void
-}
-
 export function useReportForm(
   { discussionId, replyId }: Post,
-  { onClose, showToast }: ReportFormOptions,
+  onClose: () => void,
 ) {
   const { t } = useTranslation('discussions')
+  const { showToast } = usePlatform()
   const translateError = useErrorTranslator()
   const [reason, setReason] = useState<ReportReason>('spam')
   const mutation = useMutation(

@@ -63,7 +63,7 @@ export function AccountPage() {
   const { t } = useTranslation(['account', 'discussions'])
   const { state, isSignedIn } = useProfileState()
   const { signOut, isSigningOut, requestDeletion, confirmation } =
-    useAccountActions(showToast)
+    useAccountActions()
 
   return (
     <Page

@@ -24,7 +24,6 @@ import { ButtonLink } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { SkeletonRows } from '#/components/ui/skeleton.tsx'
-import { showToast } from '#/components/ui/toast.ts'
 
 function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const { t } = useTranslation('discussions')
@@ -33,7 +32,6 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const replies = useReplies(id)
   const actions = usePostActions(discussion, {
     openPath,
-    showToast,
     onDiscussionGone: () => openPath('/discussions'),
   })
 

@@ -6,11 +6,10 @@ import { Avatar } from '#/components/ui/avatar.tsx'
 import { Button } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Skeleton } from '#/components/ui/skeleton.tsx'
-import { showToast } from '#/components/ui/toast.ts'
 
 export function MemberList({ list }: { list: MemberListName }) {
   const { t } = useTranslation('discussions')
-  const { state, releaseMember } = useMemberList(list, showToast)
+  const { state, releaseMember } = useMemberList(list)
 
   return (
     <ScreenStateView

@@ -7,13 +7,12 @@ import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { Chips } from '#/components/ui/chips.tsx'
 import { ConfirmDialog, Dialog } from '#/components/ui/dialog.tsx'
 import { FormError } from '#/components/ui/form.tsx'
-import { showToast } from '#/components/ui/toast.ts'
 
 function ReportDialog({ post, onClose }: { post: Post; onClose: () => void }) {
   const { t } = useTranslation('discussions')
   const { reasonChoice, sendReport, isPending, errorMessage } = useReportForm(
     post,
-    { onClose, showToast },
+    onClose,
   )
 
   return (

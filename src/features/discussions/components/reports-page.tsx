@@ -13,7 +13,6 @@ import { Badge } from '#/components/ui/badge.tsx'
 import { Button, ButtonLink } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { cn } from '#/components/ui/class-names.ts'
-import { showToast } from '#/components/ui/toast.ts'
 import { AnswerReports } from '#/features/assistant/components/answer-reports.tsx'
 import { EditorFrame } from '#/features/editorial/components/editor-frame.tsx'
 
@@ -59,7 +58,7 @@ function ReportRow({ post, byline, reasonLabels, actions }: ReportedPostView) {
 
 function ReportedPosts() {
   const { t } = useTranslation('discussions')
-  const { list, buildView, confirmation } = useReportedPosts(showToast)
+  const { list, buildView, confirmation } = useReportedPosts()
   return (
     <Section title={t('reports.posts')}>
       <ScreenStateView

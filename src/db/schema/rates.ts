@@ -75,6 +75,7 @@ export const rateVersions = pgTable(
 export const rateSettlements = pgTable(
   'rate_settlements',
   {
+    id: uuid().notNull().defaultRandom(),
     sourcePath: text().notNull(),
     targetPath: text().notNull(),
     clause: text().notNull(),

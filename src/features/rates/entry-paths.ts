@@ -1,4 +1,4 @@
-import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
+import type { RateEntry } from '@kardhara/core/rates/rate-version.ts'
 
 /** Builds "/rates/central-tax-rate/2025/9/i-48", or "/rates/code/1006" for a version that comes from no entry. */
 export function buildEntryPath({
@@ -8,7 +8,7 @@ export function buildEntryPath({
   item,
   optionIndex,
   codes,
-}: RateVersion): string {
+}: RateEntry & { principalPath: string }): string {
   if (serial === null) return `/rates/code/${codes[0]}`
   const option = optionIndex > 0 ? `option ${optionIndex + 1}` : ''
   const slug = [schedule, serial, item, option]

@@ -11,39 +11,38 @@ import type { RateSnapshot } from './rate-snapshot-service.ts'
 const MAX_TITLE_LENGTH = 160
 const MAX_NUMBER_CODE_COUNT = 4
 
-/** Builds one searchable resource for each entry, as it reads on `today` or last read before it. */
-export function buildEntryResources(
+/** Builds the searchable resource of the entry at `path`, as it reads on `today` or last read before it. */
+export function buildEntryResource(
   snapshot: RateSnapshot,
+  path: string,
   today: IsoDate,
-): Array<ResourceContent> {
-  return [...snapshot.versionsByEntryPath].map(
-    ([path, versions]): ResourceContent => {
-      const version =
-        versions.findLast(({ effectiveFrom }) => effectiveFrom <= today) ??
-        versions[0]
-      const sentences = [
-        describeRate(version),
-        ...versions
-          .filter(({ effectiveFrom }) => effectiveFrom > version.effectiveFrom)
-          .map(describeRate),
-        ...describeDoubts(snapshot, version, today),
-      ]
-      return {
-        path,
-        type: 'rate_entry',
-        number: formatCodes(version),
-        title: formatTitle(version.description),
-        blocks: buildBlocks(version, sentences.join(' ')),
-        issuedOn: version.effectiveFrom,
-        issuer: null,
-        effectiveFrom: version.effectiveFrom,
-        effectiveTo: version.effectiveTo ?? undefined,
-        parentPath: version.principalPath,
-        links: buildLinks(version),
-        amendmentNotes: [],
-      }
-    },
-  )
+): ResourceContent | undefined {
+  const versions = snapshot.versionsByEntryPath.get(path)
+  if (!versions) return undefined
+  const version =
+    versions.findLast(({ effectiveFrom }) => effectiveFrom <= today) ??
+    versions[0]
+  const sentences = [
+    describeRate(version),
+    ...versions
+      .filter(({ effectiveFrom }) => effectiveFrom > version.effectiveFrom)
+      .map(describeRate),
+    ...describeDoubts(snapshot, version, today),
+  ]
+  return {
+    path,
+    type: 'rate_entry',
+    number: formatCodes(version),
+    title: formatTitle(version.description),
+    blocks: buildBlocks(version, sentences.join(' ')),
+    issuedOn: version.effectiveFrom,
+    issuer: null,
+    effectiveFrom: version.effectiveFrom,
+    effectiveTo: version.effectiveTo ?? undefined,
+    parentPath: version.principalPath,
+    links: buildLinks(version),
+    amendmentNotes: [],
+  }
 }
 
 export function formatRate({

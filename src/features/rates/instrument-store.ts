@@ -3,7 +3,7 @@ import { links, resourceImports, resources } from '#/db/schema/library.ts'
 import { rateInstruments, rateSettlements } from '#/db/schema/rates.ts'
 import type { Database } from '#/db/database.ts'
 import type { RateInstrument } from './rate-instrument.ts'
-import type { InstructionKey, Settlement } from './replay/replay-types.ts'
+import type { InstructionKey } from '@kardhara/core/rates/rate-review.ts'
 
 const isRateNotification = and(
   eq(resources.type, 'notification'),
@@ -95,7 +95,7 @@ export function listSettlements(database: Database) {
 
 export async function replaceSettlement(
   database: Database,
-  settlement: Settlement & { text: string },
+  settlement: typeof rateSettlements.$inferInsert,
 ): Promise<void> {
   await deleteSettlement(database, settlement)
   await database.insert(rateSettlements).values(settlement)

@@ -6,7 +6,7 @@ import {
 import { runLibraryTransaction } from '#/features/library/resource-write-service.ts'
 import { hashValue } from '#/features/library/stored-resource.ts'
 import { getQualifiedKey } from './entry-comparison.ts'
-import { buildEntryResources } from './entry-resources.ts'
+import { buildEntryResource } from './entry-resources.ts'
 import {
   listCurrentInstruments,
   listPendingInstruments,
@@ -129,21 +129,31 @@ export function advanceCheckedDate(
   return updateRateState(database, { checkedUpTo: date })
 }
 
-/** Brings the `rate_entry` resources in line with the versions. Call it inside `runLibraryTransaction`. */
+/** Brings all `rate_entry` resources, or those at `entryPaths`, in line with the versions. Call it inside `runLibraryTransaction`. */
 export async function refreshEntryResources(
   dependencies: LibraryDependencies,
+  entryPaths?: ReadonlyArray<string>,
 ): Promise<void> {
   const { database, clock } = dependencies
-  const contents = buildEntryResources(
-    await getRateSnapshot(database),
-    getIndianDate(clock.now()),
+  const snapshot = await getRateSnapshot(database)
+  const today = getIndianDate(clock.now())
+  const paths = [
+    ...new Set(
+      entryPaths ?? [
+        ...snapshot.versionsByEntryPath.keys(),
+        ...(await listGeneratedEntryPaths(database)),
+      ],
+    ),
+  ]
+  await deleteResources(
+    dependencies,
+    paths.filter((path) => !snapshot.versionsByEntryPath.has(path)),
   )
-  const paths = new Set(contents.map(({ path }) => path))
-  const stalePaths = (await listGeneratedEntryPaths(database)).filter(
-    (path) => !paths.has(path),
+  await saveResources(
+    dependencies,
+    paths.flatMap((path) => buildEntryResource(snapshot, path, today) ?? []),
+    { publish: true },
   )
-  await deleteResources(dependencies, stalePaths)
-  await saveResources(dependencies, contents, { publish: true })
 }
 
 async function storeReplayedVersions(

@@ -8,6 +8,7 @@ import {
   createRouter,
   publicProcedure,
 } from '#/integrations/trpc/procedures.ts'
+import { createRateEditorRouter } from './editing/rate-editor-router.ts'
 import { getRateHistory, lookupRates } from './rate-lookup-service.ts'
 import { searchRates } from './rate-search-service.ts'
 import { getRateTable } from './rate-table-service.ts'
@@ -15,6 +16,7 @@ import type { Dependencies } from '#/dependencies.ts'
 
 export function createRateRouter(dependencies: Dependencies) {
   return createRouter({
+    editor: createRateEditorRouter(dependencies),
     lookup: publicProcedure
       .input(rateLookupInput)
       .query(({ input }) => lookupRates(dependencies, input)),

@@ -34,7 +34,9 @@ export function listClashCandidates(
     .from(rateVersions)
     .where(
       or(
-        arrayOverlaps(rateVersions.codes, version.codes),
+        version.codes.length > 0
+          ? arrayOverlaps(rateVersions.codes, version.codes)
+          : undefined,
         eq(rateVersions.overlapKey, version.overlapKey),
       ),
     )

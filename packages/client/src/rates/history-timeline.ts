@@ -9,7 +9,7 @@ import type {
   RateHistoryEvent,
   RateReliability,
 } from '@kardhara/core/rates/rate-replies.ts'
-import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
+import type { RateEntry } from '@kardhara/core/rates/rate-version.ts'
 import type { RatesTranslator } from './rate-labels.ts'
 
 export interface WordingSpan {
@@ -59,7 +59,7 @@ function keepOuterWords(
 }
 
 function getFieldBlocks(
-  version: RateVersion,
+  version: RateEntry,
   field: Exclude<EntryField, 'rate'>,
 ): Array<Block> {
   const texts = {
@@ -75,8 +75,8 @@ function getFieldBlocks(
 
 /** Returns the words that changed in one field, each with a few words around it. */
 function compareField(
-  before: RateVersion,
-  after: RateVersion,
+  before: RateEntry,
+  after: RateEntry,
   field: Exclude<EntryField, 'rate'>,
 ): Array<WordingSpan> {
   const spans: Array<WordingSpan> = []
@@ -100,7 +100,7 @@ function compareField(
 /** Describes one change for display. Comparing words is costly, so call it only for changes on screen. */
 export function describeChange(
   t: RatesTranslator,
-  { before, after, changedFields }: EntryChange,
+  { before, after, changedFields }: EntryChange<RateEntry>,
 ): TimelineChange {
   const formatTransition = (format: typeof formatRate) => {
     const [earlier = '', later] = new Set(

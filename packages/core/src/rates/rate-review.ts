@@ -1,4 +1,5 @@
 import type { IsoDate } from '../format/dates.ts'
+import type { Page } from '../library/resource.ts'
 import type { EntryChange, NotificationReference } from './rate-replies.ts'
 import type { RateEntry, RateVersion } from './rate-version.ts'
 
@@ -25,11 +26,17 @@ export interface EntryRestatement {
 export type UnappliedReason =
   'unread' | 'mismatch' | 'not_held' | 'draft' | 'listed_corrigendum'
 
-export interface InstructionReview {
-  source: NotificationReference
-  target: NotificationReference
+export interface InstructionKey {
+  sourcePath: string
+  targetPath: string
   /** Empty for a whole notification. */
   clause: string
+}
+
+export interface InstructionReview {
+  key: InstructionKey
+  source: NotificationReference
+  target: NotificationReference
   text: string
   effectiveFrom: IsoDate
   /** Null once an editor has settled it. */
@@ -45,11 +52,7 @@ export interface DatedEntryChange extends EntryChange<RateEntry> {
 }
 
 /** What publishing a notification would do to the rates. */
-export interface RateChangePreview {
-  /** The first page of `changeCount` changes. */
-  changes: Array<DatedEntryChange>
-  changeCount: number
-  nextPage: number | null
+export interface RateChangePreview extends Page<DatedEntryChange> {
   unapplied: Array<InstructionReview>
 }
 

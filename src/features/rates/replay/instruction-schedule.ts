@@ -1,5 +1,5 @@
 import { compareNaturally } from '../entry-order.ts'
-import { UNKNOWN_SCOPE } from './replay-types.ts'
+import { UNKNOWN_SCOPE, isSameInstruction } from './replay-types.ts'
 import type { InstrumentHeader, RateInstrument } from '../rate-instrument.ts'
 import type { InstructionScope, RateInstruction } from '../table-kind.ts'
 import type { ReplayInput, ScheduledInstruction } from './replay-types.ts'
@@ -71,15 +71,11 @@ function applySettlement<TEdit>(
   instruction: ScheduledInstruction<TEdit>,
   { settlements }: ReplayInput,
 ): ScheduledInstruction<TEdit> {
-  const { sourcePath, targetPath, clause, reason } = instruction
-  const settlement = settlements.find(
-    (each) =>
-      each.sourcePath === sourcePath &&
-      each.targetPath === targetPath &&
-      each.clause === clause,
+  const settlement = settlements.find((each) =>
+    isSameInstruction(each, instruction),
   )
-  return settlement && reason !== 'draft'
-    ? { ...instruction, ...settlement }
+  return settlement && instruction.reason !== 'draft'
+    ? { ...instruction, settlement, effectiveFrom: settlement.effectiveFrom }
     : instruction
 }
 

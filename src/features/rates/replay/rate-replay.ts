@@ -17,13 +17,16 @@ import type { TableLifetime } from './version-periods.ts'
 
 const NO_OTHER_INPUT = { drafts: [], unreadNotifications: [], settlements: [] }
 
-/** Derives every rate version from the notifications. The order of the input does not matter. */
+/** Derives the versions of every table, or only those of `principalPaths`. The order of the input does not matter. */
 export async function replayInstruments(
   rawInput: ReplayInput,
+  principalPaths?: ReadonlyArray<string>,
 ): Promise<ReplayResult> {
   const input = addMissingPredecessors(resolveTwins(rawInput))
   const results = await pMap(
-    input.published.toSorted((a, b) => a.path.localeCompare(b.path)),
+    input.published
+      .filter(({ path }) => principalPaths?.includes(path) ?? true)
+      .sort((a, b) => a.path.localeCompare(b.path)),
     (instrument) => replayPrincipal(instrument, input),
     { concurrency: 1 },
   )
@@ -162,8 +165,12 @@ async function describeDraftTable(
 function listUntargetedNotifications({
   published,
   unreadNotifications,
+  settlements,
 }: ReplayInput): Array<UnappliedInstruction> {
   return unreadNotifications
+    .filter(({ path }) =>
+      settlements.every(({ sourcePath }) => sourcePath !== path),
+    )
     .filter(
       ({ targetPaths, reason }) =>
         targetPaths.length === 0 && reason === 'not_held',

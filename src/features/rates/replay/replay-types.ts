@@ -1,6 +1,7 @@
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type {
   EntryRestatement,
+  InstructionKey,
   UnappliedReason,
 } from '@kardhara/core/rates/rate-review.ts'
 import type {
@@ -11,15 +12,20 @@ import type {
 import type { RateInstrument } from '../rate-instrument.ts'
 import type { InstructionScope, RateInstruction } from '../table-kind.ts'
 
-export interface InstructionKey {
-  sourcePath: string
-  targetPath: string
-  /** Empty for a whole notification. */
-  clause: string
+export function isSameInstruction(
+  first: InstructionKey,
+  second: InstructionKey,
+): boolean {
+  return (
+    first.sourcePath === second.sourcePath &&
+    first.targetPath === second.targetPath &&
+    first.clause === second.clause
+  )
 }
 
 /** An editor's reading of an instruction. With no restatements, it changes no entry. */
 export interface Settlement extends InstructionKey {
+  id: string
   effectiveFrom: IsoDate
   restatements: Array<EntryRestatement>
 }
@@ -48,7 +54,7 @@ export interface ScheduledInstruction<TEdit>
   /** Why `edits` is null, if it is. */
   reason: UnappliedReason
   /** Takes the place of `edits`. */
-  restatements?: Array<EntryRestatement>
+  settlement?: Settlement
 }
 
 export interface ReplayedVersion extends RateEntry, Period {
@@ -63,6 +69,8 @@ export interface UnappliedInstruction extends InstructionKey, Period {
   text: string
   reason: UnappliedReason
   cause: string | null
+  /** Set when it is an editor's settlement that no longer applies. */
+  settlementId?: string
   /** Null when not even the target is known. */
   kind: CodeKind | null
   scope: InstructionScope

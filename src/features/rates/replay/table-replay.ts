@@ -134,7 +134,7 @@ function describeFailure<TEdit>(
     reason,
     scope,
     edits,
-    restatements,
+    settlement,
   }: ScheduledInstruction<TEdit>,
   entries: Array<TableEntry>,
 ): Omit<UnappliedInstruction, 'effectiveFrom' | 'effectiveTo' | 'cause'> {
@@ -151,7 +151,8 @@ function describeFailure<TEdit>(
     targetPath,
     clause,
     text,
-    reason: edits || restatements ? 'mismatch' : reason,
+    reason: edits || settlement ? 'mismatch' : reason,
+    settlementId: settlement?.id,
     kind: entries[0]?.kind ?? null,
     scope: { ...scope, codes: [...new Set([...scope.codes, ...namedCodes])] },
   }

@@ -45,9 +45,10 @@ export function advanceState<TTable, TEdit>(
   const failures: TableState<TTable, TEdit>['failures'] = new Map()
   let { table } = previous
   for (const instruction of instructions) {
-    const { restatements, edits } = instruction
+    const { settlement, edits } = instruction
     try {
-      if (restatements) table = restatements.reduce(kind.restateEntry, table)
+      if (settlement)
+        table = settlement.restatements.reduce(kind.restateEntry, table)
       else if (edits) table = edits.reduce(kind.applyEdit, table)
       else failures.set(instruction, null)
     } catch (error) {

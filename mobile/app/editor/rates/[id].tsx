@@ -1,0 +1,1 @@
+export { VersionEditorScreen as default } from '@/features/rates/editing/version-editor-screen.tsx'

@@ -12,6 +12,7 @@ import { Card } from '@/components/ui/card.tsx'
 import { Chips } from '@/components/ui/chips.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { ResourceBody } from '@/features/library/reader/resource-body.tsx'
+import { RateChangePreview } from '@/features/rates/editing/rate-change-preview.tsx'
 import type { ResourceEditor } from '@kardhara/client/editorial/use-resource-editor.ts'
 
 function Preview({ view, validForm }: ResourceEditor) {
@@ -67,6 +68,13 @@ export function ReviewStep({ editor }: { editor: ResourceEditor }) {
       ) : null}
       {tabs.value === 'pendingImport' && (
         <Text variant="law">{view?.pendingImport?.body}</Text>
+      )}
+      {tabs.value === 'rates' && view && (
+        <RateChangePreview
+          path={view.form.path}
+          revision={view.revision}
+          revision={view.revision}
+        />
       )}
       {tabs.value === 'history' && <ChangeHistory {...editor} />}
       {deleteAction && (

@@ -12,13 +12,10 @@ const PANELS = [
 ] as const
 type Panel = (typeof PANELS)[number]
 
-/** The views beside the form. An item under review opens beside its original. */
+/** The views beside the form. A draft rate notification opens beside its changes, and an item under review beside its original. */
 export function useEditorPanels(view: EditorView | undefined) {
   const { t } = useTranslation('editorial')
   const { publicUrl } = usePlatform()
-  const [selectedPanel, setSelectedPanel] = useState<Panel>(
-    view?.reviewReason ? 'original' : 'preview',
-  )
   const availability: Record<Panel, unknown> = {
     preview: true,
     original: view?.originalUrl,
@@ -28,6 +25,10 @@ export function useEditorPanels(view: EditorView | undefined) {
       (!view.isPublished || view.pendingImport),
     history: view,
   }
+  const firstPanel = view?.reviewReason ? 'original' : 'preview'
+  const [selectedPanel, setSelectedPanel] = useState<Panel>(
+    availability.rates ? 'rates' : firstPanel,
+  )
   return {
     originalUrl: view?.originalUrl ? publicUrl + view.originalUrl : undefined,
     tabs: {

@@ -8,6 +8,7 @@ import { Button } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Tabs } from '#/components/ui/tabs.tsx'
 import { ResourceBody } from '#/features/library/components/reader/resource-body.tsx'
+import { RateChangePreview } from '#/features/rates/components/editing/rate-change-preview.tsx'
 import type { EditorPreview } from '@kardhara/client/editorial/use-editor-preview.ts'
 import type { ResourceEditor } from '@kardhara/client/editorial/use-resource-editor.ts'
 import type { ScreenState } from '@kardhara/client/state/screen-state.ts'
@@ -77,6 +78,13 @@ export function EditorPanels({
         <Card className="p-6 font-serif text-base whitespace-pre-wrap">
           {view?.pendingImport?.body}
         </Card>
+      )}
+      {tabs.value === 'rates' && view && (
+        <RateChangePreview
+          path={view.form.path}
+          revision={view.revision}
+          revision={view.revision}
+        />
       )}
       {tabs.value === 'history' && <ChangeHistory history={history} />}
     </Tabs>

@@ -11,7 +11,7 @@ import { StartupError, runEntryPoint } from '#/startup-error.ts'
 import { runWithDatabase } from './run-command.ts'
 
 const SEED = 2017
-const STEP_COUNT = 4000
+const STEP_COUNT = 3000
 const REPORT_INTERVAL = 250
 /** A model trained on less would replace the bundled one with a far weaker one. */
 const MIN_RESOURCE_COUNT = 1000

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto'
+import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
 import {
   CONCEPT_ENTRIES,
@@ -9,6 +10,7 @@ import {
   isContentToken,
 } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
+import { listCitationTerms } from './citation-terms.ts'
 import { splitIntoPassages } from './passages.ts'
 import {
   EVERY_PASSAGE_TERM,
@@ -21,7 +23,7 @@ import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Passage } from './passages.ts'
 
 /** Increment after a change to the tokenizer, passages or field weights. */
-const ANALYZER_REVISION = 3
+const ANALYZER_REVISION = 4
 
 /** Recorded with each indexed resource, so that a changed analyzer or glossary re-indexes the library. */
 export const ANALYZER_VERSION = createHash('sha256')
@@ -72,7 +74,17 @@ export function listSearchablePassages(
     findStatute(path)?.shortTitle,
     ...contextHeadings,
   ].join('\n')
-  const passages = splitIntoPassages(blocks).map((passage) => ({
+  const textPassages = splitIntoPassages(blocks)
+  const citedPaths = new Set(
+    textPassages.flatMap(({ citedAddresses }) =>
+      citedAddresses.map((address) => splitAnchor(address).path),
+    ),
+  )
+  // A link that the text does not spell out belongs to the opening passage.
+  textPassages[0]?.citedAddresses.push(
+    ...resource.linkedPaths.filter((linkedPath) => !citedPaths.has(linkedPath)),
+  )
+  const passages = textPassages.map((passage) => ({
     ...passage,
     isTopic: false,
     fields: {
@@ -96,6 +108,7 @@ export function listSearchablePassages(
         blockStart: passage.blockStart + blockOffset,
         blockEnd: passage.blockEnd + blockOffset,
         anchor: blockIndex < 0 ? null : anchor,
+        citedAddresses: [],
         isTopic: true,
         fields: { title: '', context: title, body: phrases.join('; ') },
       }
@@ -106,7 +119,7 @@ export function listSearchablePassages(
 
 /** Returns each term's quantised BM25 term-frequency factor, and adds the passage's spellings to `termsByWord`. */
 export function computeImpacts(
-  { fields }: SearchablePassage,
+  { fields, citedAddresses }: SearchablePassage,
   termsByWord: Map<string, string>,
 ): Map<string, number> {
   const frequencies = new Map<string, number>()
@@ -121,6 +134,11 @@ export function computeImpacts(
       frequencies.set(term, (frequencies.get(term) ?? 0) + FIELD_WEIGHTS[field])
       if (!isConceptTerm(term)) termCount += FIELD_WEIGHTS[field]
     }
+  }
+  for (const term of citedAddresses
+    .map(splitAnchor)
+    .flatMap(listCitationTerms)) {
+    frequencies.set(term, (frequencies.get(term) ?? 0) + FIELD_WEIGHTS.body)
   }
   const saturation =
     BM25_K1 * (1 - BM25_B + (BM25_B * termCount) / AVERAGE_PASSAGE_TERM_COUNT)

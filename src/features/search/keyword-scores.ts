@@ -4,13 +4,17 @@ import type { PostingRow } from './index-store.ts'
 import type { QueryTerm } from './query-analysis.ts'
 
 export interface KeywordScores {
+  isScoredTerm: (term: string) => boolean
   getPassageScore: (passageId: number) => number
   /** BM25 over the whole resource, which rewards a term that recurs in many passages. */
   getResourceScore: (firstPassageId: number) => number
   hasPassageTerm: (passageId: number, term: string) => boolean
   hasResourceTerm: (firstPassageId: number, term: string) => boolean
-  /** Returns the best `limit` resources of `type`, each as its matching passage ids, best first. */
-  listTopResources: (type: ResourceType, limit: number) => Array<Array<number>>
+  /** Returns the best `limit` resources among `types`, each as its matching passage ids, best first. */
+  listTopResources: (
+    types: ReadonlyArray<ResourceType>,
+    limit: number,
+  ) => Array<Array<number>>
 }
 
 function saturate(impactSum: number): number {
@@ -72,8 +76,10 @@ export function computeKeywordScores(
   const hasTerm = (masks: Int32Array) => (passageId: number, term: string) =>
     ((masks[passageId - start] ?? 0) & (bitsByTerm.get(term) ?? 0)) !== 0
 
-  function listTopResources(type: ResourceType, limit: number) {
-    const matchedResources = resourcesByType.get(type) ?? []
+  function listTopResources(types: ReadonlyArray<ResourceType>, limit: number) {
+    const matchedResources = new Array<number>().concat(
+      ...types.map((type) => resourcesByType.get(type) ?? []),
+    )
     // A typed array sorts without a comparator, which is several times faster.
     const minScore =
       new Float64Array(matchedResources.map(getSelectionScore))
@@ -99,6 +105,7 @@ export function computeKeywordScores(
   }
 
   return {
+    isScoredTerm: (term) => bitsByTerm.has(term),
     getPassageScore,
     getResourceScore: (firstPassageId) =>
       resourceScores[firstPassageId - start] ?? 0,

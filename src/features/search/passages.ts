@@ -10,6 +10,8 @@ export interface Passage {
   text: string
   /** The heading or opening clause that the passage stands under. */
   heading: string
+  /** The paths that the passage cites, with their clause anchors. */
+  citedAddresses: Array<string>
 }
 
 const MAX_PASSAGE_LENGTH = 800
@@ -46,6 +48,13 @@ function opensTopic(block: Block): boolean {
   return block.kind === 'heading' || (block.kind === 'clause' && !block.depth)
 }
 
+function listCitedAddresses(block: Block, piece: string): Array<string> {
+  if (block.kind === 'table') return []
+  return (block.citations ?? [])
+    .filter(({ start, end }) => piece.includes(block.text.slice(start, end)))
+    .map(({ path }) => path)
+}
+
 /** Groups blocks into passages of a paragraph or so. A resource with no text has one empty passage. */
 export function splitIntoPassages(
   blocks: ReadonlyArray<Block>,
@@ -57,6 +66,7 @@ export function splitIntoPassages(
     const blockText = formatBlock(block)
     const isTopicStart = opensTopic(block)
     for (const text of splitLongText(blockText)) {
+      const citedAddresses = listCitedAddresses(block, text)
       const open = passages.at(-1)
       const canExtend =
         open !== undefined &&
@@ -65,6 +75,7 @@ export function splitIntoPassages(
       if (canExtend) {
         open.text += `\n${text}`
         open.blockEnd = blockIndex + 1
+        open.citedAddresses.push(...citedAddresses)
         continue
       }
       passages.push({
@@ -73,11 +84,21 @@ export function splitIntoPassages(
         anchor: blockIndex === 0 ? null : getBlockAnchor(block, blockIndex),
         text,
         heading: isTopicStart ? '' : heading,
+        citedAddresses,
       })
     }
     if (isTopicStart) heading = blockText.slice(0, MAX_HEADING_LENGTH)
   }
   return passages.length > 0
     ? passages
-    : [{ blockStart: 0, blockEnd: 0, anchor: null, text: '', heading: '' }]
+    : [
+        {
+          blockStart: 0,
+          blockEnd: 0,
+          anchor: null,
+          text: '',
+          heading: '',
+          citedAddresses: [],
+        },
+      ]
 }

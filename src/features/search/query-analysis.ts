@@ -33,6 +33,7 @@ export interface QueryAnalysis {
 const MAX_TERM_COUNT = 31
 
 export const TERM_WEIGHTS = {
+  citation: 1.5,
   conversational: 0.4,
   synonymWord: 0.7,
   phraseConcept: 1,
@@ -74,6 +75,7 @@ export function analyzeQuery(
   query: string,
   frequencies: ReadonlyArray<TermFrequency>,
   types: ReadonlyArray<ResourceType>,
+  citationTerms: ReadonlyArray<string>,
 ): Omit<QueryAnalysis, 'correctedQuery'> {
   const occurrences = findTermOccurrences(tokenizeText(query))
   const concepts = occurrences.filter(({ term }) => isConceptTerm(term))
@@ -82,7 +84,9 @@ export function analyzeQuery(
     TERM_WEIGHTS.localIdf * computeIdf(frequencies, term, types) +
     (1 - TERM_WEIGHTS.localIdf) * computeIdf(frequencies, term)
 
-  const weightsByTerm = new Map<string, number>()
+  const weightsByTerm = new Map(
+    citationTerms.map((term) => [term, TERM_WEIGHTS.citation]),
+  )
   const unitsByStem = new Map<string, QueryUnit>()
   for (const occurrence of occurrences) {
     const { term, start, end } = occurrence

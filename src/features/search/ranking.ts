@@ -39,6 +39,7 @@ export const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
   withdrawn: 0.88,
   reversed: 0.88,
   omitted: 0.8,
+  ended: 0.75,
 }
 
 /** These largely repeat the CGST Act or a Central Tax notification for a narrower field. */

@@ -1,26 +1,30 @@
 import { RESOURCE_TYPES } from '@kardhara/core/library/resource.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
+import {
+  keepCitingPassages,
+  selectKeywordPassages,
+  selectPhrasePassages,
+} from './candidate-service.ts'
+import { listCitationTerms } from './citation-terms.ts'
 import { computeKeywordScores } from './keyword-scores.ts'
 import { EVERY_PASSAGE_TERM } from './postings.ts'
 import { analyzeQuery } from './query-analysis.ts'
 import { findQuotedPhrases } from './quoted-phrases.ts'
-import { PASSAGES_PER_MATCH, buildMatches } from './resource-matches.ts'
+import { buildMatches } from './resource-matches.ts'
 import {
-  filterPassagesByPatterns,
   listCandidatePassages,
   listPostings,
   listTermFrequencies,
 } from './search-store.ts'
 import { correctSpelling } from './spelling-service.ts'
 import { listNearestPassageIds } from './vector-store.ts'
+import type { CitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
-import type { KeywordScores } from './keyword-scores.ts'
 import type { QueryAnalysis } from './query-analysis.ts'
-import type { QuotedPhrase } from './quoted-phrases.ts'
 import type { ResourceMatch } from './resource-matches.ts'
 
 export type SearchDependencies = Pick<Dependencies, 'database' | 'embedder'>
@@ -32,6 +36,8 @@ export interface RetrievalRequest {
   within?: StatutePath
   /** True when absent. */
   correctSpelling?: boolean
+  /** Favours passages that make this citation. When it is the whole query, no others match. */
+  citation?: CitationQuery
 }
 
 export interface Retrieval {
@@ -40,9 +46,10 @@ export interface Retrieval {
   matches: Array<ResourceMatch>
 }
 
-/** Candidate resources when one type is searched. Several types each get a smaller share. */
-const CANDIDATE_COUNT = 100
-const MAX_PHRASE_CANDIDATE_COUNT = 3000
+const CANDIDATE_COUNT = 80
+/** `within` is applied after selection, so every matching provision is a candidate. */
+const WITHIN_CANDIDATE_COUNT = 400
+const NEAREST_PASSAGE_COUNT = 50
 
 export const CUT_OFFS = {
   coverage: 0.3,
@@ -52,55 +59,31 @@ export const CUT_OFFS = {
 
 async function readQuery(
   database: Database,
-  typedQuery: string,
+  request: RetrievalRequest,
   types: ReadonlyArray<ResourceType>,
-  canCorrect: boolean,
+  isExact: boolean,
 ): Promise<QueryAnalysis> {
+  const citationTerms =
+    request.citation?.candidates.flatMap(listCitationTerms) ?? []
   const listFrequencies = (text: string) =>
-    listTermFrequencies(database, [EVERY_PASSAGE_TERM, ...extractTerms(text)])
-  const typedFrequencies = await listFrequencies(typedQuery)
-  const query = canCorrect
-    ? await correctSpelling(database, typedQuery, typedFrequencies)
-    : typedQuery
-  return query === typedQuery
-    ? { ...analyzeQuery(query, typedFrequencies, types), correctedQuery: null }
-    : {
-        ...analyzeQuery(query, await listFrequencies(query), types),
-        correctedQuery: query,
-      }
-}
-
-/** Postings hold no positions, so the passages with all of a phrase's words are checked against their text. */
-async function listPhraseResources(
-  database: Database,
-  keywords: KeywordScores,
-  type: ResourceType,
-  phrases: ReadonlyArray<QuotedPhrase>,
-  { terms }: QueryAnalysis,
-): Promise<Array<Array<number>>> {
-  const requiredTerms = terms.filter(({ term }) =>
-    phrases.some(({ stems }) => stems.includes(term)),
-  )
-  const resources = keywords.listTopResources(type, MAX_PHRASE_CANDIDATE_COUNT)
-  const passageIds = resources
-    .flat()
-    .filter((passageId) =>
-      requiredTerms.every(({ term }) =>
-        keywords.hasPassageTerm(passageId, term),
-      ),
-    )
-    .slice(0, MAX_PHRASE_CANDIDATE_COUNT)
-  if (passageIds.length === 0) return []
-  const exactIds = new Set(
-    await filterPassagesByPatterns(
-      database,
-      passageIds,
-      phrases.map(({ pattern }) => pattern),
-    ),
-  )
-  return resources
-    .map((ids) => ids.filter((id) => exactIds.has(id)))
-    .filter((ids) => ids.length > 0)
+    listTermFrequencies(database, [
+      EVERY_PASSAGE_TERM,
+      ...citationTerms,
+      ...extractTerms(text),
+    ])
+  const typedFrequencies = await listFrequencies(request.query)
+  const query =
+    isExact || request.correctSpelling === false
+      ? request.query
+      : await correctSpelling(database, request.query, typedFrequencies)
+  const isCorrected = query !== request.query
+  const frequencies = isCorrected
+    ? await listFrequencies(query)
+    : typedFrequencies
+  return {
+    ...analyzeQuery(query, frequencies, types, citationTerms),
+    correctedQuery: isCorrected ? query : null,
+  }
 }
 
 function dropIrrelevant(matches: Array<ResourceMatch>): Array<ResourceMatch> {
@@ -117,26 +100,22 @@ export async function retrieveResources(
   { database, embedder }: SearchDependencies,
   request: RetrievalRequest,
 ): Promise<Retrieval> {
-  const { within } = request
+  const { within, citation } = request
   const types = (request.types ?? RESOURCE_TYPES).filter(
     (type) => !within || type === findStatute(within)?.provisionType,
   )
   const phrases = findQuotedPhrases(request.query)
-  const isExact = phrases.length > 0
-  const analysis = await readQuery(
-    database,
-    request.query,
-    types,
-    !isExact && (request.correctSpelling ?? true),
-  )
+  // A bare number may be an amount or a year as well as a code.
+  const isCitationOnly =
+    phrases.length === 0 &&
+    citation?.remainder === '' &&
+    citation.kind !== 'code'
+  const isExact = phrases.length > 0 || citation?.remainder === ''
+  const analysis = await readQuery(database, request, types, isExact)
   if (types.length === 0) return { analysis, matches: [] }
 
   const queryVector =
     embedder?.embedText(analysis.correctedQuery ?? request.query) ?? null
-  // `within` is applied after selection, and one Act is a part of its type.
-  const limitPerType = Math.ceil(
-    within ? 3 * CANDIDATE_COUNT : CANDIDATE_COUNT / types.length ** 0.75,
-  )
   const [postingRows, nearestIds] = await Promise.all([
     listPostings(
       database,
@@ -148,23 +127,20 @@ export async function retrieveResources(
           database,
           queryVector,
           types,
-          Math.ceil(limitPerType / 2),
+          Math.ceil(NEAREST_PASSAGE_COUNT / types.length),
         )
       : [],
   ])
 
   const keywords = computeKeywordScores(analysis.terms, postingRows)
-  const passageIds = [...nearestIds]
-  for (const type of types) {
-    const resources = isExact
-      ? await listPhraseResources(database, keywords, type, phrases, analysis)
-      : keywords.listTopResources(type, limitPerType)
-    passageIds.push(
-      ...resources
-        .slice(0, limitPerType)
-        .flatMap((ids) => ids.slice(0, PASSAGES_PER_MATCH)),
-    )
-  }
+  const resourceLimit = within ? WITHIN_CANDIDATE_COUNT : CANDIDATE_COUNT
+  const keywordIds =
+    phrases.length > 0
+      ? await selectPhrasePassages(database, keywords, types, phrases)
+      : selectKeywordPassages(keywords, types, resourceLimit)
+  const passageIds = isCitationOnly
+    ? keepCitingPassages(keywords, keywordIds, citation)
+    : [...keywordIds, ...nearestIds]
 
   const candidates = await listCandidatePassages(database, {
     passageIds,
@@ -172,5 +148,9 @@ export async function retrieveResources(
     within,
   })
   const matches = buildMatches(candidates, keywords, analysis.units)
-  return { analysis, matches: isExact ? matches : dropIrrelevant(matches) }
+  return {
+    analysis,
+    matches:
+      phrases.length > 0 || isCitationOnly ? matches : dropIrrelevant(matches),
+  }
 }

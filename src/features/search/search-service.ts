@@ -1,6 +1,11 @@
 import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { CONCEPTS } from '@kardhara/core/search/concepts.ts'
-import { lookUpCitation } from './citation-lookup-service.ts'
+import {
+  chooseStatutes,
+  listCitationChoices,
+  lookUpCitation,
+  parseTypedCitation,
+} from './citation-lookup-service.ts'
 import { diversifyMatches } from './ranking.ts'
 import { retrieveResources } from './retrieval-service.ts'
 import { getPassageTexts } from './search-store.ts'
@@ -54,22 +59,27 @@ export async function searchLibrary(
   input: SearchInput,
   pageSize = PAGE_SIZE,
 ): Promise<SearchResponse> {
-  const [cited, { analysis, matches }] = await Promise.all([
-    lookUpCitation(dependencies.database, input),
+  const citation = parseTypedCitation(input)
+  const [readings, { analysis, matches }] = await Promise.all([
+    citation ? lookUpCitation(dependencies.database, citation, input) : [],
     retrieveResources(dependencies, {
       ...input,
       types: input.type && [input.type],
+      citation,
     }),
   ])
+  const cited = citation?.remainder
+    ? chooseStatutes(readings, matches)
+    : readings
   const uncited = diversifyMatches(
     matches.filter(
-      ({ resource }) => !cited.results.some(({ id }) => id === resource.id),
+      ({ resource }) => !cited.some(({ id }) => id === resource.id),
     ),
   )
 
   const start = (input.page - 1) * pageSize
   const end = start + pageSize
-  const citedCount = cited.results.length
+  const citedCount = cited.length
   const pageMatches = uncited.slice(
     Math.max(start - citedCount, 0),
     Math.max(end - citedCount, 0),
@@ -77,7 +87,7 @@ export async function searchLibrary(
   const totalCount = citedCount + uncited.length
   return {
     results: [
-      ...cited.results.slice(start, end),
+      ...cited.slice(start, end),
       ...(await presentMatches(
         dependencies.database,
         pageMatches,
@@ -87,7 +97,7 @@ export async function searchLibrary(
     totalCount,
     nextPage: end < totalCount ? input.page + 1 : null,
     correctedQuery: uncited.length > 0 ? analysis.correctedQuery : null,
-    citationChoices: cited.isAmbiguous ? cited.results : [],
+    citationChoices: listCitationChoices(cited),
   }
 }
 

@@ -1,0 +1,71 @@
+import { getCitationTerm } from './citation-terms.ts'
+import { PASSAGES_PER_MATCH } from './resource-matches.ts'
+import { filterPassagesByPatterns } from './search-store.ts'
+import type { CitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
+import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { Database } from '#/db/database.ts'
+import type { KeywordScores } from './keyword-scores.ts'
+import type { QuotedPhrase } from './quoted-phrases.ts'
+
+/** Each type keeps this many candidates, however well the other types match. */
+const MIN_RESOURCES_PER_TYPE = 10
+const MAX_PHRASE_CHECK_COUNT = 3000
+const MAX_PHRASE_RESOURCE_COUNT = 200
+
+export function selectKeywordPassages(
+  keywords: KeywordScores,
+  types: ReadonlyArray<ResourceType>,
+  resourceLimit: number,
+): Array<number> {
+  return [
+    ...keywords.listTopResources(types, resourceLimit),
+    ...types.flatMap((type) =>
+      keywords.listTopResources([type], MIN_RESOURCES_PER_TYPE),
+    ),
+  ].flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
+}
+
+export function keepCitingPassages(
+  keywords: KeywordScores,
+  passageIds: ReadonlyArray<number>,
+  { candidates }: CitationQuery,
+): Array<number> {
+  return passageIds.filter((passageId) =>
+    candidates.some(({ path }) =>
+      keywords.hasPassageTerm(passageId, getCitationTerm(path)),
+    ),
+  )
+}
+
+/** Postings hold no positions, so the best passages with all of the phrases' words are checked against their text. */
+export async function selectPhrasePassages(
+  database: Database,
+  keywords: KeywordScores,
+  types: ReadonlyArray<ResourceType>,
+  phrases: ReadonlyArray<QuotedPhrase>,
+): Promise<Array<number>> {
+  const requiredTerms = phrases
+    .flatMap(({ stems }) => stems)
+    .filter(keywords.isScoredTerm)
+  const resources = keywords
+    .listTopResources(types, MAX_PHRASE_CHECK_COUNT)
+    .map((passageIds) =>
+      passageIds.filter((passageId) =>
+        requiredTerms.every((term) => keywords.hasPassageTerm(passageId, term)),
+      ),
+    )
+  const exactIds = new Set(
+    await filterPassagesByPatterns(
+      database,
+      resources.flat().slice(0, MAX_PHRASE_CHECK_COUNT),
+      phrases.map(({ pattern }) => pattern),
+    ),
+  )
+  return resources
+    .map((passageIds) =>
+      passageIds.filter((passageId) => exactIds.has(passageId)),
+    )
+    .filter((passageIds) => passageIds.length > 0)
+    .slice(0, MAX_PHRASE_RESOURCE_COUNT)
+    .flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
+}

@@ -6,7 +6,8 @@ import { Notice } from '@/components/ui/notice.tsx'
 import { StatePlaceholder } from './screen-state-view.tsx'
 import { usePullToRefresh } from './use-pull-to-refresh.ts'
 import type { ScreenState } from '@kardhara/client/state/screen-state.ts'
-import type { ReactNode } from 'react'
+import type { FlashListRef } from '@shopify/flash-list'
+import type { ReactNode, Ref } from 'react'
 
 interface PagedListProps<TItem> {
   state: ScreenState<ReadonlyArray<TItem>>
@@ -22,6 +23,7 @@ interface PagedListProps<TItem> {
   loadMoreError?: string | null
   /** Called on pull to refresh, for rows that do not come from a query. */
   onRefresh?: () => void
+  listRef?: Ref<FlashListRef<TItem>>
 }
 
 /** The bottom padding clears a floating button. */
@@ -40,12 +42,14 @@ export function PagedList<TItem>({
   loadMore,
   loadMoreError,
   onRefresh,
+  listRef,
 }: PagedListProps<TItem>) {
   const { t } = useTranslation()
   const refreshProps = usePullToRefresh(onRefresh)
   const isReady = state.status === 'ready'
   return (
     <FlashList
+      ref={listRef}
       data={isReady ? state.data : []}
       keyExtractor={getKey}
       renderItem={({ item, index }) => (

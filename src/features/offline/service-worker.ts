@@ -1,6 +1,6 @@
 /// <reference lib="webworker" />
 import { clientsClaim } from 'workbox-core'
-import { PrecacheFallbackPlugin, precacheAndRoute } from 'workbox-precaching'
+import { precacheAndRoute } from 'workbox-precaching'
 import { NavigationRoute, registerRoute } from 'workbox-routing'
 import { NetworkFirst, NetworkOnly } from 'workbox-strategies'
 import { addPushHandlers } from '#/platform/push-handlers.ts'
@@ -17,20 +17,21 @@ const ASSET_DESTINATIONS: Array<RequestDestination> = [
   'image',
 ]
 
-precacheAndRoute(PRECACHE_ENTRIES)
+precacheAndRoute(PRECACHE_ENTRIES, { ignoreURLParametersMatching: [/^to$/] })
+
+async function redirectToAppShell({ request }: { request: Request }) {
+  const { pathname, search, hash } = new URL(request.url)
+  return Response.redirect(
+    `/app-shell?${new URLSearchParams({ to: pathname + search + hash })}`,
+  )
+}
 
 // Pages are never cached, so that old law cannot appear without its saved date. The shell reads the app's own cache.
-registerRoute(
-  new NavigationRoute(
-    new NetworkOnly({
-      networkTimeoutSeconds: 10,
-      plugins: [new PrecacheFallbackPlugin({ fallbackURL: '/app-shell' })],
-    }),
-    {
-      denylist: [/^\/api\//],
-    },
-  ),
-)
+const pageStrategy = new NetworkOnly({
+  networkTimeoutSeconds: 10,
+  plugins: [{ handlerDidError: redirectToAppShell }],
+})
+registerRoute(new NavigationRoute(pageStrategy, { denylist: [/^\/api\//] }))
 
 // Files that are not precached, such as the fonts of other scripts, are kept once used.
 registerRoute(

@@ -158,11 +158,11 @@ describe('a member', () => {
     const [device] = await createMemberDevices()
     await device.bookmarks.setBookmarked(faqs[0], true)
 
-    await unpublishByPath(backend, faqs[0].path)
+    const publishAgain = await unpublishByPath(backend, faqs[0].path)
     await device.bookmarks.syncBookmarks()
     expect(listPaths(device)).toEqual([])
 
-    await publishResources(backend.dependencies, FAQS)
+    await publishAgain()
     await device.bookmarks.syncBookmarks()
     expect(listPaths(device)).toEqual(['/faqs/a'])
   })

@@ -74,6 +74,7 @@ export function SearchBox({ autoFocus, ...options }: SearchBoxProps) {
         <SearchInput
           {...getInputProps({
             label: t('field'),
+            'aria-label': t('field'),
             ref: inputRef,
             onChange: (event: ChangeEvent<HTMLInputElement>) =>
               box.setText(event.target.value),
@@ -87,6 +88,7 @@ export function SearchBox({ autoFocus, ...options }: SearchBoxProps) {
                 submitForm(event)
             },
           })}
+
           aria-labelledby={undefined}
           aria-expanded={isListShown}
           aria-invalid={Boolean(box.error)}

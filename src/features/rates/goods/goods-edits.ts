@@ -1,3 +1,4 @@
+import { findDates } from '@kardhara/core/format/parse-dates.ts'
 import { EditMismatchError } from '../table-kind.ts'
 import { findWords } from '../word-edits.ts'
 import { findRowFault } from './goods-cells.ts'
@@ -211,7 +212,23 @@ function editPassage(
   const passage = table.passages[index]
   if (!passage) throw new EditMismatchError(`The notification has no ${name}.`)
   const text = applyTextEdit(passage.text, edit)
+  if (/paragraph/i.test(name) && !keepsRatesAndDates(passage.text, text)) {
+    throw new EditMismatchError(
+      `It changes a rate or a date that governs the whole table (${name}).`,
+    )
+  }
   return { ...table, passages: table.passages.with(index, { name, text }) }
+}
+
+/** A table's rates and lifetime were read from its paragraphs once, so a later edit of them would go unnoticed. */
+function keepsRatesAndDates(before: string, after: string): boolean {
+  const [terms = '', laterTerms = ''] = [before, after].map((text) =>
+    [
+      ...findDates(text).map(({ date }) => date),
+      ...(text.match(/\d[\d.]{0,6} ?(?:per ?cent|%)|the whole of/g) ?? []),
+    ].join(),
+  )
+  return laterTerms.startsWith(terms)
 }
 
 function editUniqueText(table: GoodsTable, edit: TextEdit): GoodsTable {

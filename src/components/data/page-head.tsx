@@ -18,7 +18,7 @@ export function PageHead({ title, description, isPrivate }: PageHeadProps) {
     select: (matches) => matches.at(-1)?.pathname ?? '/',
   })
   const canonicalUrl = new URL(publicUrl)
-  canonicalUrl.pathname = pathname.replace(/\/$/, '')
+  canonicalUrl.pathname = pathname.replace(/\/$/, '').toLowerCase()
   const summary = description ?? t('siteDescription')
 
   return (

@@ -11,27 +11,33 @@ interface OverlayProps {
   onClose: () => void
 }
 
+type PanelProps = ComponentProps<typeof DialogPrimitive.Content>
+
+function ModalPanel({ className, ...props }: PanelProps) {
+  return (
+    <DialogPrimitive.Content
+      aria-describedby={undefined}
+      onCloseAutoFocus={useFocusReturn()}
+      className={cn(
+        'fixed z-40 flex flex-col bg-card shadow-raised outline-none',
+        className,
+      )}
+      {...props}
+    />
+  )
+}
+
 /** A scrim and a focus-trapping panel, without a layout of its own. */
 export function Modal({
   isOpen,
   onClose,
-  className,
   ...props
-}: OverlayProps & ComponentProps<typeof DialogPrimitive.Content>) {
-  const focusHandlers = useFocusReturn()
+}: OverlayProps & PanelProps) {
   return (
     <DialogPrimitive.Root open={isOpen} onOpenChange={onClose}>
       <DialogPrimitive.Portal>
         <DialogPrimitive.Overlay className="fixed inset-0 z-40 animate-fade-in bg-black/40 backdrop-blur-xs" />
-        <DialogPrimitive.Content
-          aria-describedby={undefined}
-          className={cn(
-            'fixed z-40 flex flex-col bg-card shadow-raised outline-none',
-            className,
-          )}
-          {...focusHandlers}
-          {...props}
-        />
+        <ModalPanel {...props} />
       </DialogPrimitive.Portal>
     </DialogPrimitive.Root>
   )
@@ -46,7 +52,12 @@ interface DialogProps extends OverlayProps {
   children: ReactNode
 }
 
-function TitledModal({ title, footer, children, ...props }: DialogProps) {
+function TitledModal({
+  title,
+  footer,
+  children,
+  ...props
+}: DialogProps & PanelProps) {
   const { t } = useTranslation('common')
   return (
     <Modal {...props}>
@@ -84,13 +95,23 @@ export const DRAWER_CLASSES = {
     'inset-y-0 right-0 w-112 max-w-[92vw] animate-slide-in [--slide-from:100%]',
 }
 
+/** Focusing a drawer's first field instead would raise the keyboard over its content. */
+function focusPanel(event: Event) {
+  event.preventDefault()
+  if (event.target instanceof HTMLElement) event.target.focus()
+}
+
 export function Drawer({
   side = 'right',
   className,
   ...props
 }: DialogProps & { side?: keyof typeof DRAWER_CLASSES }) {
   return (
-    <TitledModal className={cn(DRAWER_CLASSES[side], className)} {...props} />
+    <TitledModal
+      onOpenAutoFocus={focusPanel}
+      className={cn(DRAWER_CLASSES[side], className)}
+      {...props}
+    />
   )
 }
 

@@ -39,11 +39,11 @@ export function AnchoredPopover({
   onClose,
   ...props
 }: PanelProps & { anchor: HTMLElement; onClose: () => void }) {
-  const focusHandlers = useFocusReturn()
+  const returnFocus = useFocusReturn()
   return (
     <PopoverPrimitive.Root open onOpenChange={onClose}>
       <PopoverPrimitive.Anchor virtualRef={{ current: anchor }} />
-      <Panel {...focusHandlers} {...props} />
+      <Panel onCloseAutoFocus={returnFocus} {...props} />
     </PopoverPrimitive.Root>
   )
 }

@@ -1,22 +1,16 @@
-import { useRef } from 'react'
+import { useState } from 'react'
 
 /**
- * Returns Radix handlers that give focus back to the element that opened an overlay.
+ * Returns Radix's `onCloseAutoFocus` handler that gives focus back to the element that had it on mount.
  * Radix does this only for its own Trigger, which a controlled or lazy overlay lacks.
  */
 export function useFocusReturn() {
-  const openerRef = useRef<Element | null>(null)
+  const [opener] = useState(() => document.activeElement)
 
-  return {
-    onOpenAutoFocus: () => {
-      openerRef.current = document.activeElement
-    },
-    onCloseAutoFocus: (event: Event) => {
-      event.preventDefault()
-      const isFocusLost = document.activeElement === document.body
-      if (isFocusLost && openerRef.current instanceof HTMLElement) {
-        openerRef.current.focus({ preventScroll: true })
-      }
-    },
+  return (event: Event) => {
+    event.preventDefault()
+    const isFocusLost = document.activeElement === document.body
+    if (isFocusLost && opener instanceof HTMLElement)
+      opener.focus({ preventScroll: true })
   }
 }

@@ -16,8 +16,8 @@ import { useReaderText } from '../reader/resource-body.tsx'
 import { TextRow } from '../reader/text-row.tsx'
 import { ResourceSource, TextLead } from '../reader/text-surroundings.tsx'
 import { getIndent, useLawFont } from '../reader/use-law-font.ts'
-import type { ComparedParagraph } from '@kardhara/client/library/edition-comparison.ts'
 import type {
+  CaptionedParagraph,
   HistoryParams,
   ProvisionHistory,
 } from '@kardhara/client/library/use-history.ts'
@@ -100,9 +100,9 @@ export function EditionReader({
 }
 
 function ComparedRow({
-  paragraph: { depth, spans },
+  paragraph: { depth, caption, spans },
 }: {
-  paragraph: ComparedParagraph
+  paragraph: CaptionedParagraph
 }) {
   const { t } = useTranslation('reader')
   const { style, regularClassName } = useLawFont()
@@ -114,6 +114,9 @@ function ComparedRow({
 
   return (
     <View className="bg-card px-4 py-1.5">
+      {caption ? (
+        <Text className="mt-2 font-semibold text-xs text-muted">{caption}</Text>
+      ) : null}
       <Text
         accessibilityLabel={spokenText}
         className={regularClassName}
@@ -139,11 +142,7 @@ export function EditionComparisonView({
   onChange,
 }: EditionViewProps) {
   const { t } = useTranslation('reader')
-  const state = useEditionComparison(
-    resource.path,
-    history.fromDate,
-    history.toDate,
-  )
+  const state = useEditionComparison(resource, history)
   const comparison = state.status === 'ready' ? state.data : undefined
   if (history.editionOptions.length < 2) {
     return (
@@ -185,6 +184,12 @@ export function EditionComparisonView({
               </View>
               <Text variant="caption">{comparison.method}</Text>
               <ReaderNotices notices={comparison.notices} />
+              <Chips
+                label={t('history.scope')}
+                options={history.scopeOptions}
+                value={history.scope}
+                onChange={(scope) => onChange({ scope })}
+              />
             </>
           )}
         </View>

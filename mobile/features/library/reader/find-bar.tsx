@@ -14,7 +14,7 @@ export function FindBar({ find }: { find: Find }) {
   const colors = useColors()
 
   return (
-    <View className="flex-row items-center border-y border-line bg-card pr-1.5 pl-4">
+    <View className="flex-row items-center border-t border-b border-line bg-card pr-1.5 pl-4">
       <TextInput
         autoFocus
         aria-label={t('find.label')}

@@ -1,13 +1,18 @@
 import { segmentTable } from '@kardhara/client/library/text-segments.ts'
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Animated, useWindowDimensions } from 'react-native'
 import { View } from 'react-native-css/components'
 import { cn } from '@/components/ui/class-names.ts'
 import { Text } from '@/components/ui/text.tsx'
-import { computeColumnWidths, getCellWidth } from './table-layout.ts'
+import {
+  computeColumnWidths,
+  getCellWidth,
+  getMatchOffset,
+} from './table-layout.ts'
 import { TextRuns } from './text-runs.tsx'
 import type { TableBlock } from '@kardhara/core/library/blocks.ts'
+import type { ScrollView } from 'react-native'
 
 /** A wider first column scrolls with the rest, because fixing it would hide them. */
 const MAX_FIXED_COLUMN_SHARE = 0.4
@@ -29,9 +34,18 @@ export function LawTable({ block, pattern, activeMatchIndex }: LawTableProps) {
   const columnWidths = computeColumnWidths(block, availableWidth, fontScale)
   const fixedStyle = { zIndex: 1, transform: [{ translateX: scrollX }] }
 
+  const tableRows = segmentTable(block, pattern)
+  const scrollRef = useRef<ScrollView>(null)
+  const matchOffset = getMatchOffset(tableRows, columnWidths, activeMatchIndex)
+  useEffect(() => {
+    if (matchOffset !== undefined)
+      scrollRef.current?.scrollTo({ x: matchOffset })
+  }, [matchOffset])
+
   return (
     <View className="overflow-hidden rounded-card border border-line">
       <Animated.ScrollView
+        ref={scrollRef}
         horizontal
         tabIndex={0}
         bounces={false}
@@ -47,7 +61,7 @@ export function LawTable({ block, pattern, activeMatchIndex }: LawTableProps) {
           aria-label={t('text.table')}
           className="-mr-px -mb-px"
         >
-          {segmentTable(block, pattern).map((cells, rowIndex) => (
+          {tableRows.map((cells, rowIndex) => (
             <View key={rowIndex} role="row" className="flex-row">
               {cells.map((runs, columnIndex) => {
                 const width = getCellWidth(

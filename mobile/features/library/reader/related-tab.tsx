@@ -6,6 +6,7 @@ import { ResourceRow } from '@/components/data/resource-row.tsx'
 import { StatePlaceholder } from '@/components/data/screen-state-view.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
+import { Text } from '@/components/ui/text.tsx'
 import { ResourceDiscussions } from '@/features/discussions/resource-discussions.tsx'
 import type { ReaderTab } from '@kardhara/client/library/use-reader-tabs.ts'
 import type {

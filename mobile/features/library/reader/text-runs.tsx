@@ -19,7 +19,9 @@ export function TextRuns({
 }: TextRunsProps) {
   return runs.map(({ path, segments }, runIndex) => {
     const spans = segments.map(
-      ({ text, isOpening, matchIndex }, segmentIndex) => {
+      ({ isOpening, matchIndex, ...segment }, segmentIndex) => {
+        // A zero-width space lets "Chapter/Heading/Sub-heading" wrap at its slashes.
+        const text = segment.text.replace(/([a-z]{4}\/)(?=[a-z])/gi, '$1\u200b')
         const className = cn(
           isOpening && openingClassName,
           matchIndex !== null && 'bg-warning-tint',

@@ -6,6 +6,7 @@ export type ChangeKind = 'same' | 'removed' | 'added'
 
 export interface ComparedParagraph {
   depth: number
+  clauseRef: string
   spans: Array<{ kind: ChangeKind; text: string }>
 }
 
@@ -20,7 +21,7 @@ interface Word {
   text: string
   /** The part that is compared. */
   key: string
-  depth: number
+  block: Block
   startsParagraph: boolean
 }
 
@@ -46,7 +47,7 @@ function splitWords(block: Block): Array<Word> {
       matches[wordIndex + 1]?.index,
     ),
     key: (match[1] ?? '').toLowerCase().replaceAll(',', ''),
-    depth: (block.kind !== 'table' && block.depth) || 0,
+    block,
     startsParagraph: wordIndex === 0,
   }))
 }
@@ -113,8 +114,9 @@ function buildParagraphs(hunks: Array<Hunk>): Array<ComparedParagraph> {
   const paragraphs: Array<ComparedParagraph> = []
 
   function appendWords(words: Array<Word>, kind: ChangeKind) {
-    for (const { text, depth, startsParagraph } of words) {
-      if (startsParagraph) paragraphs.push({ depth, spans: [] })
+    for (const { text, block, startsParagraph } of words) {
+      const { depth = 0, clauseRef = '' } = block.kind === 'table' ? {} : block
+      if (startsParagraph) paragraphs.push({ depth, clauseRef, spans: [] })
       const spans = paragraphs.at(-1)?.spans ?? []
       const lastSpan = spans.at(-1)
       if (lastSpan?.kind === kind) lastSpan.text += text

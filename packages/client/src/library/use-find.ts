@@ -5,8 +5,8 @@ import type { ReaderRow } from './reader-rows.ts'
 
 export const MAX_FIND_LENGTH = 100
 const MIN_FIND_LENGTH = 2
-/** Cannot be typed, so no match spans two cells. */
-const CELL_SEPARATOR = '\0'
+/** The padding of a table row, as the number of characters that would take the same height. */
+const ROW_PADDING_LENGTH = 36
 
 export interface FindMatch {
   rowIndex: number
@@ -27,20 +27,33 @@ export function buildFindPattern(query: string): RegExp | null {
   return new RegExp(source, 'gi')
 }
 
+/** Estimates how far down a table each match lies, taking a row to be as tall as its longest cell. */
+function listOffsetRatios(
+  tableRows: Array<Array<string>>,
+  pattern: RegExp,
+): Array<number> {
+  const offsets: Array<number> = []
+  let totalLength = 0
+  for (const cells of tableRows) {
+    for (const { start } of cells.flatMap((text) => findMatches(text, pattern)))
+      offsets.push(totalLength + start)
+    totalLength +=
+      ROW_PADDING_LENGTH + Math.max(0, ...cells.map((text) => text.length))
+  }
+  return offsets.map((offset) => offset / totalLength)
+}
+
 export function listFindMatches(
   rows: ReadonlyArray<ReaderRow>,
   pattern: RegExp | null,
 ): Array<FindMatch> {
   if (!pattern) return []
-  return rows.flatMap(({ block }, rowIndex) => {
-    const texts = block.kind === 'table' ? block.rows.flat() : [block.text]
-    const rowText = texts.join(CELL_SEPARATOR)
-    return findMatches(rowText, pattern).map(({ start }, matchIndex) => ({
-      rowIndex,
-      matchIndex,
-      offsetRatio: start / rowText.length,
-    }))
-  })
+  return rows.flatMap(({ block }, rowIndex) =>
+    listOffsetRatios(
+      block.kind === 'table' ? block.rows : [[block.text]],
+      pattern,
+    ).map((offsetRatio, matchIndex) => ({ rowIndex, matchIndex, offsetRatio })),
+  )
 }
 
 /** Find within the open text. */

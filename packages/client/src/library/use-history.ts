@@ -12,16 +12,20 @@ import { buildReaderText } from './reader-rows.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type { ApiOutputs } from '../api/trpc.ts'
-import type { EditionComparison } from './edition-comparison.ts'
+import type {
+  ComparedParagraph,
+  EditionComparison,
+} from './edition-comparison.ts'
 import type { ReaderNotice, ReaderTranslator } from './status-notices.ts'
 
 type Edition = ApiOutputs['library']['edition']
 
 export type HistoryParams = Partial<
-  Record<'view' | 'edition' | 'from' | 'to', string>
+  Record<'view' | 'edition' | 'from' | 'to' | 'scope', string>
 >
 
 const VIEWS = ['timeline', 'editions', 'compare'] as const
+const SCOPES = ['changes', 'all'] as const
 
 /** Reads the History screen's choices from its address. A value that is not on offer gives the default. */
 export function useHistory(resource: ResourceDetail, params: HistoryParams) {
@@ -43,6 +47,11 @@ export function useHistory(resource: ResourceDetail, params: HistoryParams) {
         value === latestDate
           ? t('history.latestEdition', { date: formatDate(value) })
           : formatDate(value),
+    })),
+    scope: SCOPES.find((scope) => scope === params.scope) ?? 'changes',
+    scopeOptions: SCOPES.map((value) => ({
+      value,
+      label: t(`history.scopes.${value}`),
     })),
     editionDate: findDate(params.edition) ?? previousDate,
     fromDate: findDate(params.from) ?? editionDates.at(-1) ?? latestDate,
@@ -113,6 +122,25 @@ export function useEdition(resource: ResourceDetail, editionDate: IsoDate) {
   return useScreenState({ ...query, data })
 }
 
+export type CaptionedParagraph = ComparedParagraph & { caption?: string }
+
+/** Out of their context, changed paragraphs are captioned with their clause instead of being indented. */
+function listChangedParagraphs(
+  paragraphs: Array<ComparedParagraph>,
+  number: string,
+): Array<CaptionedParagraph> {
+  return paragraphs
+    .filter(({ spans }) => spans.some((span) => span.kind !== 'same'))
+    .map((paragraph, index, changed) => ({
+      ...paragraph,
+      depth: 0,
+      caption:
+        paragraph.clauseRef === changed[index - 1]?.clauseRef
+          ? undefined
+          : number + paragraph.clauseRef,
+    }))
+}
+
 function listChangeBadges(
   { removedCount, addedCount }: Omit<EditionComparison, 'paragraphs'>,
   t: ReaderTranslator,
@@ -130,9 +158,8 @@ function listChangeBadges(
 
 /** Compares two editions, always from the earlier to the later. */
 export function useEditionComparison(
-  path: string,
-  fromDate: IsoDate,
-  toDate: IsoDate,
+  { path, number }: ResourceDetail,
+  { fromDate, toDate, scope }: ProvisionHistory,
 ) {
   const { t } = useTranslation(['reader', 'common'])
   const earlierQuery = useEditionQuery(
@@ -153,7 +180,10 @@ export function useEditionComparison(
       later.blocks,
     )
     return {
-      paragraphs,
+      paragraphs:
+        scope === 'all'
+          ? paragraphs
+          : listChangedParagraphs(paragraphs, number ?? ''),
       badges: listChangeBadges(counts, t),
       method: t('history.method', {
         from: formatDate(earlier.editionDate),
@@ -163,7 +193,7 @@ export function useEditionComparison(
         listLostTextNotices(edition, 'history.lostTextWarning', t),
       ),
     }
-  }, [earlier, later, t])
+  }, [earlier, later, scope, number, t])
 
   return useScreenState({
     data,

@@ -27,7 +27,9 @@ function listFacts(resource: ResourceDetail, t: ReaderTranslator) {
         { label: t('facts.decidedOn'), value: date },
         {
           label: t('facts.category'),
-          value: t(`common:caseCategory.${caseDetail.category}`),
+          value:
+            caseDetail.category !== 'supreme_court' &&
+            t(`common:caseCategory.${caseDetail.category}`),
         },
       ]
     : [

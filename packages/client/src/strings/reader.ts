@@ -164,6 +164,8 @@ export const readerStrings = {
     },
     citation: '{{citation}} (as amended up to {{date}})',
     edition: 'Edition',
+    scope: 'Show',
+    scopes: { changes: 'Changes only', all: 'Whole text' },
     latestEdition: '{{date}} (latest)',
     oldEdition: 'This is not the current text',
     oldEditionBody: 'You are reading the edition as amended up to {{date}}.',

@@ -9,8 +9,8 @@ import { ReaderNotices } from '../reader/reader-notices.tsx'
 import { ResourceSource } from '../reader/resource-footer.tsx'
 import { ResourceText } from '../reader/resource-text.tsx'
 import { getDepthStyle } from '../reader/text-row.tsx'
-import type { ComparedParagraph } from '@kardhara/client/library/edition-comparison.ts'
 import type {
+  CaptionedParagraph,
   HistoryParams,
   ProvisionHistory,
 } from '@kardhara/client/library/use-history.ts'
@@ -20,6 +20,7 @@ import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { Card } from '#/components/ui/card.tsx'
+import { Chips } from '#/components/ui/chips.tsx'
 import { Field } from '#/components/ui/field.tsx'
 import { Select } from '#/components/ui/select.tsx'
 import { SkeletonLines } from '#/components/ui/skeleton.tsx'
@@ -86,16 +87,21 @@ export function EditionReader({
 function ComparedText({
   paragraphs,
 }: {
-  paragraphs: Array<ComparedParagraph>
+  paragraphs: Array<CaptionedParagraph>
 }) {
   return (
-    <div className="law-text">
-      {paragraphs.map(({ depth, spans }, paragraphIndex) => (
+    <div className="law-text border-t pt-2 empty:hidden">
+      {paragraphs.map(({ depth, caption, spans }, paragraphIndex) => (
         <p
           key={paragraphIndex}
           className="law-row"
           style={getDepthStyle(depth)}
         >
+          {caption && (
+            <span className="mt-2 block font-sans text-xs font-semibold text-muted">
+              {caption}
+            </span>
+          )}
           {spans.map(({ kind, text }, spanIndex) => (
             <Fragment key={spanIndex}>
               {kind === 'same' && text}
@@ -124,7 +130,7 @@ export function EditionComparisonView({
 }: EditionViewProps) {
   const { t } = useTranslation('reader')
   const { editionOptions, fromDate, toDate } = history
-  const state = useEditionComparison(resource.path, fromDate, toDate)
+  const state = useEditionComparison(resource, history)
   if (editionOptions.length < 2)
     return (
       <EmptyState icon={GitCompareArrows} title={t('history.singleEdition')} />
@@ -150,12 +156,19 @@ export function EditionComparisonView({
         <ScreenStateView state={state} loading={<SkeletonLines />}>
           {({ badges, method, notices, paragraphs }) => (
             <>
-              <div className="flex flex-wrap items-center gap-2 border-b pb-4">
+              <div className="flex flex-wrap items-center gap-2">
                 {badges.map(({ tone, label }) => (
                   <Badge key={label} tone={tone}>
                     {label}
                   </Badge>
                 ))}
+                <Chips
+                  label={t('history.scope')}
+                  options={history.scopeOptions}
+                  value={history.scope}
+                  onChange={(scope) => onChange({ scope })}
+                  className="sm:ml-auto print:hidden"
+                />
                 <p className="w-full text-muted">{method}</p>
               </div>
               <ReaderNotices notices={notices} />

@@ -1,4 +1,10 @@
 import { readServiceInstrument } from '#/features/importing/rates/services/service-instrument-reader.ts'
+import { saveReading } from '#/features/importing/import-service.ts'
+import { readRateInstrument } from '#/features/importing/rates/rate-instrument-reader.ts'
+import { replayRates } from '#/features/rates/rate-replay-service.ts'
+import { buildNotification } from './resource-builders.ts'
+import type { Dependencies } from '#/dependencies.ts'
+import type { ImportedResource } from '#/features/importing/imported-resource.ts'
 import type { PdfPage } from '#/features/importing/source/source-file.ts'
 
 /** As a cell's text, continues the cell above it. */
@@ -109,4 +115,32 @@ export function readAmendment(
     issuedOn: '2030-01-01',
     links: [{ relation: 'amends', path: getPrincipalPath(principalNumber) }],
   })
+}
+
+/** Publishes a one-page rate notification and replays the rates. */
+export async function publishRateNotification(
+  dependencies: Dependencies,
+  fields: Partial<ImportedResource>,
+  parts: Array<PagePart>,
+) {
+  const document = buildNotification(1, {
+    series: 'central-tax-rate',
+    ...fields,
+  })
+  const instrument = readRateInstrument(
+    { format: 'pdf', pages: [layOutPage(parts)] },
+    document,
+  )
+  await saveReading(
+    dependencies,
+    { name: 'notification.pdf', bytes: Buffer.from(JSON.stringify(parts)) },
+    {
+      outcome: 'read',
+      mediaType: 'application/pdf',
+      resources: [document],
+      rateInstruments: instrument ? [instrument] : [],
+    },
+    { publish: true },
+  )
+  await replayRates(dependencies)
 }

@@ -82,6 +82,11 @@ function EntryCardView({ card }: { card: EntryCard }) {
         />
       </View>
       <View className="gap-2.5 px-4 pt-3">
+        {card.codes ? (
+          <Text variant="code" className="-mb-1 text-xs text-muted">
+            {card.codes}
+          </Text>
+        ) : null}
         <BadgeRow labels={card.badges} tone="warning" />
         <ExpandableText text={card.description} className="font-serif" />
         <NoteList notes={card.terms} />

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
+import { joinLabels } from '@kardhara/client/library/resource-labels.ts'
 import { buildEntryCards } from '@kardhara/client/rates/entry-cards.ts'
 import { MAX_RATE_QUERY_LENGTH } from '@kardhara/client/rates/use-rate-lookup.ts'
 import { useRateTable } from '@kardhara/client/rates/use-rate-table.ts'
@@ -57,7 +58,9 @@ export function RateTableScreen() {
       >
         {({ items, nextPage, isLastRecorded }) => (
           <>
-            <Text variant="caption">{summary}</Text>
+            <Text variant="caption">
+              {joinLabels(items[0]?.principalLabel, summary)}
+            </Text>
             <EntryCards
               cards={buildEntryCards(t, items, {
                 isLastRecorded,

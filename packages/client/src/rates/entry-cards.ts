@@ -23,11 +23,12 @@ export interface EntryCard {
   /** False for a last recorded rate, and for cess, reverse charge and residual entries. */
   isEmphasized: boolean
   badges: Array<string>
+  codes: string
   description: string
   /** The condition, or the two parties of a reverse charge. */
   terms: Array<EntryNote>
   notes: Array<EntryNote>
-  /** "Heading 9965 · S. No. 9(iii)(b) · Since 22 Sep 2025". */
+  /** "S. No. 9(iii)(b) · Since 22 Sep 2025". */
   reference: string
   sources: Array<NotificationReference>
 }
@@ -107,6 +108,7 @@ export function buildEntryCards(
         version.levy === 'gst' &&
         version.codeScope !== 'residual',
       badges: listBadges(t, version, versions),
+      codes: formatEntryCodes(version),
       description: version.description,
       terms: [
         ...notes.slice(0, partyCount),
@@ -116,7 +118,6 @@ export function buildEntryCards(
       ],
       notes: notes.slice(partyCount),
       reference: joinLabels(
-        formatEntryCodes(version),
         formatEntryNumber(t, version),
         formatPeriod(t, version),
         isLastRecorded && t('history.lastRecorded'),
@@ -140,13 +141,14 @@ export function buildEntryCards(
 export function formatCardText({
   rate,
   rateDetail,
+  codes,
   description,
   terms,
   reference,
   sources,
 }: EntryCard): string {
   return [
-    joinLabels(rate, rateDetail),
+    joinLabels(codes, rate, rateDetail),
     description,
     ...terms.map(({ label, text }) => `${label}: ${text}`),
     joinLabels(reference, ...sources.map((source) => source.label)),

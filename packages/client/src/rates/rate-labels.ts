@@ -56,5 +56,6 @@ export function formatPeriod(
 
 /** Formats the code cell without the heading's title, which service tables print in brackets. */
 export function formatEntryCodes({ kind, codeText }: RateEntry): string {
+  if (!/\w/.test(codeText)) return ''
   return kind === 'sac' ? codeText.replace(/ \([A-Z].*/, '') : codeText
 }

@@ -19,12 +19,12 @@ export function CodeRates({
       loading={<SkeletonRows rowCount={3} />}
     >
       {(lookup) => (
-        <div className="flex min-w-0 flex-col gap-6">
+        <>
           <RateAnswerView answer={lookup} />
           <ScreenStateView state={historyState}>
             {(events) => <RateHistory events={events} answer={lookup} />}
           </ScreenStateView>
-        </div>
+        </>
       )}
     </ScreenStateView>
   )

@@ -54,8 +54,11 @@ function EntryCardView({ card }: { card: EntryCard }) {
         )}
       </div>
       <div className="flex min-w-0 grow flex-col gap-2.5 px-5 py-4">
-        {card.badges.length > 0 && (
-          <div className="flex flex-wrap gap-1.5">
+        {(card.codes !== '' || card.badges.length > 0) && (
+          <div className="flex flex-wrap items-center gap-x-2.5 gap-y-1.5">
+            {card.codes && (
+              <p className="font-mono text-xs text-muted">{card.codes}</p>
+            )}
             {card.badges.map((badge) => (
               <Badge key={badge} tone="warning">
                 {badge}

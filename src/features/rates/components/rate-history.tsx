@@ -112,7 +112,7 @@ export function RateHistory({
 }) {
   const { t } = useTranslation('rates')
   return (
-    <Section title={t('history.title')}>
+    <Section title={t('history.title')} className="order-last">
       <ol>
         {buildTimeline(t, events, answer).map((event) => (
           <EventItem key={event.date} event={event} />

@@ -20,7 +20,8 @@ function EntryRow({ card }: { card: EntryCard }) {
     <tr className="align-top">
       <td>
         <div className="flex flex-col gap-1.5">
-          <p className="text-xs text-muted">
+          {card.codes && <p className="font-mono text-xs">{card.codes}</p>}
+          <p className="order-last text-xs text-muted">
             {card.reference} <SourceLinks links={card.sources.slice(1)} />
           </p>
           <ExpandableText text={card.description} />

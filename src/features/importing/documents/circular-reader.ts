@@ -4,10 +4,12 @@ import {
   createTextDigest,
   formatCorrigendumNumber,
 } from './document-paths.ts'
+import { truncateText } from './layout/text-cleaning.ts'
 import {
   findCircularAuthority,
   getSeriesStatute,
 } from './links/authority-links.ts'
+import { resolveBareProvisions } from './links/bare-provisions.ts'
 import { findCircularChanges } from './links/circular-status-links.ts'
 import { createCitedText, isDocumentCitation } from './links/cited-text.ts'
 import { createLinks, mergeLinks } from './links/link-list.ts'
@@ -16,12 +18,14 @@ import {
   UNREADABLE_DATE,
   UNREADABLE_NUMBER,
   createReview,
+  describeYearMismatch,
 } from './review-reasons.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
 import type { CircularSeries } from '@kardhara/core/library/resource.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 import type { LetterText } from './letter-text.ts'
 
+const MAX_FALLBACK_TITLE_LENGTH = 160
 const NUMBER_LABEL = /circular\s?(?:no|number)?[\s.:–-]{0,5}(?=\d)/i
 
 function findIdentity(text: string) {
@@ -46,7 +50,10 @@ function findLinks(
       getSeriesStatute(series),
       '/rules/cgst',
     ]),
-    ...createLinks('related', [...subject.citations, ...letter.body.citations]),
+    ...createLinks('related', [
+      ...subject.citations,
+      ...resolveBareProvisions(letter.body),
+    ]),
   ]
 }
 
@@ -76,7 +83,11 @@ export function readCircular(letter: LetterText): ImportedResource | undefined {
     title:
       identity && isCorrigendum
         ? `Corrigendum to Circular ${identity.number}`
-        : letter.subject,
+        : letter.subject ||
+          truncateText(
+            letter.body.text.replace(/\s+/g, ' '),
+            MAX_FALLBACK_TITLE_LENGTH,
+          ),
     blocks: letter.blocks,
     issuedOn: issuedOn ?? null,
     issuer: readIssuer(letter.masthead),
@@ -87,6 +98,11 @@ export function readCircular(letter: LetterText): ImportedResource | undefined {
     isMachineRead: letter.isMachineRead,
     review: createReview({
       blocking: [!identity && UNREADABLE_NUMBER, !issuedOn && UNREADABLE_DATE],
+      advisory: [
+        !letter.subject &&
+          'It has no subject line, so its first words stand as the title.',
+        !isCorrigendum && describeYearMismatch(identity?.year, issuedOn),
+      ],
     }),
   }
 }

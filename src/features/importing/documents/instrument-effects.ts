@@ -1,5 +1,6 @@
 import { findCommencementDate, findPreambleEnd } from './instrument-text.ts'
 import { findInstrumentAuthority } from './links/authority-links.ts'
+import { findClosingNoteStart } from './links/change-targets.ts'
 import { getCitationsInRange } from './links/cited-text.ts'
 import { findInstrumentChanges } from './links/instrument-status-links.ts'
 import { createLinks } from './links/link-list.ts'
@@ -14,10 +15,6 @@ export interface InstrumentEffects {
   hasUnknownTarget: boolean
 }
 
-/** The closing note is publishing history, not a reference. */
-const CLOSING_NOTE =
-  /the ?principal ?(?:notification|rules)[^\n]{0,120}(?:was|were) ?published/i
-
 /** Reads a notification's or order's links and commencement. */
 export function readInstrumentEffects(
   body: CitedText,
@@ -30,7 +27,7 @@ export function readInstrumentEffects(
     findPreambleEnd(body.text),
     `${root}/${series}`,
   )
-  const end = CLOSING_NOTE.exec(body.text)?.index ?? body.text.length
+  const end = findClosingNoteStart(body.text)
   return {
     links: [
       ...changes.links.map((link) =>

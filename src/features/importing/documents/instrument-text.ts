@@ -3,6 +3,7 @@ import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { buildBlocks } from './layout/block-builder.ts'
 import { findLineIndex, joinLineTexts } from './layout/document-layout.ts'
 import { createCitedText } from './links/cited-text.ts'
+import { repairFigures } from './masthead.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { DocumentLayout, DocumentPart } from './layout/document-layout.ts'
@@ -32,6 +33,8 @@ const BLANK_GAZETTE_NUMBER = new RegExp(
 )
 const COMMENCEMENT =
   /(?:th(?:is|e) (?:notification|order)|these rules|they) shall (?:be deemed to have )?(?:come into (?:force|effect)|take effect|be effective)([^\n]{0,60})/gi
+const DATED_CLAUSE =
+  /namely\W{1,8}in the said notification[^“"]{0,80}?with effect from([^\n]{0,50})/gi
 
 export function createDocumentText(
   layout: DocumentLayout,
@@ -40,7 +43,7 @@ export function createDocumentText(
 ): DocumentText {
   const blocks = buildBlocks(bodyParts)
   return {
-    masthead: joinLineTexts(mastheadParts, '\n'),
+    masthead: repairFigures(joinLineTexts(mastheadParts, '\n')),
     blocks,
     body: createCitedText(formatBody(blocks)),
     isMachineRead: layout.isMachineRead,
@@ -70,13 +73,13 @@ export function readInstrumentText(
 /** The preamble is the enacting sentence, up to "namely" or its full stop. */
 export function findPreambleEnd(text: string): number {
   const start = Math.max(0, text.search(/in ?ex(?:er)?cise/i))
-  const length = text.slice(start).search(/namely|\.\n/)
+  const length = text.slice(start).search(/namely|(?<=[a-z]{3}|\d{4}|\))\.\n/)
   return length === -1 ? text.length : start + length
 }
 
-/** Reads the day from "This notification shall come into force on …". */
+/** Reads the day from "This notification shall come into force on …", or else from a date that heads the first amending clause. */
 export function findCommencementDate(text: string): IsoDate | undefined {
-  return [...text.matchAll(COMMENCEMENT)]
+  return [...text.matchAll(COMMENCEMENT), ...text.matchAll(DATED_CLAUSE)]
     .map(([, phrase = '']) => parseDate(phrase))
     .find(Boolean)
 }

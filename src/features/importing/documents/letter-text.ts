@@ -13,6 +13,7 @@ import type {
 } from './layout/document-layout.ts'
 
 export interface LetterText extends DocumentText {
+  /** Empty for a letter without a subject line. */
   subject: string
 }
 
@@ -21,6 +22,7 @@ const SUBJECT_LABEL =
   /^(?!sub ?[–-] ?(?:section|rule|clause|heading|para|item))sub(?:ject)? ?(?:[.:;–—-] ?){1,3}|^subject (?!to |matter)/i
 const SUBJECT_CLOSING =
   /(?:[\s,.]{0,2}[–—-]{1,2} ?reg(?:arding|d)?| reg| regarding\.)[ .]{0,3}$/i
+const SALUTATION = /^(?:madam|sir)\b[\w /,]{0,12}$/i
 
 function endsSubject(line: DocumentLine, next: DocumentLine): boolean {
   if (SUBJECT_CLOSING.test(line.text)) return true
@@ -49,7 +51,7 @@ function takeSubjectLines(parts: Array<DocumentPart>): Array<DocumentLine> {
   return lines
 }
 
-/** Splits a document in the form of a letter, whose text follows a "Subject:" line. */
+/** Splits a document in the form of a letter, whose text follows its "Subject:" line or its salutation. */
 export function readLetterText(layout: DocumentLayout): LetterText | undefined {
   const { parts } = layout
   const subjectIndex = findLineIndex(
@@ -57,18 +59,22 @@ export function readLetterText(layout: DocumentLayout): LetterText | undefined {
     SUBJECT_LABEL,
     MAX_MASTHEAD_LINE_COUNT,
   )
-  if (subjectIndex === -1) return undefined
-  const subjectLines = takeSubjectLines(parts.slice(subjectIndex))
+  const mastheadEnd =
+    subjectIndex === -1
+      ? findLineIndex(parts, SALUTATION, MAX_MASTHEAD_LINE_COUNT)
+      : subjectIndex
+  if (mastheadEnd === -1) return undefined
+
+  const subjectLines =
+    subjectIndex === -1 ? [] : takeSubjectLines(parts.slice(subjectIndex))
   const subject = joinLines(subjectLines)
     .replace(SUBJECT_LABEL, '')
     .replace(SUBJECT_CLOSING, '')
     .replace(/[ .,–—-]{1,4}$/, '')
+  const rest = parts.slice(mastheadEnd + subjectLines.length)
+  const bodyParts = rest.slice(findLineIndex(rest, SALUTATION, 1) + 1)
   return {
-    ...createDocumentText(
-      layout,
-      parts.slice(0, subjectIndex),
-      parts.slice(subjectIndex + subjectLines.length),
-    ),
+    ...createDocumentText(layout, parts.slice(0, mastheadEnd), bodyParts),
     subject: capitalizeFirst(subject),
   }
 }

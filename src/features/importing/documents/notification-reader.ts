@@ -20,6 +20,7 @@ import {
   UNREADABLE_DATE,
   UNREADABLE_NUMBER,
   createReview,
+  describeYearMismatch,
 } from './review-reasons.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
 import type { NotificationSeries } from '@kardhara/core/library/resource.ts'
@@ -47,7 +48,7 @@ function readPrintedNumber({ masthead, body }: DocumentText) {
     ? {
         number: Number(number),
         year: Number(year),
-        series: parseSeries(suffix),
+        series: parseSeries(suffix.replace(/newdelhi.*/i, '')),
       }
     : undefined
 }
@@ -113,9 +114,7 @@ export function readNotification(
         printed &&
           !printed.series &&
           `The heading names no series, so ${SERIES_NAMES[series]} was assumed.`,
-        printed &&
-          issuedOn?.startsWith(String(printed.year)) === false &&
-          `The number is of ${printed.year}, but the date is ${issuedOn}.`,
+        describeYearMismatch(printed?.year, issuedOn),
         conflictingSeries &&
           `It is headed ${SERIES_NAMES[series]}, but amends a notification of ${SERIES_NAMES[conflictingSeries]}.`,
       ],

@@ -1,8 +1,13 @@
-import { ORDER_SERIES, buildOrderPath } from '@kardhara/core/citations/paths.ts'
+import {
+  ORDER_SERIES,
+  REMOVAL_ORDER_SERIES,
+  buildOrderPath,
+} from '@kardhara/core/citations/paths.ts'
 import {
   SERIES_NAMES,
   parseSeries,
 } from '@kardhara/core/citations/series-names.ts'
+import { parseNotificationPath } from './document-paths.ts'
 import { readInstrumentEffects } from './instrument-effects.ts'
 import { composeInstrumentTitle } from './instrument-title.ts'
 import { mergeLinks } from './links/link-list.ts'
@@ -12,6 +17,7 @@ import {
   UNREADABLE_DATE,
   createReview,
 } from './review-reasons.ts'
+import type { OrderSeries } from '@kardhara/core/citations/paths.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 import type { DocumentText } from './instrument-text.ts'
@@ -20,22 +26,16 @@ const ORDER_NUMBER =
   /^(?:removalofdifficult\w+?)?order\n?no\W{0,3}(\d{1,3})\/(20\d\d)\W{0,3}(.*)/im
 const REMOVAL_OF_DIFFICULTIES = /remov(?:al ?of|e) ?(?:the ?)?difficult/i
 
-/**
- * The Board's orders and the Removal of Difficulties orders are numbered apart under one
- * suffix: there are two of "2/2018-Central Tax". The latter therefore have a path of their own.
- */
-function toRemovalOrderPath(path: string): string {
-  return path.replace(
-    /^\/orders\/(?:gst|central-tax)\//,
-    '/orders/removal-of-difficulties/',
-  )
-}
-
-/** An order changes only orders, but cites them by a bare number that reads as a notification's. */
-function getTargetPath({ relation, path }: OutgoingLink): string {
-  return relation === 'related'
-    ? path
-    : path.replace(/^\/notifications\//, '/orders/')
+/** An order changes only orders of its own kind, but may cite one by a bare number that reads as a notification's. */
+function moveTargetToSeries(
+  link: OutgoingLink,
+  series: OrderSeries,
+): OutgoingLink {
+  const target =
+    link.relation === 'related' ? undefined : parseNotificationPath(link.path)
+  return target
+    ? { ...link, path: buildOrderPath(series, target.year, target.number) }
+    : link
 }
 
 export function readOrder(
@@ -49,24 +49,20 @@ export function readOrder(
 
   const isRemovalOrder =
     !text.subject && REMOVAL_OF_DIFFICULTIES.test(text.body.text)
-  const convertPath = isRemovalOrder
-    ? toRemovalOrderPath
-    : (path: string) => path
-  const path = convertPath(buildOrderPath(series, Number(year), Number(serial)))
-  const effects = readInstrumentEffects(text.body, '/orders', series)
+  const isCentral = series === 'central-tax' || series === 'gst'
+  const pathSeries = isRemovalOrder && isCentral ? REMOVAL_ORDER_SERIES : series
+  const path = buildOrderPath(pathSeries, Number(year), Number(serial))
+  const effects = readInstrumentEffects(text.body, '/orders', pathSeries)
   const links = mergeLinks(
     path,
-    effects.links.map((link) => ({
-      ...link,
-      path: convertPath(getTargetPath(link)),
-    })),
+    effects.links.map((link) => moveTargetToSeries(link, pathSeries)),
   )
   const issuedOn = readMastheadDate(text.masthead)
   return {
     path,
     type: 'order',
     number: `${Number(serial)}/${year}-${series === 'gst' ? 'GST' : SERIES_NAMES[series]}`,
-    title: text.subject ?? composeInstrumentTitle(text.body.text, links),
+    title: text.subject || composeInstrumentTitle(text.body.text, links),
     blocks: text.blocks,
     issuedOn: issuedOn ?? null,
     issuer: readIssuer(text.masthead),

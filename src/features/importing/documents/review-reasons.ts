@@ -1,3 +1,5 @@
+import { formatDate } from '@kardhara/core/format/dates.ts'
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 
 /** A reason, or a falsy value where its condition does not hold. */
@@ -19,3 +21,11 @@ export const UNREADABLE_DATE = 'The date could not be read.'
 export const UNREADABLE_NUMBER = 'The number could not be read.'
 export const UNKNOWN_TARGET =
   'It changes a document that could not be identified. Add that link, so that the status of the other document is right.'
+
+export function describeYearMismatch(
+  year: number | undefined,
+  issuedOn: IsoDate | undefined,
+): OptionalReason {
+  if (!year || !issuedOn || issuedOn.startsWith(String(year))) return undefined
+  return `The number is of ${year}, but the date is printed as ${formatDate(issuedOn)}.`
+}

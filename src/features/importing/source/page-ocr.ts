@@ -5,6 +5,11 @@ import tesseract from 'tesseract.js'
 import { FileRefusedError } from '../imported-resource.ts'
 import { repairOrdinals } from './ocr-repair.ts'
 import { openPdfDocument } from './pdf-decoder.ts'
+import {
+  findScanCandidates,
+  hasUnreadInk,
+  isBetterReading,
+} from './scan-detection.ts'
 import { eraseScanRulings } from './scan-rulings.ts'
 import type { Canvas } from '@napi-rs/canvas'
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs'
@@ -12,12 +17,9 @@ import type { PdfPage, TextItem } from './source-file.ts'
 
 export const MAX_SCANNED_PAGE_COUNT = 200
 
-/** A scan may still carry a page number or a scanner's stamp as real text. */
-const MAX_SCAN_TEXT_LENGTH = 40
 /** About 220 dpi for A4. A fixed size bounds memory whatever size the page declares. */
 const IMAGE_LONG_SIDE = 2600
 const MAX_EMBEDDED_IMAGE_PIXELS = 64_000_000
-const MIN_DARK_PIXEL_SHARE = 0.002
 /** Tesseract's scale is 0 to 100. Pictures and other scripts score below this. */
 const MIN_LINE_CONFIDENCE = 55
 
@@ -27,11 +29,6 @@ const languageDataDirectory = path.join(
   ),
   '4.0.0_best_int',
 )
-
-function hasTextLayer(page: PdfPage): boolean {
-  const text = page.items.map((item) => item.text).join('')
-  return text.length > MAX_SCAN_TEXT_LENGTH
-}
 
 async function renderPage(page: PDFPageProxy, scale: number): Promise<Canvas> {
   const viewport = page.getViewport({ scale })
@@ -46,15 +43,6 @@ async function renderPage(page: PDFPageProxy, scale: number): Promise<Canvas> {
   }).promise
   page.cleanup()
   return canvas
-}
-
-function isBlank(canvas: Canvas): boolean {
-  const pixels = canvas.data()
-  let darkPixelCount = 0
-  for (let index = 0; index < pixels.length; index += 4) {
-    if ((pixels[index] ?? 255) < 128) darkPixelCount += 1
-  }
-  return darkPixelCount < canvas.width * canvas.height * MIN_DARK_PIXEL_SHARE
 }
 
 function createTextItems(line: tesseract.Line, scale: number): Array<TextItem> {
@@ -97,7 +85,7 @@ export async function recognizeScannedPages(
   bytes: Uint8Array,
   pages: Array<PdfPage>,
 ): Promise<Array<PdfPage>> {
-  const scans = [...pages.entries()].filter(([, page]) => !hasTextLayer(page))
+  const scans = findScanCandidates(pages)
   if (scans.length === 0) return pages
   if (scans.length > MAX_SCANNED_PAGE_COUNT) {
     throw new FileRefusedError(
@@ -109,11 +97,11 @@ export async function recognizeScannedPages(
   const document = await openPdfDocument(bytes, MAX_EMBEDDED_IMAGE_PIXELS)
   let worker: tesseract.Worker | undefined
   try {
-    for (const [pageIndex, page] of scans) {
+    for (const { pageIndex, page, textLength } of scans) {
       const scale = IMAGE_LONG_SIDE / Math.max(page.width, page.height)
       const pdfPage = await document.getPage(pageIndex + 1)
       const canvas = await renderPage(pdfPage, scale)
-      if (isBlank(canvas)) continue
+      if (!hasUnreadInk(canvas, textLength)) continue
       worker ??= await tesseract.createWorker('eng', tesseract.OEM.LSTM_ONLY, {
         langPath: languageDataDirectory,
         cacheMethod: 'none',
@@ -121,7 +109,7 @@ export async function recognizeScannedPages(
       const rulings = eraseScanRulings(canvas, scale)
       const items = await recognizeItems(worker, canvas, scale)
       const recognizedPage = { ...page, items, rulings, isMachineRead: true }
-      if (hasTextLayer(recognizedPage)) {
+      if (isBetterReading(recognizedPage, textLength)) {
         recognizedPages[pageIndex] = recognizedPage
       }
     }

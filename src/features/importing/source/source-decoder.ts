@@ -7,8 +7,9 @@ import readWorkbook from 'read-excel-file/node'
 import { FileRefusedError } from '../imported-resource.ts'
 import { recognizeScannedPages } from './page-ocr.ts'
 import { decodePdf } from './pdf-decoder.ts'
+import { joinPageText } from './scan-detection.ts'
 import { assertEnglishDocument } from './source-checks.ts'
-import type { PdfPage, SourceFile } from './source-file.ts'
+import type { SourceFile } from './source-file.ts'
 
 /** Lets a caller refuse an oversized file before it reads the bytes. */
 export function assertFileSize(byteCount: number): void {
@@ -23,10 +24,6 @@ function createFormatError(detail: string): FileRefusedError {
   return new FileRefusedError(
     `Unknown format: ${detail}. Supply a PDF, an .xlsx workbook, or text or JSON saved as UTF-8.`,
   )
-}
-
-function joinPageText(pages: Array<PdfPage>): string {
-  return pages.flatMap((page) => page.items.map((item) => item.text)).join(' ')
 }
 
 async function decodePdfFile(bytes: Uint8Array): Promise<SourceFile> {

@@ -5,6 +5,7 @@ import { joinLineTexts } from '../layout/document-layout.ts'
 import { splitLabel } from '../layout/paragraph-labels.ts'
 import { findMode } from '../layout/statistics.ts'
 import { convertToTitleCase } from '../layout/text-cleaning.ts'
+import { resolveBareProvisions } from '../links/bare-provisions.ts'
 import { createCitedText } from '../links/cited-text.ts'
 import { createLinks, mergeLinks } from '../links/link-list.ts'
 import { readIssuer } from '../masthead.ts'
@@ -106,8 +107,8 @@ function createResource(book: FaqBook, entry: FaqEntry): ImportedResource {
     .filter(Boolean)
     .join('-')
   const path = `/faqs/${book.slug}/${slug}`
-  const { citations } = createCitedText(
-    `${entry.question}\n\n${formatBody(entry.answer)}`,
+  const citations = resolveBareProvisions(
+    createCitedText(`${entry.question}\n\n${formatBody(entry.answer)}`),
   )
   return {
     path,

@@ -1,5 +1,5 @@
 import { isSuperscript, joinItems } from '../../source/pdf-lines.ts'
-import { findMode } from './statistics.ts'
+import { findMode, getQuantile } from './statistics.ts'
 import { cleanText } from './text-cleaning.ts'
 import type { PageLine } from '../../source/pdf-tables.ts'
 import type { DocumentLine } from './document-layout.ts'
@@ -30,7 +30,8 @@ export function measureBodyStyle(lines: Array<PageLine>): BodyStyle {
   return {
     fontName: findMode(words.map((item) => item.fontName)),
     fontSize,
-    lineSpacing: findMode(spacings) ?? fontSize * 1.2,
+    // A judgment sets its quotations closer than its own text, so the wider spacing counts.
+    lineSpacing: getQuantile(spacings, 0.85) || fontSize * 1.2,
   }
 }
 

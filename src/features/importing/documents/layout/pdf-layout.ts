@@ -1,5 +1,6 @@
 import { readDocumentContent } from '../../source/pdf-tables.ts'
 import { findLineIndex } from './document-layout.ts'
+import { repairLetterSpacing } from './letter-spacing.ts'
 import { describeLines, measureBodyStyle } from './line-cues.ts'
 import { createFurnitureTest, removeSignatureStamp } from './page-furniture.ts'
 import { getQuantile } from './statistics.ts'
@@ -75,7 +76,13 @@ function removeHindiParts(parts: Array<DocumentPart>): Array<DocumentPart> {
   const hindiParts = parts
     .slice(0, Math.max(0, ministryIndex))
     .filter((part) => !isEnglishPart(part))
-  const isBilingual = hindiParts.length >= MIN_HINDI_HALF_LINE_COUNT
+  const isBilingual =
+    hindiParts.length >= MIN_HINDI_HALF_LINE_COUNT ||
+    findLineIndex(
+      parts,
+      /^PUBLISHED BY AUTHORITY$/,
+      Math.max(0, ministryIndex),
+    ) !== -1
   return parts.slice(isBilingual ? ministryIndex : 0).filter(isEnglishPart)
 }
 
@@ -102,14 +109,11 @@ export function readPdfLayout(sourcePages: Array<PdfPage>): DocumentLayout {
     (line) => rightMargins.get(getPageWidth(line)) ?? 0,
   ).values()
 
+  const parts = ordered.flatMap((part): DocumentPart | [] =>
+    isLine(part) ? (describedLines.next().value ?? []) : createTableBlock(part),
+  )
   return {
-    parts: removeHindiParts(
-      ordered.flatMap((part): DocumentPart | [] =>
-        isLine(part)
-          ? (describedLines.next().value ?? [])
-          : createTableBlock(part),
-      ),
-    ),
+    parts: repairLetterSpacing(removeHindiParts(parts)),
     isMachineRead: pages.some((page) => page.isMachineRead),
   }
 }

@@ -4,8 +4,10 @@ import { repairOrdinals } from '../../source/ocr-repair.ts'
 const REPLACEMENTS: ReadonlyArray<[RegExp, string]> = [
   [/\p{Cf}/gu, ''],
   [/\s+/g, ' '],
-  [/^ ?[\p{Co}●▪➢❖·] ?(?=\D)/u, '• '],
+  [/^ ?(?:[\p{Co}●▪➢❖] ?(?=\D)|[·-] (?=[A-Z][a-z]+ ))/u, '• '],
+  [/(?<=\b\d{1,2}) (?=(?:st|nd|rd|th)\b)/g, ''],
   [/\p{Co}/gu, ''],
+  [/\b(by|of|and|with|under|the)(?=section|sub-|said\b|notification)/g, '$1 '],
   [/[„‗]/g, '‘'],
   [/‟/g, '’'],
   [/(?<=^|[ (])[―‚](?=\S)/g, '“'],

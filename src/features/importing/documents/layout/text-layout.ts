@@ -9,7 +9,7 @@ const MIN_SCAN_MARK_COUNT = 2
 
 /** A page number, or what OCR made of a stamp or a number in the gutter. */
 function isFragment(text: string): boolean {
-  return text.length < 12 && !/[a-z]{3}|\d{4}|^to\b/i.test(text)
+  return text.length < 12 && !/[a-z]{3}|\d{4}|^(?:to|no)\b/i.test(text)
 }
 
 export function readTextLayout(text: string): DocumentLayout {

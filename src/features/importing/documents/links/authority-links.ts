@@ -10,7 +10,7 @@ import type { CitedText } from './cited-text.ts'
 
 // Official files lose spaces, and one prints "In excise of".
 const POWERS_OPENING =
-  /\bin ?(?:ex(?:er)?cise ?of ?(?:\w+ ?)?powers?|pursuance ?of)/gi
+  /\bin ?(?:the )?(?:ex(?:er)?cise ?(?:of|to) ?(?:\w+ ?)?powers?|pursuance ?of)/gi
 const POWERS_CLOSING =
   /hereby|super[sc]es|partial modification|on (?:the )?recommendation|\bthe ?(?:central ?government|government|commissioner|board|central board)\b|\.\n/i
 

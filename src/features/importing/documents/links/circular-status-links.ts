@@ -1,6 +1,7 @@
 import { parseDate } from '@kardhara/core/format/parse-dates.ts'
 import {
   getCitationsInRange,
+  getTextBefore,
   isHistoryCitation,
   resolvePath,
 } from './cited-text.ts'
@@ -20,8 +21,15 @@ const SUBJECT_VERB =
   /^(withdrawal|rescinding|rescission|amendments?|modifications?|addendum)\b/i
 const ANAPHOR =
   /\b(?:the|said|above|aforesaid|aforementioned|original) circular\b(?! ?no)/i
+const OTHER_CLAUSE =
+  /\b(?:that|where|if|when|clarifie[sd]|shall|should|may|hereby|stands?|is|are)\b|, (?:the|an?|such|any|all) (?!same|following|said circular|[Cc]ircular)/
+const ASIDE_OPENING =
+  /(?:in (?:view|terms|(?:the )?light) of|as (?:per|in)|according to|pursuant to) (?:the )?$/i
+const REQUEST_OR_DOUBT = /\b(?:whether|if|requested|represented|suggested)\b/i
 const SENTENCE_END =
   /\n|\|(?= )|(?<!\b(?:[Nn]os?|S[lr]|[Dd]t|viz|Rs|[A-Za-z]))\.(?= [A-Z])/g
+/** The Board can withdraw its own orders, but not the Government's Removal of Difficulties orders. */
+const BOARD_ORDERS_PATH = '/orders/central-tax'
 const MAX_LIST_LENGTH = 3000
 const MAX_DATE_OFFSET = 32
 
@@ -83,6 +91,22 @@ function findEffectiveDate(
   return parseDate(phrase?.[1] ?? '')
 }
 
+/** False in "Circular X clarifies that parts are replaced", where the verb acts on something else. */
+function isGovernedByVerb(
+  text: string,
+  target: Citation,
+  verb: TextRange,
+): boolean {
+  const gap =
+    target.start < verb.start
+      ? text.slice(target.start, verb.start)
+      : text.slice(verb.end, target.start)
+  return (
+    !OTHER_CLAUSE.test(gap) &&
+    !ASIDE_OPENING.test(getTextBefore(text, target.start, 40))
+  )
+}
+
 function findSentenceLinks(
   cited: CitedText,
   sentence: TextRange,
@@ -98,14 +122,13 @@ function findSentenceLinks(
       match,
       range: { ...sentence, start: sentence.start + match.index },
     })),
-  ]
+  ].filter(({ match }) => !REQUEST_OR_DOUBT.test(text.slice(0, match.index)))
   return verbs.flatMap(({ match, range }) =>
     resolveTargets(cited, range).flatMap((target): Array<OutgoingLink> => {
-      const path = resolvePath(target, [seriesPath])
-      const gap = cited.text.slice(target.start, sentence.start + match.index)
-      // In "Circular X clarifies that parts are replaced", the verb has another subject.
-      if (!path || /\b(?:that|where|if|when|whether|clarifie[sd])\b/.test(gap))
-        return []
+      const path = resolvePath(target, [seriesPath, BOARD_ORDERS_PATH])
+      const verbStart = sentence.start + match.index
+      const verb = { start: verbStart, end: verbStart + match[0].length }
+      if (!path || !isGovernedByVerb(cited.text, target, verb)) return []
       const isPartial =
         hasLimitingWords(text) || isPartOfTarget(cited.text, target)
       const relation = isPartial
@@ -135,7 +158,7 @@ export function findCircularChanges(
     start: 0,
     end: subject.text.length,
   }).flatMap((target): Array<OutgoingLink> => {
-    const path = resolvePath(target, [seriesPath])
+    const path = resolvePath(target, [seriesPath, BOARD_ORDERS_PATH])
     if (!path || bodyLinks.some((link) => link.path === path)) return []
     const isDirectObject = /^\w+ of (?:the )?$/.test(
       subject.text.slice(0, target.start),

@@ -1,13 +1,13 @@
 import {
-  findClauses,
-  getCitationsInRange,
-  isDocumentCitation,
-  isHistoryCitation,
-  resolvePath,
-} from './cited-text.ts'
-import { findGazettedPaths } from './gazette-numbers.ts'
+  findClosingNoteStart,
+  findNamedTargets,
+  findPrincipalTargets,
+  findRulesNotificationPath,
+} from './change-targets.ts'
+import { findClauses } from './cited-text.ts'
 import { hasLimitingWords, isPartOfTarget } from './partial-changes.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
+import type { ChangeTarget } from './change-targets.ts'
 import type { CitedText, TextRange } from './cited-text.ts'
 
 export interface InstrumentChanges {
@@ -42,50 +42,36 @@ const OPERATIVE_PHRASES: ReadonlyArray<OperativePhrase> = [
   {
     relation: 'amends',
     opening:
-      /(?:makes?,? ?(?:the ?|following ?|further ?){1,4}amendments?|hereby,? (?:further )?amends|further ?to ?amend|rules ?to ?(?:further )?amend)/gi,
+      /(?:makes?,? ?(?:the ?|following ?|further ?){1,4}(?:amendments?|changes)|hereby makes amendments?|hereby,? (?:further )?amends|further ?to ?amend|rules ?to ?(?:further )?amend)/gi,
     closing: /namely|in ?the ?said ?notification|super[sc]es|\n\n1\. /i,
   },
 ]
 
-/** Rules are amended by name. These notifications made them. */
-const RULES_NOTIFICATIONS: ReadonlyArray<[RegExp, string]> = [
-  [
-    /(?:central ?goods ?(?:and|&) ?services? ?tax|\bcgst) ?(?:\([\w ]{0,30}\) ?)?rules/i,
-    '/notifications/central-tax/2017/3',
-  ],
-  [
-    /(?:integrated ?goods ?(?:and|&) ?services? ?tax|\bigst) ?(?:\([\w ]{0,30}\) ?)?rules/i,
-    '/notifications/integrated-tax/2017/4',
-  ],
-]
+const LIST_FOLLOWS =
+  /following notifications|notifications[^\n]{0,200}(?:specified|mentioned|listed)/i
 
-const MAX_RULES_NAME_OFFSET = 80
+function findTargets(
+  cited: CitedText,
+  relation: OperativePhrase['relation'],
+  clause: TextRange,
+  seriesPath: string,
+): Array<ChangeTarget> {
+  const clauseText = cited.text.slice(clause.start, clause.end)
+  const rulesPath =
+    relation === 'amends' && findRulesNotificationPath(clauseText)
+  if (rulesPath) return [{ path: rulesPath, start: clause.start }]
 
-/** Returns the path of the notification that made the rules named at the start of `text`. */
-export function findRulesNotificationPath(text: string): string | undefined {
-  const name = text.slice(0, MAX_RULES_NAME_OFFSET)
-  return RULES_NOTIFICATIONS.find(([pattern]) => pattern.test(name))?.[1]
-}
-
-function findTargetCitations(cited: CitedText, range: TextRange) {
-  return getCitationsInRange(cited, range).filter(
-    (citation) =>
-      isDocumentCitation(citation) && !isHistoryCitation(cited.text, citation),
-  )
-}
-
-/** The closing note names the principal notification first, then its last amendment. */
-function findPrincipalCitations(cited: CitedText) {
-  return findClauses(
-    cited.text,
-    /the ?principal ?(?:notification|rules)/gi,
-    /amended|\n/,
-  ).flatMap(({ start, end }) =>
-    findTargetCitations(cited, {
-      start: start - 'notification'.length,
-      end,
-    }).slice(0, 1),
-  )
+  const namedTargets = findNamedTargets(cited, clause, seriesPath)
+  if (namedTargets.length > 0) return namedTargets
+  if (LIST_FOLLOWS.test(clauseText)) {
+    return findNamedTargets(
+      cited,
+      { ...clause, end: findClosingNoteStart(cited.text) },
+      seriesPath,
+    )
+  }
+  // Amending rules may supersede earlier amending rules, and must not supersede the principal ones.
+  return relation === 'amends' ? findPrincipalTargets(cited, seriesPath) : []
 }
 
 function createClauseLinks(
@@ -94,29 +80,12 @@ function createClauseLinks(
   clause: TextRange,
   seriesPath: string,
 ): Array<OutgoingLink> {
-  const clauseText = cited.text.slice(clause.start, clause.end)
-  const rulesPath =
-    relation === 'amends' && findRulesNotificationPath(clauseText)
-  if (rulesPath) return [{ relation, path: rulesPath }]
-
-  let citations = findTargetCitations(cited, clause)
-  if (citations.length === 0 && /notifications/i.test(clauseText)) {
-    // The targets follow in a list or table.
-    citations = findTargetCitations(cited, {
-      ...clause,
-      end: cited.text.length,
-    })
-  }
-  if (citations.length === 0) citations = findPrincipalCitations(cited)
-  if (citations.length === 0) {
-    return findGazettedPaths(clauseText).map((path) => ({ relation, path }))
-  }
-  return citations.flatMap((citation): Array<OutgoingLink> => {
-    const path = resolvePath(citation, [seriesPath])
-    const isPartial =
-      hasLimitingWords(clauseText) || isPartOfTarget(cited.text, citation)
-    return path ? [{ relation: isPartial ? 'amends' : relation, path }] : []
-  })
+  const isLimited = hasLimitingWords(cited.text.slice(clause.start, clause.end))
+  return findTargets(cited, relation, clause, seriesPath).map((target) => ({
+    relation:
+      isLimited || isPartOfTarget(cited.text, target) ? 'amends' : relation,
+    path: target.path,
+  }))
 }
 
 /**

@@ -1,6 +1,6 @@
 import { parseNotificationPath } from '../document-paths.ts'
+import { findRulesNotificationPath } from './change-targets.ts'
 import { createCitedText, getTextBefore } from './cited-text.ts'
-import { findRulesNotificationPath } from './instrument-status-links.ts'
 import { isPartOfTarget } from './partial-changes.ts'
 import type { Citation } from '@kardhara/core/citations/citation.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'

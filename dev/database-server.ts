@@ -32,8 +32,11 @@ export async function runOnServer<TResult>(
   }
 }
 
-/** Creates the database if it is absent, and returns its URL. */
-export async function ensureDatabase(databaseName: string): Promise<string> {
+/** Creates the database as a copy of `templateName` if it is absent, and returns its URL. */
+export async function ensureDatabase(
+  databaseName: string,
+  templateName = 'template0',
+): Promise<string> {
   await runOnServer(async (client) => {
     const existing = await client.query(
       'select 1 from pg_database where datname = $1',
@@ -41,7 +44,7 @@ export async function ensureDatabase(databaseName: string): Promise<string> {
     )
     if (existing.rowCount === 0) {
       await client.query(
-        `create database ${pg.escapeIdentifier(databaseName)} template template0 encoding 'UTF8'`,
+        `create database ${pg.escapeIdentifier(databaseName)} template ${pg.escapeIdentifier(templateName)} encoding 'UTF8'`,
       )
     }
   })

@@ -26,8 +26,9 @@ import {
   unpublishResource,
 } from './edit-service.ts'
 import { buildEditorView, previewResource } from './editor-view-service.ts'
-import { countQueue, listQueue } from './editorial-store.ts'
+import { listQueue } from './editorial-store.ts'
 import { requestUploadPublication } from './upload-publish-service.ts'
+import { countWaitingWork } from './workload-service.ts'
 import type { Dependencies } from '#/dependencies.ts'
 import type { EditableResource } from './change-service.ts'
 
@@ -47,7 +48,7 @@ export function createEditorialRouter(dependencies: Dependencies) {
     queue: procedure
       .input(queueInput)
       .query(({ input }) => listQueue(database, input)),
-    counts: procedure.query(() => countQueue(database)),
+    counts: procedure.query(() => countWaitingWork(database)),
     get: procedure
       .input(idInput)
       .query(async ({ ctx, input }) =>

@@ -3,6 +3,7 @@ import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { and, desc, eq, gte, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import { matchAny } from '#/db/batches.ts'
 import { buildPage, getPageOffset } from '#/db/paging.ts'
+import { answerReports } from '#/db/schema/assistant.ts'
 import { links, resources } from '#/db/schema/library.ts'
 import { matchHeadingWords } from '#/features/library/list-store.ts'
 import {
@@ -60,11 +61,12 @@ export async function listQueue(
 }
 
 export async function countQueue(database: Database) {
-  const [drafts, review] = await Promise.all([
+  const [drafts, review, reportedAnswers] = await Promise.all([
     database.$count(resources, CONDITIONS_BY_VIEW.drafts),
     database.$count(resources, CONDITIONS_BY_VIEW.review),
+    database.$count(answerReports),
   ])
-  return { drafts, review }
+  return { drafts, review, reportedAnswers }
 }
 
 /** Returns, by target path, the published documents that amend, supersede or rescind each of `paths`. */

@@ -1,5 +1,5 @@
 import { publishStandardCalendar } from '#/features/deadlines/deadline-service.ts'
-import { goOffline } from '../support/app-navigation.ts'
+import { goOffline, submitSearch } from '../support/app-navigation.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
 import {
   buildCircular,
@@ -32,6 +32,22 @@ test('the website reloads an opened item with no network', async ({
   await expect(page.getByText(TEXT)).toBeVisible()
   await expect(page.getByText('This copy was saved on')).toBeVisible()
   expect(await page.pageErrors()).toEqual([])
+})
+
+test('repeating a search offline gives the offline results', async ({
+  page,
+  platform,
+}) => {
+  await openPage(page, '/search?q=refunds')
+  await expect(page.getByText('2 results')).toBeVisible()
+  await goOffline(page, platform)
+
+  await submitSearch(page, 'refunds')
+
+  await expect(page.getByText('Offline results')).toBeVisible()
+  await expect(page.getByRole('link', { name: 'Refunds to' })).toHaveText([
+    /exporters/,
+  ])
 })
 
 test('a list shows the opened items offline, and all of them on reconnecting', async ({

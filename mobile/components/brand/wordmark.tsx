@@ -12,6 +12,7 @@ export function Wordmark() {
     <View className="flex-row items-center gap-2.5">
       <Svg
         aria-hidden
+        style={{ flexShrink: 0 }}
         width={MARK_SIZE}
         height={MARK_SIZE}
         viewBox={`0 0 ${MARK.size} ${MARK.size}`}

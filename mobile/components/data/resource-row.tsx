@@ -54,7 +54,7 @@ export function ResourceRow({
             {resource.number ? (
               <Text
                 variant="caption"
-                numberOfLines={1}
+                numberOfLines={2}
                 className="shrink font-medium"
               >
                 {isTypeHidden

@@ -13,6 +13,7 @@ export interface Option<TValue> {
 
 interface ChipProps {
   label: string
+  count?: number
   onPress: () => void
   isSelected?: boolean
   trailingIcon?: LucideIcon
@@ -22,6 +23,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  count,
   onPress,
   isSelected,
   trailingIcon,
@@ -48,6 +50,12 @@ export function Chip({
           className={cn('font-medium text-sm', isSelected && 'text-accent')}
         >
           {label}
+          {count !== undefined && (
+            <Text
+              variant="inline"
+              className="font-sans text-xs"
+            >{` ${count}`}</Text>
+          )}
         </Text>
         {trailingIcon && (
           <Icon
@@ -107,11 +115,8 @@ export function Chips<TValue>({
         <Chip
           key={String(option.value)}
           role={itemRole}
-          label={
-            option.count === undefined
-              ? option.label
-              : `${option.label} ${option.count}`
-          }
+          label={option.label}
+          count={option.count}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -11,6 +11,7 @@ import Animated, { SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './icon-button.tsx'
 import { Text } from './text.tsx'
+import { ToastHost } from './toast.tsx'
 import type { ReactNode } from 'react'
 
 interface SheetProps {
@@ -83,6 +84,7 @@ export function Sheet({
             {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
           </View>
         </Animated.View>
+        <ToastHost />
       </KeyboardAvoidingView>
     </Modal>
   )

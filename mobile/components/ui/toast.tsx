@@ -2,7 +2,7 @@ import {
   createObservableStore,
   useStoreState,
 } from '@kardhara/client/state/observable-store.ts'
-import { useEffect } from 'react'
+import { useEffect, useId } from 'react'
 import { AccessibilityInfo } from 'react-native'
 import { Pressable, View } from 'react-native-css/components'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -20,6 +20,19 @@ const BOTTOM_OFFSET = 84
 
 const toastStore = createObservableStore<Toast | null>(null)
 
+/** A sheet covers the whole app and mounts its own host, so only the latest host draws. */
+const hostIdStore = createObservableStore<Array<string>>([])
+
+function useIsLatestHost(): boolean {
+  const hostId = useId()
+  useEffect(() => {
+    hostIdStore.setState([...hostIdStore.getState(), hostId])
+    return () =>
+      hostIdStore.setState(hostIdStore.getState().filter((id) => id !== hostId))
+  }, [hostId])
+  return useStoreState(hostIdStore).at(-1) === hostId
+}
+
 /** Shows `message` above the bottom of the screen, replacing the previous toast. */
 export function showToast(
   message: string,
@@ -31,6 +44,7 @@ export function showToast(
 
 export function ToastHost() {
   const toast = useStoreState(toastStore)
+  const isLatestHost = useIsLatestHost()
   const insets = useSafeAreaInsets()
 
   useEffect(() => {
@@ -42,7 +56,7 @@ export function ToastHost() {
     return () => clearTimeout(timer)
   }, [toast])
 
-  if (!toast) return null
+  if (!toast || !isLatestHost) return null
   const { message, action } = toast
   return (
     <View

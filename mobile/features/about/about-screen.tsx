@@ -10,7 +10,7 @@ import { Section } from '@/components/layout/section.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
 import { Text } from '@/components/ui/text.tsx'
-import { openPath } from '@/navigation/open-path.ts'
+import { LegalLinks } from '@/features/account/legal-links.tsx'
 
 export function AboutScreen() {
   const { t } = useTranslation(['about', 'common'])
@@ -57,16 +57,11 @@ export function AboutScreen() {
           />
         </RowGroup>
       </Section>
-      <Section title={t('policies.title')}>
-        <RowGroup>
-          {about.policies.map(({ path, label }) => (
-            <ListRow key={path} title={label} onPress={() => openPath(path)} />
-          ))}
-        </RowGroup>
-      </Section>
+
       <Section title={t('licences.title')}>
         <Text variant="caption">{t('licences.body')}</Text>
       </Section>
+      <LegalLinks />
     </Screen>
   )
 }

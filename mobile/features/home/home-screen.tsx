@@ -1,5 +1,6 @@
 import { useHome } from '@kardhara/client/home/use-home.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
+import { useIsFocused } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native-css/components'
 import { Wordmark } from '@/components/brand/wordmark.tsx'
@@ -17,7 +18,7 @@ import { LatestNews } from './latest-news.tsx'
 
 export function HomeScreen() {
   const { t } = useTranslation(['home', 'common', 'search'])
-  const { state, today, tiles } = useHome()
+  const { state, today, tiles } = useHome({ isInView: useIsFocused() })
   return (
     <Screen
       isTab

@@ -1,3 +1,4 @@
+import { formatResourceByline } from '@kardhara/client/library/resource-labels.ts'
 import { UPDATE_TONES, useUpdates } from '@kardhara/client/lists/use-updates.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { useTranslation } from 'react-i18next'
@@ -64,6 +65,11 @@ export function UpdatesScreen() {
               <Text variant="label" numberOfLines={3}>
                 {update.title}
               </Text>
+              {update.resource && (
+                <Text variant="caption" numberOfLines={1} className="text-xs">
+                  {formatResourceByline(update.resource)}
+                </Text>
+              )}
             </Card>
           </>
         )}

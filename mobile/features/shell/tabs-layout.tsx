@@ -1,4 +1,4 @@
-import { Tabs } from 'expo-router/js-tabs'
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -16,6 +16,11 @@ export function TabsLayout() {
   return (
     <Tabs
       backBehavior="history"
+      tabBar={(props) => (
+        <View role="navigation" aria-label={t('nav.label')}>
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },

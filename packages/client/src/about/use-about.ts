@@ -12,8 +12,6 @@ const SOURCES = [
   ['press', 'https://pib.gov.in'],
 ] as const
 
-const POLICY_NAMES = ['privacy', 'terms', 'contact'] as const
-
 export function useAbout() {
   const { t } = useTranslation('about')
   const { appVersion } = usePlatform()
@@ -24,10 +22,6 @@ export function useAbout() {
       url,
       name: t(`sources.${key}.name`),
       content: t(`sources.${key}.content`),
-    })),
-    policies: POLICY_NAMES.map((name) => ({
-      path: `/${name}`,
-      label: t(`policies.${name}`),
     })),
   }
 }

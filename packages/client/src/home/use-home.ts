@@ -21,12 +21,19 @@ const TILE_NAMES = [
   'discussions',
 ] as const
 
-export function useHome() {
+/** Home stays mounted on the phone. Its queries pause while `isInView` is false, and reload on return if stale. */
+export function useHome({ isInView = true } = {}) {
   const { t } = useTranslation(['home', 'shell'])
   const { clock } = useAppClient()
   const trpc = useTRPC()
-  const query = useQuery(trpc.library.home.queryOptions())
-  const { data: deadlines } = useQuery(trpc.deadlines.list.queryOptions())
+  const query = useQuery({
+    ...trpc.library.home.queryOptions(),
+    subscribed: isInView,
+  })
+  const { data: deadlines } = useQuery({
+    ...trpc.deadlines.list.queryOptions(),
+    subscribed: isInView,
+  })
   const state = useScreenState(
     query,
     (home) => home.isEmpty && !deadlines?.length,

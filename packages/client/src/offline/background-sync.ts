@@ -33,6 +33,8 @@ export function startBackgroundSync(client: AppClient): () => void {
     client.session.state.subscribe(startRefresh),
     onlineManager.subscribe((isOnline) => {
       if (isOnline) startRefresh()
+      // The next screen then tries the server and says that it is offline, while the open one stays as it is.
+      else void client.queryClient.invalidateQueries({ refetchType: 'none' })
     }),
     focusManager.subscribe((isFocused) => {
       if (

@@ -1,3 +1,4 @@
+import { formatDate } from '@kardhara/core/format/dates.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
 import { MAX_QUERY_LENGTH } from '@kardhara/core/search/search-limits.ts'
 import { getResultHref } from '@kardhara/core/search/search-results.ts'
@@ -78,8 +79,9 @@ export function useSearchBox({
         text: result.title,
         caption: joinLabels(
           formatResourceHeading(result),
-          result.displayStatus !== 'dated' &&
-            t(`common:status.${result.displayStatus}`),
+          result.displayStatus === 'dated'
+            ? result.issuedOn && formatDate(result.issuedOn)
+            : t(`common:status.${result.displayStatus}`),
         ),
         path: getResultHref(result),
       })),

@@ -10,6 +10,7 @@ import {
 } from '../state/address-params.ts'
 import { useListPages } from '../state/use-list-pages.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { SearchResponse } from '@kardhara/core/search/search-results.ts'
 import type { AddressParams, ListAddress } from '../state/address-params.ts'
 
 export function parseSearchInput(params: AddressParams) {
@@ -19,6 +20,13 @@ export function parseSearchInput(params: AddressParams) {
     correctSpelling: params.exact !== '1',
     page: parsePageParam(params.page),
   }
+}
+
+/** When a number fits several documents, none of them is the exact match. */
+function listResults({ results, citationChoices }: SearchResponse) {
+  return citationChoices.length > 1
+    ? results.map((result) => ({ ...result, isCited: false }))
+    : results
 }
 
 /** The results of the query, type and page in the address. */
@@ -34,7 +42,7 @@ export function useSearch(address: ListAddress) {
         { ...input, page },
         { enabled: query !== '' },
       ),
-    (page) => page.results,
+    listResults,
   )
   const updateSearch = (changes: AddressParams) =>
     address.setParams({ ...changes, page: undefined })
@@ -59,7 +67,10 @@ export function useSearch(address: ListAddress) {
       onChange: (value: ResourceType | undefined) =>
         updateSearch({ type: value }),
     },
-    setQuery: (text: string) => updateSearch({ q: text, exact: undefined }),
+    setQuery: (text: string) =>
+      text === query
+        ? list.reload()
+        : updateSearch({ q: text, exact: undefined }),
     searchAsTyped: () => updateSearch({ exact: '1' }),
   }
 }

@@ -1,4 +1,5 @@
 import { useQueries } from '@tanstack/react-query'
+import { isOfflineError } from '../api/api-errors.ts'
 import { useErrorTranslator } from '../api/use-error-translator.ts'
 import { parsePageParam } from './address-params.ts'
 import { useScreenState } from './screen-state.ts'
@@ -35,7 +36,10 @@ export function useListPages<
     queries: pageNumbers.map(getQueryOptions),
   })
 
-  const firstMissingIndex = queries.findIndex((query) => !query.data)
+  // Once a reload finds the device offline, the rows in memory give way to the items that can still be opened.
+  const firstMissingIndex = queries.findIndex(
+    (query) => !query.data || isOfflineError(query.error),
+  )
   const missingQuery = queries[firstMissingIndex]
   const pages = (
     missingQuery ? queries.slice(0, firstMissingIndex) : queries
@@ -60,6 +64,7 @@ export function useListPages<
   return {
     state,
     setPage,
+    reload: () => queries.forEach((query) => void query.refetch()),
     firstPage: pages[0],
     page,
     totalCount: pages[0]?.totalCount ?? 0,

@@ -42,12 +42,7 @@ export const aboutStrings = {
     title: 'On your phone',
     body: 'This is the companion website of the Kardhara app for Android and iPhone, with the same library and features. You can also install this site from your browser’s menu and read saved items offline.',
   },
-  policies: {
-    title: 'Policies',
-    privacy: 'Privacy policy',
-    terms: 'Terms of use',
-    contact: 'Contact',
-  },
+
   licences: {
     title: 'Licences',
     body: 'Set in IBM Plex and JetBrains Mono, under the SIL Open Font License 1.1. Icons are from Lucide, under the ISC License. Built with React, Expo and TanStack, under the MIT License.',

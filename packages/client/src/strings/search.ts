@@ -38,5 +38,5 @@ export const searchStrings = {
     title: 'Offline results',
     body: "You're offline, so only the titles of items saved on this device are searched.",
   },
-  preview: { label: 'Preview', open: 'Open' },
+  preview: { label: 'Preview', open: 'Open in full' },
 } as const

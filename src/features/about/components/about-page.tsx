@@ -4,10 +4,11 @@ import { Page, Section } from '#/components/data/page.tsx'
 import { ExternalLink, PathLink } from '#/components/data/path-link.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
+import { LegalLinks } from '#/features/account/components/legal-links.tsx'
 
 export function AboutPage() {
   const { t } = useTranslation(['about', 'common'])
-  const { versionLabel, disclaimerParagraphs, sources, policies } = useAbout()
+  const { versionLabel, disclaimerParagraphs, sources } = useAbout()
   return (
     <Page
       width="column"
@@ -42,14 +43,10 @@ export function AboutPage() {
       <Section title={t('licences.title')}>
         <p className="leading-relaxed">{t('licences.body')}</p>
       </Section>
-      <p className="flex flex-wrap gap-x-5 gap-y-2 border-t pt-5 text-muted">
-        {policies.map(({ path, label }) => (
-          <PathLink key={path} path={path} className="link">
-            {label}
-          </PathLink>
-        ))}
-        <span className="ml-auto">{versionLabel}</span>
-      </p>
+      <div className="flex flex-wrap items-center justify-between gap-2 border-t pt-4 text-muted">
+        {versionLabel}
+        <LegalLinks />
+      </div>
     </Page>
   )
 }

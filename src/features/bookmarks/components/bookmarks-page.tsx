@@ -74,7 +74,7 @@ export function BookmarksPage() {
       {list.signInPath && (
         <p className="text-muted">
           {t('invitation')}{' '}
-          <PathLink path={list.signInPath} className="link">
+          <PathLink path={list.signInPath} className="link whitespace-nowrap">
             {t('common:actions.signIn')}
           </PathLink>
         </p>

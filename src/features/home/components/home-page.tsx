@@ -42,7 +42,7 @@ function HomeTile({
 }
 
 export function HomePage() {
-  const { t } = useTranslation('home')
+  const { t } = useTranslation(['home', 'common'])
   const { state, today, tiles } = useHome()
   return (
     <PageFrame className="@container gap-6">
@@ -90,6 +90,15 @@ export function HomePage() {
           </Section>
         </div>
       )}
+      <p className="pt-2 text-center text-xs text-muted">
+        {t('common:notGovernment')}{' '}
+        <PathLink
+          path={DESTINATION_PATHS.about}
+          className="link whitespace-nowrap"
+        >
+          {t('sources')}
+        </PathLink>
+      </p>
     </PageFrame>
   )
 }

@@ -1,3 +1,4 @@
+import { formatResourceByline } from '@kardhara/client/library/resource-labels.ts'
 import { UPDATE_TONES, useUpdates } from '@kardhara/client/lists/use-updates.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { Bell, History } from 'lucide-react'
@@ -68,6 +69,11 @@ export function UpdatesPage() {
                         )}
                       </span>
                       <span className="line-clamp-2 font-medium">{title}</span>
+                      {resource && (
+                        <span className="text-xs text-muted">
+                          {formatResourceByline(resource)}
+                        </span>
+                      )}
                     </PathLink>
                   </Fragment>
                 ),

@@ -2,7 +2,6 @@ import { useResource } from '@kardhara/client/library/use-resource.ts'
 import { useResourceHeader } from '@kardhara/client/library/use-resource-header.ts'
 import { formatResourceByline } from '@kardhara/client/library/resource-labels.ts'
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
-import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
 import { getResultHref } from '@kardhara/core/search/search-results.ts'
 import { ArrowRight } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
@@ -16,7 +15,7 @@ import type { SearchResult } from '@kardhara/core/search/search-results.ts'
 function PreviewCaveats({ resource }: { resource: ResourceDetail }) {
   const { editionLabel, notices } = useResourceHeader(resource)
   return (
-    <p className="flex flex-wrap items-center gap-x-2 gap-y-1 text-xs text-muted">
+    <p className="flex grow flex-wrap items-center gap-x-2 gap-y-1 text-xs text-muted">
       {editionLabel ?? formatResourceByline(resource)}
       {notices.map(({ title, tone }) => (
         <Badge key={title} tone={tone} className="whitespace-normal">
@@ -36,15 +35,12 @@ export function ResultPreview({ result }: { result: SearchResult }) {
       aria-label={t('preview.label')}
       className="side-panel flex min-w-0 flex-col rounded-card bg-card shadow-card"
     >
-      <div className="flex flex-col gap-1.5 border-b px-5 py-4">
-        <div className="flex items-center justify-between gap-3">
-          <p className="eyebrow truncate">{formatResourceHeading(result)}</p>
-          <ButtonLink variant="secondary" size="sm" path={href}>
-            {t('preview.open')}
-            <ArrowRight />
-          </ButtonLink>
-        </div>
+      <div className="flex items-center justify-end gap-3 border-b px-5 py-2.5">
         {state.status === 'ready' && <PreviewCaveats resource={state.data} />}
+        <ButtonLink variant="secondary" size="sm" path={href}>
+          {t('preview.open')}
+          <ArrowRight />
+        </ButtonLink>
       </div>
       <ResourcePreview path={href} className="px-5 py-4" />
     </section>

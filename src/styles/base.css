@@ -51,6 +51,7 @@
     :root,
     :root[data-theme] {
       color-scheme: light;
+      font-size: 10.5pt;
     }
 
     body {

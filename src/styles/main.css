@@ -12,6 +12,8 @@
 @import './list-table.css';
 @import './reader.css';
 
+@custom-variant collapsed (@container sidebar (width < 8rem));
+
 @theme {
   --font-sans: 'IBM Plex Sans', system-ui, sans-serif;
   --font-serif: 'IBM Plex Serif', Georgia, serif;

@@ -17,6 +17,7 @@ interface ResourceRowProps {
   title?: ReactNode
   /** For a list whose rows all have the same type. */
   isTypeHidden?: boolean
+  leadingBadge?: ReactNode
   extraBadge?: ReactNode
   /** Replaces opening the resource. */
   onPress?: () => void
@@ -31,6 +32,7 @@ export function ResourceRow({
   path = resource.path,
   title = resource.title,
   isTypeHidden = false,
+  leadingBadge,
   extraBadge,
   onPress = () => openPath(path),
   actions,
@@ -39,6 +41,7 @@ export function ResourceRow({
   const byline = formatResourceByline(resource)
   const hasBadgeLine =
     !isTypeHidden ||
+    leadingBadge !== undefined ||
     resource.number !== null ||
     resource.displayStatus !== 'dated'
   return (
@@ -50,6 +53,7 @@ export function ResourceRow({
       >
         {hasBadgeLine && (
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            {leadingBadge}
             {!isTypeHidden && <TypeBadge type={resource.type} />}
             {resource.number ? (
               <Text

@@ -40,7 +40,13 @@ export function Notice({
       <div className="flex min-w-0 grow basis-56 gap-2.5">
         <Icon className="mt-0.5" />
         <div className="flex min-w-0 grow flex-col gap-1">
-          {title && <p className="font-semibold">{title}</p>}
+          {title && (
+            <p
+              className={cn('font-semibold', tone === 'neutral' && 'text-ink')}
+            >
+              {title}
+            </p>
+          )}
           {children && <div className="text-ink">{children}</div>}
         </div>
       </div>

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/data/empty-state.tsx'
 import { StatePlaceholder } from '@/components/data/screen-state-view.tsx'
 import { Badge } from '@/components/ui/badge.tsx'
 import { Chips } from '@/components/ui/chips.tsx'
+import { SelectField } from '@/components/ui/select.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { ReaderNotices } from '../reader/reader-notices.tsx'
 import { useReaderText } from '../reader/resource-body.tsx'
@@ -35,7 +36,7 @@ const CHANGE_CLASSES = {
   added: 'bg-success-tint text-success underline',
 }
 
-function EditionChips({
+function EditionSelect({
   history,
   ...props
 }: {
@@ -45,9 +46,8 @@ function EditionChips({
   onChange: (date: string) => void
 }) {
   return (
-    <View>
-      <Text variant="overline">{props.label}</Text>
-      <Chips options={history.editionOptions} {...props} />
+    <View className="grow basis-40">
+      <SelectField options={history.editionOptions} {...props} />
     </View>
   )
 }
@@ -73,7 +73,7 @@ export function EditionReader({
         renderItem={({ item }) => <TextRow row={item} onSelect={onSelect} />}
         ListHeaderComponent={
           <View className="gap-3 p-4">
-            <EditionChips
+            <EditionSelect
               history={history}
               label={t('history.edition')}
               value={history.editionDate}
@@ -162,18 +162,20 @@ export function EditionComparisonView({
       renderItem={({ item }) => <ComparedRow paragraph={item} />}
       ListHeaderComponent={
         <View className="gap-3 p-4">
-          <EditionChips
-            history={history}
-            label={t('history.from')}
-            value={history.fromDate}
-            onChange={(from) => onChange({ from })}
-          />
-          <EditionChips
-            history={history}
-            label={t('history.to')}
-            value={history.toDate}
-            onChange={(to) => onChange({ to })}
-          />
+          <View className="flex-row flex-wrap gap-2">
+            <EditionSelect
+              history={history}
+              label={t('history.from')}
+              value={history.fromDate}
+              onChange={(from) => onChange({ from })}
+            />
+            <EditionSelect
+              history={history}
+              label={t('history.to')}
+              value={history.toDate}
+              onChange={(to) => onChange({ to })}
+            />
+          </View>
           <StatePlaceholder state={state} />
           {comparison && (
             <>

@@ -43,7 +43,8 @@ export function ReaderList({ resource }: { resource: ResourceDetail }) {
   const params = useLocalSearchParams<{ '#'?: string; tab?: string }>()
   const tabs = useReaderTabs(resource)
   const [tab, setTab] = useState(
-    tabs.find(({ value }) => value === params.tab)?.value ?? 'text',
+    (tabs.find(({ value }) => value === params.tab) ?? tabs[0])?.value ??
+      'text',
   )
   const isText = tab === 'text'
 
@@ -142,7 +143,7 @@ export function ReaderList({ resource }: { resource: ResourceDetail }) {
         {currentIndex !== null && (
           <View className="absolute top-0 right-0 left-0">
             {tabStrip}
-            {isText && resource.provision && (
+            {isText && (
               <Text
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.4}

@@ -21,7 +21,7 @@ function Reader({ resource }: { resource: ResourceDetail }) {
     <Screen
       title={
         findStatute(resource.path)?.shortTitle ??
-        t(`common:type.${resource.type}`)
+        t(`common:typePlural.${resource.type}`)
       }
       isScrollable={false}
       headerActions={

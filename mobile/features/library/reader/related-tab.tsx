@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
 import { ResourceRow } from '@/components/data/resource-row.tsx'
 import { StatePlaceholder } from '@/components/data/screen-state-view.tsx'
+import { Badge } from '@/components/ui/badge.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
-import { Text } from '@/components/ui/text.tsx'
 import { ResourceDiscussions } from '@/features/discussions/resource-discussions.tsx'
 import type { ReaderTab } from '@kardhara/client/library/use-reader-tabs.ts'
 import type {
@@ -31,11 +31,15 @@ export function RelatedRow({ resource }: { resource: RelatedResource }) {
   const { t } = useTranslation()
   return (
     <View className="px-4 pt-2">
-      <ResourceRow resource={resource} isTypeHidden>
-        <Text variant="overline">
-          {t(`relation.${resource.direction}.${resource.relation}`)}
-        </Text>
-      </ResourceRow>
+      <ResourceRow
+        resource={resource}
+        isTypeHidden
+        leadingBadge={
+          <Badge
+            label={t(`relation.${resource.direction}.${resource.relation}`)}
+          />
+        }
+      />
     </View>
   )
 }

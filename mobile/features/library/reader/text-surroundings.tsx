@@ -37,6 +37,7 @@ export function ResourceSource({ resource }: { resource: ResourceDetail }) {
   const { t } = useTranslation(['reader', 'common'])
   const { openUrl, publicUrl } = usePlatform()
   const { officialUrl, officialCopyUrl, provision } = resource
+  if (resource.isReferenceOnly) return null
 
   return (
     <View className="border-b border-line bg-card px-4 pt-3 pb-4">

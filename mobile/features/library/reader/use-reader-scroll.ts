@@ -20,7 +20,7 @@ async function scrollToRow<TItem>(
   offsetRatio = 0,
 ) {
   // The first scroll lays out the row and its neighbours, whose heights were estimates until then.
-  await list?.scrollToIndex({ index, viewOffset: -line })
+  await list?.scrollToIndex({ index, animated: false, viewOffset: -line })
   const rowHeight = list?.getLayout(index)?.height ?? 0
   await list?.scrollToIndex({
     index,

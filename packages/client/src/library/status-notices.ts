@@ -59,7 +59,9 @@ function buildCauseNotice(
       title: t(
         isUpcoming ? `notices.upcoming.${relation}` : `notices.${relation}`,
       ),
-      body: t(`notices.causeBody.${relation}`),
+      body: resource.isReferenceOnly
+        ? undefined
+        : t(`notices.causeBody.${relation}`),
       links: buildCauseLinks(causes, t),
     }
   )

@@ -43,10 +43,7 @@ export function useHistory(resource: ResourceDetail, params: HistoryParams) {
     })),
     editionOptions: editionDates.map((value) => ({
       value,
-      label:
-        value === latestDate
-          ? t('history.latestEdition', { date: formatDate(value) })
-          : formatDate(value),
+      label: formatDate(value),
     })),
     scope: SCOPES.find((scope) => scope === params.scope) ?? 'changes',
     scopeOptions: SCOPES.map((value) => ({

@@ -22,10 +22,11 @@ const DOCUMENT_TYPES = [
   'hsn_sac',
 ] as const
 
-/** Text, then each type that `resource` is linked to, then Discussions. */
+/** Text, then each type that `resource` is linked to, then Discussions. A record without text opens on its links. */
 export function useReaderTabs({
   relatedCounts,
   provision,
+  isReferenceOnly,
 }: ResourceDetail): Array<ReaderTabOption> {
   const { t } = useTranslation(['reader', 'common'])
   // A provision leads with what explains it, and a document with the law it rests on.
@@ -39,9 +40,11 @@ export function useReaderTabs({
       label: t(`common:typePlural.${type}`),
       count: relatedCounts[type],
     }))
-  return [
-    { value: 'text', label: t('tabs.text') },
+  const tabs: Array<ReaderTabOption> = [
     ...relatedTabs,
     { value: 'discussions', label: t('tabs.discussions') },
   ]
+  return isReferenceOnly && relatedTabs.length > 0
+    ? tabs
+    : [{ value: 'text', label: t('tabs.text') }, ...tabs]
 }

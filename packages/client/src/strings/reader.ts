@@ -34,6 +34,7 @@ export const readerStrings = {
     label: 'Text and related items',
     text: 'Text',
     related: 'Related',
+    none: 'Nothing in the library is linked to this yet.',
     discussions: 'Discussions',
   },
   text: {
@@ -53,8 +54,6 @@ export const readerStrings = {
   notes: {
     heading: 'Amendment notes',
     marker: 'Amendment note {{number}}',
-    onWhole_one: 'Note on the whole provision',
-    onWhole_other: 'Notes on the whole provision',
     action: {
       inserted: 'Inserted',
       substituted: 'Substituted',
@@ -166,7 +165,6 @@ export const readerStrings = {
     edition: 'Edition',
     scope: 'Show',
     scopes: { changes: 'Changes only', all: 'Whole text' },
-    latestEdition: '{{date}} (latest)',
     oldEdition: 'This is not the current text',
     oldEditionBody: 'You are reading the edition as amended up to {{date}}.',
     singleEdition:

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
-import { useMatches } from '@tanstack/react-router'
+import { useMatches, useRouter } from '@tanstack/react-router'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTRPC } from '@kardhara/client/api/trpc.ts'
@@ -9,6 +9,7 @@ import { TopBar } from './top-bar.tsx'
 import type { ReactNode } from 'react'
 import { cn } from '#/components/ui/class-names.ts'
 import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
+import { useMediaQuery } from '#/components/ui/use-media-query.ts'
 
 const SidebarDrawer = createLazyOverlay(
   async () => (await import('./sidebar-drawer.tsx')).SidebarDrawer,
@@ -17,15 +18,45 @@ const CommandPalette = createLazyOverlay(
   async () => (await import('./command-palette.tsx')).CommandPalette,
 )
 
+/** Until the user chooses, the sidebar is collapsed in the reader and on a narrow window. */
 function useSidebarCollapse() {
   const isReader = useMatches({ select: isReaderRoute })
+  const isNarrow = useMediaQuery('(width < 64rem)')
   const screenKind = isReader ? 'reader' : 'other'
-  const [collapsed, setCollapsed] = useState({ reader: true, other: false })
+  const [choices, setChoices] = useState<{ reader: boolean; other?: boolean }>({
+    reader: true,
+  })
+  const choice = choices[screenKind]
+  const isCollapsed = choice ?? isNarrow
   return {
-    isCollapsed: collapsed[screenKind],
+    isCollapsed,
+    // CSS applies the default, so that the server's markup already has the right width.
+    widthClassName: cn(
+      'w-15',
+      choice === undefined && 'lg:w-64',
+      choice === false && 'w-64',
+    ),
     toggleCollapse: () =>
-      setCollapsed({ ...collapsed, [screenKind]: !collapsed[screenKind] }),
+      setChoices({ ...choices, [screenKind]: !isCollapsed }),
   }
+}
+
+/** After a navigation that removed the focused link, moves focus to the new page's content. */
+function useContentFocus() {
+  const router = useRouter()
+  useEffect(
+    () =>
+      router.subscribe('onRendered', ({ fromLocation, pathChanged }) => {
+        if (
+          fromLocation &&
+          pathChanged &&
+          document.activeElement === document.body
+        ) {
+          document.querySelector('main')?.focus({ preventScroll: true })
+        }
+      }),
+    [router],
+  )
 }
 
 function SiteNotice() {
@@ -40,9 +71,10 @@ function SiteNotice() {
 
 export function AppShell({ children }: { children: ReactNode }) {
   const { t } = useTranslation('shell')
-  const { isCollapsed, toggleCollapse } = useSidebarCollapse()
+  const { isCollapsed, widthClassName, toggleCollapse } = useSidebarCollapse()
   const [overlay, setOverlay] = useState<'drawer' | 'palette' | null>(null)
   const closeOverlay = () => setOverlay(null)
+  useContentFocus()
 
   useEffect(() => {
     function togglePalette(event: KeyboardEvent) {
@@ -65,7 +97,7 @@ export function AppShell({ children }: { children: ReactNode }) {
       <div
         className={cn(
           'sticky top-0 h-dvh shrink-0 max-md:hidden print:hidden',
-          isCollapsed ? 'w-15' : 'w-56 lg:w-64',
+          widthClassName,
         )}
       >
         <Sidebar isCollapsed={isCollapsed} />

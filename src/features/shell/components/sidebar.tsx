@@ -49,9 +49,7 @@ function DestinationList({
               )}
             >
               <Icon className={cn(isCurrent && 'text-accent')} />
-              <span className={cn(isCollapsed && 'sr-only')}>
-                {t(`nav.${name}`)}
-              </span>
+              <span className="collapsed:sr-only">{t(`nav.${name}`)}</span>
             </PathLink>
           </li>
         )
@@ -65,27 +63,27 @@ export function Sidebar(props: SidebarProps) {
   const footerDestinations = useFooterDestinations()
 
   return (
-    <nav aria-label={t('nav.label')} className="flex h-full flex-col">
+    <nav
+      aria-label={t('nav.label')}
+      className="@container/sidebar flex h-full flex-col"
+    >
       <PathLink
         path="/"
         onClick={props.onNavigate}
         className="mx-4 mt-3 mb-2 flex min-h-11 w-fit shrink-0 items-center rounded-control"
       >
-        <Wordmark isMarkOnly={props.isCollapsed} />
+        <Wordmark />
       </PathLink>
-      <div
-        className={cn(
-          'relative flex min-h-0 grow flex-col overflow-y-auto px-3 pb-3',
-          props.isCollapsed && '[scrollbar-width:none]',
-        )}
-      >
+      <div className="relative flex min-h-0 grow flex-col overflow-y-auto px-3 pb-3 collapsed:[scrollbar-width:none]">
         {DESTINATION_GROUPS.map(({ name, destinations }) => (
           <div
             key={name ?? 'main'}
-            className={cn(name && props.isCollapsed && 'mt-2 border-t pt-2')}
+            className={cn(
+              name && 'collapsed:mt-2 collapsed:border-t collapsed:pt-2',
+            )}
           >
-            {name && !props.isCollapsed && (
-              <p className="px-2.5 pt-4 pb-1 text-xs font-medium text-muted">
+            {name && (
+              <p className="px-2.5 pt-4 pb-1 text-xs font-medium text-muted collapsed:hidden">
                 {t(`nav.${name}`)}
               </p>
             )}

@@ -151,6 +151,13 @@ export function EditionComparisonView({
           value={toDate}
           onChange={(to) => onChange({ to })}
         />
+        <Chips
+          label={t('history.scope')}
+          options={history.scopeOptions}
+          value={history.scope}
+          onChange={(scope) => onChange({ scope })}
+          className="self-end print:hidden"
+        />
       </div>
       <Card className={SHEET_CLASSES}>
         <ScreenStateView state={state} loading={<SkeletonLines />}>
@@ -162,13 +169,7 @@ export function EditionComparisonView({
                     {label}
                   </Badge>
                 ))}
-                <Chips
-                  label={t('history.scope')}
-                  options={history.scopeOptions}
-                  value={history.scope}
-                  onChange={(scope) => onChange({ scope })}
-                  className="sm:ml-auto print:hidden"
-                />
+
                 <p className="w-full text-muted">{method}</p>
               </div>
               <ReaderNotices notices={notices} />

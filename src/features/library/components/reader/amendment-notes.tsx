@@ -108,6 +108,20 @@ export function useInlineNotes(notes: Array<NumberedNote>) {
   }
 }
 
+/** A note on the whole provision, as one line that expands. */
+export function HeadingNote({ note }: { note: NumberedNote }) {
+  const { action, effectiveFrom } = useNoteLabels(note)
+  const { markers, expandedNote } = useInlineNotes([note])
+  return (
+    <div className="mb-2">
+      <p className="font-sans text-sm text-muted [&>a]:top-0">
+        {action} {effectiveFrom} {markers}
+      </p>
+      {expandedNote}
+    </div>
+  )
+}
+
 export function Footnotes({ notes }: { notes: Array<NumberedNote> }) {
   const { t } = useTranslation('reader')
   if (notes.length === 0) return null

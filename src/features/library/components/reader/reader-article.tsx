@@ -17,15 +17,15 @@ import { useQueryParams } from '#/components/data/query-params.ts'
 import { cn } from '#/components/ui/class-names.ts'
 import { SavedCopyNotice } from '#/features/offline/components/saved-copy-notice.tsx'
 
-/** The tab lives in the address, so that Back returns to it. Beside the text, the rail always shows one. */
+/** The tab lives in the address, so that Back returns to it. The rail starts on the first related type. */
 function useSelectedTab(resource: ResourceDetail) {
   const [params, setParams] = useQueryParams()
   const { hasRail } = useReaderLayout()
   const tabs = useReaderTabs(resource)
-  const offeredTabs = hasRail ? tabs.slice(1) : tabs
+  const defaultTab = hasRail ? tabs.find((tab) => tab.count) : tabs[0]
   const selectedTab =
-    (offeredTabs.find((tab) => tab.value === params.tab) ?? offeredTabs[0])
-      ?.value ?? 'text'
+    (tabs.find((tab) => tab.value === params.tab) ?? defaultTab)?.value ??
+    'text'
   const selectTab = (tab: ReaderTab) =>
     setParams({ tab: tab === 'text' ? undefined : tab })
   return {

@@ -65,6 +65,7 @@ export function RelatedPanel({
 }: RelatedPanelProps) {
   const { t } = useTranslation('reader')
   const id = useId()
+  const hasRelated = tabs.some((tab) => tab.count)
 
   return (
     <div className="rail:absolute rail:inset-y-0 rail:left-full rail:ml-4 rail:w-78 print:hidden">
@@ -72,6 +73,9 @@ export function RelatedPanel({
         <h2 className="py-1 font-semibold max-rail:hidden">
           {t('tabs.related')}
         </h2>
+        {!hasRelated && (
+          <p className="mb-1 text-muted max-rail:hidden">{t('tabs.none')}</p>
+        )}
         <div
           role="tablist"
           aria-label={t('tabs.label')}
@@ -84,10 +88,10 @@ export function RelatedPanel({
               type="button"
               role="tab"
               aria-selected={value === selectedTab}
-              tabIndex={value === selectedTab ? 0 : -1}
+              tabIndex={value === selectedTab || !hasRelated ? 0 : -1}
               onClick={() => onSelect(value)}
               onKeyDown={selectAdjacentTab}
-              className="max-rail:tab rail:chip rail:first:hidden"
+              className={`max-rail:tab ${value === 'text' ? 'rail:hidden' : 'rail:chip'}`}
             >
               {label}{' '}
               <span className="text-xs font-normal tabular-nums empty:hidden">

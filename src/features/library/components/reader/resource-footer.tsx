@@ -9,6 +9,7 @@ import { cn } from '#/components/ui/class-names.ts'
 export function ResourceSource({ resource }: { resource: ResourceDetail }) {
   const { t } = useTranslation(['reader', 'common'])
   const { publicUrl } = usePlatform()
+  if (resource.isReferenceOnly) return null
 
   return (
     <div className="flex flex-col gap-2 border-t pt-5">

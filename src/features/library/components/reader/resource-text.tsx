@@ -1,6 +1,5 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Footnotes, useInlineNotes } from './amendment-notes.tsx'
+import { Footnotes, HeadingNote } from './amendment-notes.tsx'
 import { TextRow } from './text-row.tsx'
 import type { ReaderText } from '@kardhara/client/library/reader-rows.ts'
 import type { Find } from '@kardhara/client/library/use-find.ts'
@@ -20,22 +19,15 @@ interface ResourceTextProps {
 
 /** The wording of a resource, followed by its amendment notes. */
 export function ResourceText({ resource, text, find }: ResourceTextProps) {
-  const { t } = useTranslation('reader')
   const [selection, setSelection] = useState<TextSelection>()
-  const { markers, expandedNote } = useInlineNotes(text.headingNotes)
   const { pattern = null, activeMatch } = find ?? {}
 
   return (
     <>
       <div className="law-text empty:hidden">
-        {markers.length > 0 && (
-          <div className="mb-3">
-            <p className="font-sans text-sm text-muted [&>a]:top-0">
-              {t('notes.onWhole', { count: markers.length })} {markers}
-            </p>
-            {expandedNote}
-          </div>
-        )}
+        {text.headingNotes.map((note) => (
+          <HeadingNote key={note.number} note={note} />
+        ))}
         {text.rows.map((row, rowIndex) => (
           <TextRow
             key={row.anchor}

@@ -1,7 +1,7 @@
 import { getCitationTerm } from './citation-terms.ts'
 import { PASSAGES_PER_MATCH } from './resource-matches.ts'
 import { filterPassagesByPatterns } from './search-store.ts'
-import type { CitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
+import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Database } from '#/db/database.ts'
 import type { KeywordScores } from './keyword-scores.ts'
@@ -28,10 +28,10 @@ export function selectKeywordPassages(
 export function keepCitingPassages(
   keywords: KeywordScores,
   passageIds: ReadonlyArray<number>,
-  { candidates }: CitationQuery,
+  citations: ReadonlyArray<CitationCandidate>,
 ): Array<number> {
   return passageIds.filter((passageId) =>
-    candidates.some(({ path }) =>
+    citations.some(({ path }) =>
       keywords.hasPassageTerm(passageId, getCitationTerm(path)),
     ),
   )

@@ -3,16 +3,27 @@ import { appendAnchor, splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
 import { listCitedResources } from './search-store.ts'
 import { createSnippet } from './snippets.ts'
-import type { CitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
+import { listCodeAncestors } from './tariff.ts'
+import type {
+  CitationCandidate,
+  CitationQuery,
+} from '@kardhara/core/citations/parse-citation-query.ts'
 import type { SuggestInput } from '@kardhara/core/search/search-inputs.ts'
 import type { SearchResult } from '@kardhara/core/search/search-results.ts'
 import type { Database } from '#/db/database.ts'
 import type { ResourceMatch } from './resource-matches.ts'
 
+export interface ResolvedCitation {
+  /** The published resources that the query may cite, likeliest first. */
+  readings: Array<SearchResult>
+  citations: Array<CitationCandidate>
+  isCitationOnly: boolean
+}
+
 const MAX_CANDIDATE_COUNT = 16
 
 /** Inside one Act or the Rules, "16(2)" alone cites a provision of that statute. */
-export function parseTypedCitation({
+function parseTypedCitation({
   query,
   within,
 }: SuggestInput): CitationQuery | undefined {
@@ -26,6 +37,10 @@ export function parseTypedCitation({
   )
   if (!citation?.candidates.length) return undefined
   const candidates = citation.candidates
+    .flatMap((candidate) => [
+      candidate,
+      ...listCodeAncestors(candidate.path).map(splitAnchor),
+    ])
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(
       ({ path }, index, all) =>
@@ -46,11 +61,10 @@ function listReadings(
   return results.filter((other) => getNumberKey(other) === getNumberKey(result))
 }
 
-/** Finds the published resources that `citation` may mean, likeliest first. */
-export async function lookUpCitation(
+async function lookUpCitation(
   database: Database,
   { candidates }: CitationQuery,
-  { type, within }: SuggestInput,
+  within: SuggestInput['within'],
 ): Promise<Array<SearchResult>> {
   const rows = await listCitedResources(
     database,
@@ -58,11 +72,7 @@ export async function lookUpCitation(
     candidates.map(({ anchor }) => anchor),
   )
   const results = rows
-    .filter(
-      ({ resource }) =>
-        (!type || resource.type === type) &&
-        (!within || resource.path.startsWith(`${within}/`)),
-    )
+    .filter(({ resource }) => !within || resource.path.startsWith(`${within}/`))
     .map(({ resource, openingText, clauseText, anchor: citedAnchor }) => {
       const anchor = clauseText === null ? null : citedAnchor
       return {
@@ -81,6 +91,28 @@ export async function lookUpCitation(
       result.anchor !== null ||
       listReadings(result, results).every(({ anchor }) => anchor === null),
   )
+}
+
+export async function resolveCitation(
+  database: Database,
+  input: SuggestInput,
+): Promise<ResolvedCitation> {
+  const citation = parseTypedCitation(input)
+  if (!citation) return { readings: [], citations: [], isCitationOnly: false }
+  const held = await lookUpCitation(database, citation, input.within)
+  const isCode = citation.kind === 'code'
+  // A bare number that is no code is an amount or a year. A missing document may still be cited by others.
+  const citations =
+    held.length > 0 || isCode
+      ? held.map(({ path }) => splitAnchor(path))
+      : citation.candidates
+  return {
+    readings: (isCode ? held.slice(0, 1) : held).filter(
+      ({ type }) => !input.type || type === input.type,
+    ),
+    citations,
+    isCitationOnly: citation.remainder === '' && citations.length > 0,
+  }
 }
 
 /** Where several Acts have the cited section, keeps the one that the query's other words match best. */

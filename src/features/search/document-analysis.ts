@@ -17,13 +17,14 @@ import {
   MAX_IMPACT,
   MAX_PASSAGES_PER_RESOURCE,
 } from './postings.ts'
+import { getHeadingPath, listCodeAncestors } from './tariff.ts'
 import { TOPICS, findTopics } from './topics.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Passage } from './passages.ts'
 
 /** Increment after a change to the tokenizer, passages or field weights. */
-const ANALYZER_REVISION = 4
+const ANALYZER_REVISION = 5
 
 /** Recorded with each indexed resource, so that a changed analyzer or glossary re-indexes the library. */
 export const ANALYZER_VERSION = createHash('sha256')
@@ -59,7 +60,7 @@ export interface SearchablePassage extends Passage {
 function findResourceTopics({ path, type, linkedPaths }: IndexableResource) {
   if (type !== 'rate_entry') return findTopics(path)
   const headingPaths = linkedPaths.flatMap(
-    (linkedPath) => /^\/codes\/\d{4}/.exec(linkedPath) ?? [],
+    (linkedPath) => getHeadingPath(linkedPath) ?? [],
   )
   return [...new Set(headingPaths)].flatMap(findTopics)
 }
@@ -83,6 +84,7 @@ export function listSearchablePassages(
   // A link that the text does not spell out belongs to the opening passage.
   textPassages[0]?.citedAddresses.push(
     ...resource.linkedPaths.filter((linkedPath) => !citedPaths.has(linkedPath)),
+    ...listCodeAncestors(path),
   )
   const passages = textPassages.map((passage) => ({
     ...passage,

@@ -35,7 +35,7 @@ const MAX_TERM_COUNT = 31
 export const TERM_WEIGHTS = {
   citation: 1.5,
   conversational: 0.4,
-  synonymWord: 0.7,
+  synonymWord: 0.5,
   phraseConcept: 1,
   phraseHint: 0.8,
   /** A word inside a glossary phrase shares its weight with the concept. */

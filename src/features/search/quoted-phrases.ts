@@ -3,7 +3,7 @@ import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 
 export interface QuotedPhrase {
   stems: Array<string>
-  /** A PostgreSQL regular expression for the phrase's words in order, whatever punctuation is between them. */
+  /** A regular expression, valid in JavaScript and PostgreSQL, for the phrase's words in order, whatever punctuation is between them. */
   pattern: string
 }
 
@@ -15,7 +15,10 @@ export function findQuotedPhrases(query: string): Array<QuotedPhrase> {
       .map(({ stem }) => stem)
     const words = phrase.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []
     return stems.length > 0
-      ? { stems, pattern: String.raw`\m${words.join(String.raw`\W+`)}\M` }
+      ? {
+          stems,
+          pattern: String.raw`(?<!\w)${words.join(String.raw`\W+`)}(?!\w)`,
+        }
       : []
   })
 }

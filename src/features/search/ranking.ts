@@ -1,3 +1,4 @@
+import { getHeadingPath } from './tariff.ts'
 import type {
   DisplayStatus,
   ResourceSummary,
@@ -6,14 +7,17 @@ import type {
 
 /** Each signal runs from 0 to 1. */
 export const SIGNAL_WEIGHTS = {
-  passageScore: 0.5,
+  passageScore: 0.35,
   resourceScore: 0.4,
   passageCoverage: 0.7,
   resourceCoverage: 0.4,
   titleCoverage: 0.3,
   titlePrecision: 0.2,
   similarity: 1.2,
+  titleExclusion: -0.8,
   topicMatch: 0.2,
+  typeCue: 0.3,
+  recency: 0.15,
   resourceLength: -0.35,
 }
 
@@ -22,10 +26,10 @@ export type RankingSignals = Record<keyof typeof SIGNAL_WEIGHTS, number>
 export const TYPE_AUTHORITY: Record<ResourceType, number> = {
   act_section: 1.1,
   rule: 1.05,
-  circular: 1,
-  faq: 1,
+  circular: 1.07,
+  faq: 1.02,
   notification: 0.97,
-  rate_entry: 0.95,
+  rate_entry: 0.9,
   hsn_sac: 0.93,
   case_law: 0.92,
   order: 0.9,
@@ -45,7 +49,7 @@ export const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
 /** These largely repeat the CGST Act or a Central Tax notification for a narrower field. */
 const TWIN_PATH =
   /^\/(?:acts\/(?:utgst|compensation)|notifications\/(?:union-territory-tax|union-territory-tax-rate|integrated-tax-rate))\//
-export const TWIN = { authority: 0.88 }
+const TWIN_AUTHORITY = 0.88
 
 /** A result's score is multiplied by these once for each earlier result of its type, and of its tariff heading. */
 export const REPEAT_FACTORS = { type: 0.93, heading: 0.8 }
@@ -63,7 +67,7 @@ export function computeScore(
     relevance *
     TYPE_AUTHORITY[resource.type] *
     (STATUS_AUTHORITY[resource.displayStatus] ?? 1) *
-    (TWIN_PATH.test(resource.path) ? TWIN.authority : 1)
+    (TWIN_PATH.test(resource.path) ? TWIN_AUTHORITY : 1)
   )
 }
 
@@ -102,8 +106,7 @@ function discountRepeats<TMatch extends Scored>(
 export function diversifyMatches<TMatch extends Scored>(
   matches: ReadonlyArray<TMatch>,
 ): Array<TMatch> {
-  const getHeading = ({ path }: ResourceSummary) =>
-    /^\/codes\/\d{4}/.exec(path)?.[0] ?? path
+  const getHeading = ({ path }: ResourceSummary) => getHeadingPath(path) ?? path
   return discountRepeats(
     discountRepeats(matches, getHeading, REPEAT_FACTORS.heading),
     ({ type }) => type,

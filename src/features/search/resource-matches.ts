@@ -1,8 +1,7 @@
-import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
-import { findTermOccurrences } from '@kardhara/core/search/text-analysis.ts'
-import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { computeCoverage } from './query-analysis.ts'
 import { SIGNAL_WEIGHTS, computeScore, sortByScore } from './ranking.ts'
+import { computeTitleSignals } from './title-signals.ts'
+import { hasTypeCue } from './type-cues.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { KeywordScores } from './keyword-scores.ts'
 import type { QueryUnit } from './query-analysis.ts'
@@ -15,6 +14,7 @@ type CandidatePassage = Awaited<
 
 export const PASSAGES_PER_MATCH = 3
 const LONG_RESOURCE_PASSAGE_COUNT = 150
+const GST_START_YEAR = 2017
 
 export interface PassageMatch {
   passageId: number
@@ -34,27 +34,16 @@ export interface ResourceMatch {
   /** The cosine between the query and the nearest passage; 0 without a model. */
   similarity: number
   signals: RankingSignals
+  firstPassageId: number
   /** Best first. */
   passages: Array<PassageMatch>
 }
 
-function compareTitle(title: string, units: ReadonlyArray<QueryUnit>) {
-  const occurrences = findTermOccurrences(tokenizeText(title)).filter(
-    ({ isHint }) => !isHint,
-  )
-  const matched = occurrences.filter(({ term }) =>
-    units.some(({ terms }) => terms.includes(term)),
-  )
-  const words = occurrences.filter(({ term }) => !isConceptTerm(term))
-  const matchedWords = words.filter((word) =>
-    matched.some(({ start, end }) => start <= word.start && word.end <= end),
-  )
-  return {
-    titleCoverage: computeCoverage(units, (term) =>
-      matched.some((occurrence) => occurrence.term === term),
-    ),
-    titlePrecision: matchedWords.length / (words.length + 1),
-  }
+/** Notifications on one subject recur year after year, and the latest is the likeliest to apply. */
+function computeRecency({ type, issuedOn }: ResourceSummary): number {
+  if (type !== 'notification' || issuedOn === null) return 0.5
+  const yearCount = Math.max(parseInt(issuedOn) - GST_START_YEAR, 0)
+  return yearCount / (yearCount + 4)
 }
 
 /** Groups `candidates` by resource and scores each resource, best first. */
@@ -62,6 +51,7 @@ export function buildMatches(
   candidates: ReadonlyArray<CandidatePassage>,
   keywords: KeywordScores,
   units: ReadonlyArray<QueryUnit>,
+  query: string,
 ): Array<ResourceMatch> {
   const topPassageScore = Math.max(
     Number.EPSILON,
@@ -119,12 +109,14 @@ export function buildMatches(
       resourceCoverage: computeCoverage(units, (term) =>
         keywords.hasResourceTerm(firstPassageId, term),
       ),
-      ...compareTitle(resource.title, units),
+      ...computeTitleSignals(resource, units),
       similarity: Math.max(
         0,
         ...passages.map(({ candidate }) => candidate.similarity),
       ),
       topicMatch: Number(isTopic),
+      typeCue: Number(hasTypeCue(query, resource.type)),
+      recency: computeRecency(resource),
       resourceLength: Math.min(
         Math.log(passageCount) / Math.log(LONG_RESOURCE_PASSAGE_COUNT),
         1,
@@ -136,6 +128,7 @@ export function buildMatches(
       coverage: signals.passageCoverage,
       similarity: signals.similarity,
       signals,
+      firstPassageId,
       passages: passages
         .slice(0, PASSAGES_PER_MATCH)
         .map(

@@ -19,7 +19,7 @@ import {
 } from './search-store.ts'
 import { correctSpelling } from './spelling-service.ts'
 import { listNearestPassageIds } from './vector-store.ts'
-import type { CitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
+import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
@@ -36,8 +36,10 @@ export interface RetrievalRequest {
   within?: StatutePath
   /** True when absent. */
   correctSpelling?: boolean
-  /** Favours passages that make this citation. When it is the whole query, no others match. */
-  citation?: CitationQuery
+  /** Favours passages that make one of these citations. */
+  citations?: ReadonlyArray<CitationCandidate>
+  /** Matches only such passages. */
+  isCitationOnly?: boolean
 }
 
 export interface Retrieval {
@@ -53,8 +55,8 @@ const NEAREST_PASSAGE_COUNT = 50
 
 export const CUT_OFFS = {
   coverage: 0.3,
-  similarity: 0.45,
-  shareOfTopScore: 0.35,
+  similarity: 0.4,
+  shareOfTopScore: 0.4,
 }
 
 async function readQuery(
@@ -63,8 +65,7 @@ async function readQuery(
   types: ReadonlyArray<ResourceType>,
   isExact: boolean,
 ): Promise<QueryAnalysis> {
-  const citationTerms =
-    request.citation?.candidates.flatMap(listCitationTerms) ?? []
+  const citationTerms = request.citations?.flatMap(listCitationTerms) ?? []
   const listFrequencies = (text: string) =>
     listTermFrequencies(database, [
       EVERY_PASSAGE_TERM,
@@ -100,17 +101,12 @@ export async function retrieveResources(
   { database, embedder }: SearchDependencies,
   request: RetrievalRequest,
 ): Promise<Retrieval> {
-  const { within, citation } = request
+  const { within, citations = [], isCitationOnly = false } = request
   const types = (request.types ?? RESOURCE_TYPES).filter(
     (type) => !within || type === findStatute(within)?.provisionType,
   )
   const phrases = findQuotedPhrases(request.query)
-  // A bare number may be an amount or a year as well as a code.
-  const isCitationOnly =
-    phrases.length === 0 &&
-    citation?.remainder === '' &&
-    citation.kind !== 'code'
-  const isExact = phrases.length > 0 || citation?.remainder === ''
+  const isExact = phrases.length > 0 || isCitationOnly
   const analysis = await readQuery(database, request, types, isExact)
   if (types.length === 0) return { analysis, matches: [] }
 
@@ -139,7 +135,7 @@ export async function retrieveResources(
       ? await selectPhrasePassages(database, keywords, types, phrases)
       : selectKeywordPassages(keywords, types, resourceLimit)
   const passageIds = isCitationOnly
-    ? keepCitingPassages(keywords, keywordIds, citation)
+    ? keepCitingPassages(keywords, keywordIds, citations)
     : [...keywordIds, ...nearestIds]
 
   const candidates = await listCandidatePassages(database, {
@@ -147,10 +143,14 @@ export async function retrieveResources(
     queryVector,
     within,
   })
-  const matches = buildMatches(candidates, keywords, analysis.units)
+  const matches = buildMatches(
+    candidates,
+    keywords,
+    analysis.units,
+    request.query,
+  )
   return {
     analysis,
-    matches:
-      phrases.length > 0 || isCitationOnly ? matches : dropIrrelevant(matches),
+    matches: isExact ? matches : dropIrrelevant(matches),
   }
 }

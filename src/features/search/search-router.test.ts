@@ -135,6 +135,22 @@ describe('ranking', () => {
     expect(await findPaths(title)).toEqual([newer.path, older.path])
   })
 
+  it('ranks the entry that names goods above one that excludes them', async () => {
+    const { findPaths } = await createLibrary([
+      buildResource({
+        path: '/rates/cheese',
+        type: 'rate_entry',
+        title: 'Cheese, other than paneer',
+      }),
+      buildResource({
+        path: '/rates/paneer',
+        type: 'rate_entry',
+        title: 'Chena or paneer, whether or not pre-packaged and labelled',
+      }),
+    ])
+    expect((await findPaths('paneer'))[0]).toBe('/rates/paneer')
+  })
+
   it('keeps many cases from burying the one FAQ', async () => {
     const cases = Array.from({ length: 30 }, (_, index) =>
       buildCase(`case-${index}`, { text: 'Detention of a truck.' }),
@@ -287,6 +303,20 @@ describe('typed citations', () => {
     )
   })
 
+  it('falls back to the heading of a code that is not held', async () => {
+    const { findPaths } = await createLibrary([
+      buildResource({ path: '/codes/0406', type: 'hsn_sac' }),
+    ])
+    expect(await findPaths('0406 10 99')).toEqual(['/codes/0406'])
+  })
+
+  it('searches the text for a number that is no code', async () => {
+    const { findPaths } = await createLibrary([
+      buildFaq('limit', { text: 'The limit is Rs 7,500 a month.' }),
+    ])
+    expect(await findPaths('7500')).toEqual(['/faqs/limit'])
+  })
+
   it('offers a choice when a number exists in two series', async () => {
     const paths = [
       '/notifications/central-tax/2024/19',
@@ -325,6 +355,19 @@ describe('a result', () => {
     expect(
       (await search.query({ query: 'depreciation' })).results[0].anchor,
     ).toBe('3')
+  })
+
+  it('opens at the top when the title holds the query', async () => {
+    const blocks = [
+      { kind: 'paragraph', text: 'The facts follow. '.repeat(44) },
+      { kind: 'paragraph', text: 'Zenith Traders appealed.' },
+    ]
+    const { search } = await createLibrary([
+      buildCase('zenith', { title: 'Zenith Traders v. State', blocks }),
+    ])
+    expect(
+      (await search.query({ query: 'zenith traders' })).results[0].anchor,
+    ).toBeNull()
   })
 
   it('highlights the wording that a shorthand stands for', async () => {

@@ -3,9 +3,9 @@ import { CONCEPTS } from '@kardhara/core/search/concepts.ts'
 import {
   chooseStatutes,
   listCitationChoices,
-  lookUpCitation,
-  parseTypedCitation,
+  resolveCitation,
 } from './citation-lookup-service.ts'
+import { findQuotedPhrases } from './quoted-phrases.ts'
 import { diversifyMatches } from './ranking.ts'
 import { retrieveResources } from './retrieval-service.ts'
 import { getPassageTexts } from './search-store.ts'
@@ -22,32 +22,51 @@ import type {
 } from '@kardhara/core/search/search-results.ts'
 import type { Database } from '#/db/database.ts'
 import type { QueryTerm } from './query-analysis.ts'
+import type { QuotedPhrase } from './quoted-phrases.ts'
 import type { ResourceMatch } from './resource-matches.ts'
 import type { SearchDependencies } from './retrieval-service.ts'
 
 const SUGGESTED_RESULT_COUNT = 6
 const COMPLETION_COUNT = 4
 
+/** A resource opens at its top when its title holds the whole query. */
+function choosePassage(
+  { signals, firstPassageId, passages: [best] }: ResourceMatch,
+  isExact: boolean,
+) {
+  const isTitleMatch =
+    signals.titleCoverage === 1 && !signals.topicMatch && !isExact
+  return best && !isTitleMatch
+    ? best
+    : { passageId: firstPassageId, anchor: null }
+}
+
 async function presentMatches(
   database: Database,
   matches: ReadonlyArray<ResourceMatch>,
   terms: ReadonlyArray<QueryTerm>,
+  phrase?: QuotedPhrase,
 ): Promise<Array<SearchResult>> {
+  const choices = matches.map((match) => ({
+    resource: match.resource,
+    passage: choosePassage(match, phrase !== undefined),
+  }))
   const textsById = await getPassageTexts(
     database,
-    matches.flatMap(({ passages }) => passages[0]?.passageId ?? []),
+    choices.map(({ passage }) => passage.passageId),
   )
-  return matches.map(({ resource, passages: [passage] }) => {
+  return choices.map(({ resource, passage }) => {
     const snippet = createSnippet(
-      (passage && textsById.get(passage.passageId)) ?? '',
+      textsById.get(passage.passageId) ?? '',
       terms,
+      phrase,
     )
     return {
       ...resource,
       snippet,
       snippetHighlights: findHighlights(snippet, terms),
       titleHighlights: findHighlights(resource.title, terms),
-      anchor: passage?.anchor ?? null,
+      anchor: passage.anchor,
       isCited: false,
     }
   })
@@ -59,18 +78,17 @@ export async function searchLibrary(
   input: SearchInput,
   pageSize = PAGE_SIZE,
 ): Promise<SearchResponse> {
-  const citation = parseTypedCitation(input)
-  const [readings, { analysis, matches }] = await Promise.all([
-    citation ? lookUpCitation(dependencies.database, citation, input) : [],
-    retrieveResources(dependencies, {
-      ...input,
-      types: input.type && [input.type],
-      citation,
-    }),
-  ])
-  const cited = citation?.remainder
-    ? chooseStatutes(readings, matches)
-    : readings
+  const { readings, citations, isCitationOnly } = await resolveCitation(
+    dependencies.database,
+    input,
+  )
+  const { analysis, matches } = await retrieveResources(dependencies, {
+    ...input,
+    types: input.type && [input.type],
+    citations,
+    isCitationOnly,
+  })
+  const cited = isCitationOnly ? readings : chooseStatutes(readings, matches)
   const uncited = diversifyMatches(
     matches.filter(
       ({ resource }) => !cited.some(({ id }) => id === resource.id),
@@ -92,6 +110,7 @@ export async function searchLibrary(
         dependencies.database,
         pageMatches,
         analysis.terms,
+        findQuotedPhrases(input.query)[0],
       )),
     ],
     totalCount,

@@ -3,6 +3,7 @@ import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import type { TextRange } from '@kardhara/core/search/search-results.ts'
 import type { TermOccurrence } from '@kardhara/core/search/text-analysis.ts'
 import type { QueryTerm } from './query-analysis.ts'
+import type { QuotedPhrase } from './quoted-phrases.ts'
 
 const SNIPPET_LENGTH = 240
 /** About two lines on a phone, which is all of the snippet that it shows. */
@@ -33,7 +34,7 @@ export function findHighlights(
   const ranges: Array<TextRange> = []
   for (const { start, end } of findMatches(text, terms)) {
     const previous = ranges.at(-1)
-    if (previous && start <= previous.end + 1)
+    if (previous && /^[ -]?$/.test(text.slice(previous.end, start)))
       previous.end = Math.max(previous.end, end)
     else ranges.push({ start, end })
   }
@@ -59,13 +60,17 @@ function findBestOffset(text: string, terms: ReadonlyArray<QueryTerm>): number {
 export function createSnippet(
   passageText: string,
   terms: ReadonlyArray<QueryTerm>,
+  phrase?: QuotedPhrase,
 ): string {
   const text = passageText
     .replace(/[\s|]+/g, (separator) => (separator.includes('|') ? ' · ' : ' '))
     .replace(/^ · | · $/g, '')
     .trim()
+  const matchOffset = phrase
+    ? text.search(new RegExp(phrase.pattern, 'i'))
+    : findBestOffset(text, terms)
   const contextStart = Math.min(
-    findBestOffset(text, terms) - LEADING_CONTEXT_LENGTH,
+    matchOffset - LEADING_CONTEXT_LENGTH,
     text.length - VISIBLE_LENGTH,
   )
   const start = contextStart > 0 ? text.indexOf(' ', contextStart) + 1 : 0

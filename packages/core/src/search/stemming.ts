@@ -52,7 +52,7 @@ const STEM_GROUPS = [
   'take takes took taken taking',
   'give gives gave given giving',
   'send sends sent sending',
-  'lose loses lost losing',
+  'lose loses losing',
   'keep keeps kept keeping',
   'steal stole stolen',
   'die dies died',

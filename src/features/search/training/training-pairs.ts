@@ -1,6 +1,6 @@
 import { CONCEPTS } from '@kardhara/core/search/concepts.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
-import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import { getHeadingPath, isTariffType } from '../tariff.ts'
 import type { TrainingPair } from '#/integrations/embeddings/contrastive-trainer.ts'
 import type { Random } from '#/integrations/embeddings/seeded-random.ts'
 import type { Terms, TrainingDocument } from './training-corpus.ts'
@@ -22,7 +22,6 @@ export const SAMPLING = {
   synonym: 0.5,
 }
 
-const TARIFF_TYPES: ReadonlyArray<ResourceType> = ['hsn_sac', 'rate_entry']
 const MIN_QUERY_LENGTH = 3
 const MAX_QUERY_LENGTH = 14
 
@@ -59,7 +58,7 @@ export function createBatchSampler(
       queryTerms.filter(() => random.nextFloat() < SAMPLING.noise),
     )
     return {
-      group: /^\/codes\/\d{4}/.exec(group)?.[0] ?? group,
+      group: getHeadingPath(group) ?? group,
       queryTerms,
       passageTerms: dropTerms(passage.filter((term) => !hiddenTerms.has(term))),
     }
@@ -123,10 +122,10 @@ export function createBatchSampler(
   }
 
   const tariffSources = createSources(
-    documents.filter(({ type }) => TARIFF_TYPES.includes(type)),
+    documents.filter(({ type }) => isTariffType(type)),
   )
   const lawSources = createSources(
-    documents.filter(({ type }) => !TARIFF_TYPES.includes(type)),
+    documents.filter(({ type }) => !isTariffType(type)),
   )
   return () => {
     const sources =

@@ -40,6 +40,18 @@ test('a wrong code is refused and leaves the user signed out', async ({
   await expect(page.getByText("You're not signed in")).toBeVisible()
 })
 
+test('a code can be sent again after the countdown', async ({
+  page,
+  backend,
+}) => {
+  await page.clock.install()
+  await openPage(page, '/sign-in')
+  await requestCode(page, backend, 'reader@example.org')
+  await page.clock.fastForward(31_000)
+  await getControl(page, 'Resend code').click()
+  await expect.poll(() => backend.mailer.messages).toHaveLength(2)
+})
+
 test("signing out leaves none of the account's data on the device", async ({
   page,
   backend,

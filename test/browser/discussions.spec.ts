@@ -1,17 +1,18 @@
 import { sessions } from '#/db/schema/account.ts'
 import { goOffline } from '../support/app-navigation.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
-import { confirmAction, getControl, getField } from '../support/controls.ts'
+import {
+  confirmAction,
+  getControl,
+  getField,
+  openPostMenu,
+} from '../support/controls.ts'
 import { postDiscussion, postReply } from '../support/discussion-builders.ts'
 import { buildSection, publishResources } from '../support/resource-builders.ts'
 import { completeSignIn, signIn } from '../support/sign-in.ts'
-import { signInEditor, signInMember } from '../support/test-accounts.ts'
+import { signInMember } from '../support/test-accounts.ts'
 
 const POLL = { question: 'Claim it?', options: ['Claim', 'Reverse'] }
-
-const getPath = (thread) => `/discussions/${thread.discussionId}`
-const openPostMenu = (page, name) =>
-  getControl(page, `Options for the post by ${name}`).click()
 
 test('a first post, with a linked resource and a poll, opens as a thread', async ({
   page,
@@ -96,11 +97,11 @@ test('a guest who votes signs in and returns to the poll', async ({
 }) => {
   const author = await signInMember(backend)
   const thread = await postDiscussion(author, { poll: POLL })
-  await openPage(page, getPath(thread))
+  await openPage(page, thread.path)
   await page.getByRole('radio', { name: 'Reverse' }).click()
   await completeSignIn(page, backend, author.email)
 
-  await expect(page).toHaveURL(getPath(thread))
+  await expect(page).toHaveURL(thread.path)
   await expect(page.getByRole('radio', { name: 'Reverse' })).toBeVisible()
 })
 
@@ -109,7 +110,7 @@ test('a failed vote rolls back', async ({ page, backend }) => {
     poll: POLL,
   })
   await page.context().route('**/discussions.vote', (route) => route.abort())
-  await signIn(page, backend, { path: getPath(thread) })
+  await signIn(page, backend, { path: thread.path })
   await page.getByRole('radio', { name: 'Reverse' }).click()
 
   await expect(page.getByText("Your vote didn't go through")).toBeVisible()
@@ -121,7 +122,7 @@ test('a reply whose response is lost keeps its text and posts once', async ({
   backend,
 }) => {
   const thread = await postDiscussion(await signInMember(backend))
-  await signIn(page, backend, { path: getPath(thread) })
+  await signIn(page, backend, { path: thread.path })
   await page
     .context()
     .route(
@@ -148,7 +149,7 @@ test('a new reply comes into view at the end of a long thread', async ({
   const thread = await postDiscussion(await signInMember(backend))
   for (let count = 0; count < 25; count++)
     await postReply(await signInMember(backend), thread)
-  await signIn(page, backend, { path: getPath(thread) })
+  await signIn(page, backend, { path: thread.path })
 
   await getField(page, 'Your reply').fill('The latest word')
   await getControl(page, 'Reply').click()
@@ -192,7 +193,7 @@ test('the author edits the text of a poll that has votes', async ({
     ...thread,
     optionId: poll.options[0].id,
   })
-  await signIn(page, backend, { email: author.email, path: getPath(thread) })
+  await signIn(page, backend, { email: author.email, path: thread.path })
 
   await openPostMenu(page, 'Test Member')
   await getControl(page, 'Edit').click()
@@ -202,6 +203,29 @@ test('the author edits the text of a poll that has votes', async ({
 
   await expect(page.getByText('· edited')).toBeVisible()
   await expect(page.getByText('1 vote in all')).toBeVisible()
+})
+
+test('closing an edited reply asks first, and it can still be saved', async ({
+  page,
+  backend,
+}) => {
+  const thread = await postDiscussion(await signInMember(backend))
+  const reader = await signInMember(backend, { displayName: 'Reader' })
+  await postReply(reader, thread)
+  await signIn(page, backend, {
+    email: reader.email,
+    displayName: 'Reader',
+    path: thread.path,
+  })
+
+  await openPostMenu(page, 'Reader')
+  await getControl(page, 'Edit').click()
+  await page.getByRole('dialog').getByRole('textbox').fill('It is blocked.')
+  for (const name of ['Close', 'Cancel', 'Save changes'])
+    await getControl(page, name).click()
+
+  await expect(page.getByRole('dialog')).toBeHidden()
+  await expect(page.getByText('It is blocked.')).toBeVisible()
 })
 
 test('a deleted discussion with replies shows [removed]', async ({
@@ -214,7 +238,7 @@ test('a deleted discussion with replies shows [removed]', async ({
     await signInMember(backend, { displayName: 'Reader' }),
     thread,
   )
-  await signIn(page, backend, { email: author.email, path: getPath(thread) })
+  await signIn(page, backend, { email: author.email, path: thread.path })
 
   await openPostMenu(page, 'Test Member')
   await confirmAction(page, 'Delete')
@@ -235,60 +259,4 @@ test('the list says that it is offline', async ({
   await expect(
     page.getByRole('status').filter({ hasText: "You're offline" }),
   ).toBeVisible()
-})
-
-test.describe('moderation', () => {
-  let thread
-
-  test.beforeEach(async ({ backend }) => {
-    thread = await postDiscussion(
-      await signInMember(backend, { displayName: 'Advertiser' }),
-    )
-  })
-
-  test("a member's report reaches the editors", async ({ page, backend }) => {
-    await signIn(page, backend, { path: getPath(thread) })
-    await openPostMenu(page, 'Advertiser')
-    for (const name of ['Report', 'Abusive or hateful', 'Send report'])
-      await getControl(page, name).click()
-
-    await expect(
-      page.getByText('Thank you. An editor will review it.'),
-    ).toBeVisible()
-    const { items } = await (
-      await signInEditor(backend)
-    ).caller.discussions.reportedPosts({})
-    expect(items).toMatchObject([{ reasons: ['abuse'] }])
-  })
-
-  test('a blocked member is hidden until unblocked in Account', async ({
-    page,
-    backend,
-  }) => {
-    await signIn(page, backend, { path: '/discussions' })
-    await page.getByRole('link', { name: 'Credit on canteen bills' }).click()
-    await openPostMenu(page, 'Advertiser')
-    await confirmAction(page, 'Block member')
-    await expect(page.getByText('No discussions yet')).toBeVisible()
-
-    await openPage(page, '/account')
-    await getControl(page, 'Unblock').click()
-    await expect(page.getByText("You haven't blocked anyone.")).toBeVisible()
-  })
-
-  test('an editor suspends the author and removes a reported post', async ({
-    page,
-    backend,
-  }) => {
-    const { caller } = await signInMember(backend)
-    await caller.discussions.report({ ...thread, reason: 'spam' })
-    await signIn(page, backend, { isEditor: true, path: '/editor/reports' })
-
-    await confirmAction(page, 'Suspend member')
-    await confirmAction(page, 'Remove post')
-
-    await expect(page.getByText('No posts have been reported')).toBeVisible()
-    await expect(getControl(page, 'Reinstate')).toBeVisible()
-    expect((await caller.discussions.list({})).items).toEqual([])
-  })
 })

@@ -28,3 +28,7 @@ export async function confirmAction(
     confirmName,
   ).click()
 }
+
+export async function openPostMenu(page: Page, authorName: string) {
+  await getControl(page, `Options for the post by ${authorName}`).click()
+}

@@ -30,7 +30,12 @@ export async function postDiscussion(
 ) {
   const input = buildDiscussion(fields)
   await caller.discussions.save(input)
-  return { discussionId: input.id, replyId: null, input }
+  return {
+    discussionId: input.id,
+    replyId: null,
+    path: `/discussions/${input.id}`,
+    input,
+  }
 }
 
 export async function postReply(

@@ -3,7 +3,7 @@ import { usePostActions } from '@kardhara/client/discussions/use-post-actions.ts
 import { usePostLabels } from '@kardhara/client/discussions/use-post-labels.ts'
 import { useIsOnline } from '@kardhara/client/state/use-is-online.ts'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PagedList } from '@/components/data/paged-list.tsx'
 import { ResourceRow } from '@/components/data/resource-row.tsx'
@@ -21,13 +21,15 @@ import type {
   DiscussionDetail,
   Post,
 } from '@kardhara/core/discussions/discussion.ts'
+import type { FlashListRef } from '@shopify/flash-list'
 
 function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const { t } = useTranslation('discussions')
   const { id, post, poll, resource, replyCount } = discussion
   const { formatTitle } = usePostLabels()
   const isOnline = useIsOnline()
-  const replies = useReplies(id)
+  const listRef = useRef<FlashListRef<Post>>(null)
+  const replies = useReplies(id, () => listRef.current?.scrollToEnd())
   const actions = usePostActions(discussion, {
     openPath,
     onDiscussionGone: goBack,
@@ -35,7 +37,7 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const [menuPost, setMenuPost] = useState<Post | null>(null)
 
   function handleReplyPosted() {
-    replies.loadAll()
+    replies.showLastReply()
     showToast(t('replyPosted'))
   }
 
@@ -72,6 +74,7 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
     >
       <PagedList
         {...replies}
+        listRef={listRef}
         header={header}
         getKey={(reply) => reply.replyId ?? id}
         renderItem={(reply) => (

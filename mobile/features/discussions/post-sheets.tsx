@@ -93,23 +93,28 @@ function ReportSheet({ post, onClose }: PostSheetProps) {
   )
 }
 
-export function PostSheets({ dialog, closeDialog, confirmation }: PostActions) {
+export function PostSheets({
+  dialog,
+  closeDialog,
+  cancelEdit,
+  setHasUnsentEdit,
+  confirmation,
+}: PostActions) {
   const { t } = useTranslation('discussions')
+  if (!dialog) return <ConfirmationSheet {...confirmation} />
+  if (dialog.name === 'report')
+    return <ReportSheet post={dialog.post} onClose={closeDialog} />
+
   return (
-    <>
+    <Sheet isOpen title={t('form.editReply')} onClose={cancelEdit}>
+      <ReplyForm
+        discussionId={dialog.post.discussionId}
+        reply={dialog.post}
+        onSaved={closeDialog}
+        onUnsentTextChange={setHasUnsentEdit}
+      />
+      {/* iOS presents a second modal only from inside the first. */}
       <ConfirmationSheet {...confirmation} />
-      {dialog?.name === 'report' && (
-        <ReportSheet post={dialog.post} onClose={closeDialog} />
-      )}
-      {dialog?.name === 'edit' && (
-        <Sheet isOpen title={t('form.editReply')} onClose={closeDialog}>
-          <ReplyForm
-            discussionId={dialog.post.discussionId}
-            reply={dialog.post}
-            onSaved={closeDialog}
-          />
-        </Sheet>
-      )}
-    </>
+    </Sheet>
   )
 }

@@ -32,6 +32,16 @@ export async function deleteReports(
     )
 }
 
+export async function countReportedPosts(database: Database): Promise<number> {
+  const { discussionId, replyId } = postReports
+  return database.$count(
+    database
+      .selectDistinct({ discussionId, replyId })
+      .from(postReports)
+      .as('reported_posts'),
+  )
+}
+
 /** Lists each reported post once, longest waiting first. */
 export async function listReportedPosts(database: Database, page: number) {
   const rows = await database
@@ -49,7 +59,6 @@ export async function listReportedPosts(database: Database, page: number) {
       firstReportedAt: sql`min(${postReports.createdAt})`.mapWith(
         postReports.createdAt,
       ),
-      totalCount: sql`count(*) over ()`.mapWith(Number),
     })
     .from(postReports)
     .innerJoin(users, eq(users.id, postReports.authorId))
@@ -70,11 +79,9 @@ export async function listReportedPosts(database: Database, page: number) {
     .limit(PAGE_SIZE)
     .offset(getPageOffset(page))
 
-  const items = rows.map(
-    ({ totalCount: _totalCount, firstReportedAt, ...post }) => ({
-      ...post,
-      firstReportedAt: firstReportedAt.toISOString(),
-    }),
-  )
-  return buildPage(items, rows[0]?.totalCount ?? 0, page)
+  const items = rows.map(({ firstReportedAt, ...post }) => ({
+    ...post,
+    firstReportedAt: firstReportedAt.toISOString(),
+  }))
+  return buildPage(items, await countReportedPosts(database), page)
 }

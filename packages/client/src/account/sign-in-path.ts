@@ -1,5 +1,5 @@
-// One leading slash and no backslash or whitespace, or a browser could read it as another site.
-const LOCAL_PATH = /^\/(?!\/|sign-in)[^\s\\]*$/
+// A double slash, a backslash or whitespace could make a browser read the path as another site.
+const LOCAL_PATH = /^(?![^?#]*\/\/)\/(?!sign-in)[^\s\\]*$/
 
 /** Builds the address of Sign In, which returns to `returnPath` afterwards. */
 export function buildSignInPath(returnPath: string): string {

@@ -1,6 +1,6 @@
 import { discussionIdInput } from '@kardhara/core/discussions/discussion-inputs.ts'
 import { useQuery } from '@tanstack/react-query'
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useAppClient } from '../app-context.ts'
 import { useScreenState } from '../state/screen-state.ts'
 import { usePagedQuery } from '../state/use-paged-query.ts'
@@ -23,10 +23,11 @@ export function useDiscussion(
   return isMissing ? { status: 'empty' } : state
 }
 
-/** `loadAll` fetches the remaining pages, so that a member sees the reply they have just posted. */
-export function useReplies(discussionId: string) {
+/** `showLastReply` loads the remaining pages and then calls `scrollToEnd`. */
+export function useReplies(discussionId: string, scrollToEnd: () => void) {
   const { trpc, trpcClient } = useAppClient()
-  const [shouldLoadAll, setShouldLoadAll] = useState(false)
+  const [requestCount, setRequestCount] = useState(0)
+  const handledCountRef = useRef(0)
   const replies = usePagedQuery({
     queryKey: trpc.discussions.replies.queryKey({ discussionId }),
     fetchPage: (page) =>
@@ -35,8 +36,21 @@ export function useReplies(discussionId: string) {
   const { hasMore, isLoadingMore, loadMoreError, loadMore } = replies
 
   useEffect(() => {
-    if (shouldLoadAll && hasMore && !isLoadingMore && !loadMoreError) loadMore()
-  }, [shouldLoadAll, hasMore, isLoadingMore, loadMoreError, loadMore])
+    if (handledCountRef.current === requestCount || isLoadingMore) return
+    if (hasMore && !loadMoreError) return loadMore()
+    handledCountRef.current = requestCount
+    scrollToEnd()
+  }, [
+    requestCount,
+    hasMore,
+    isLoadingMore,
+    loadMoreError,
+    loadMore,
+    scrollToEnd,
+  ])
 
-  return { ...replies, loadAll: () => setShouldLoadAll(true) }
+  return {
+    ...replies,
+    showLastReply: () => setRequestCount((count) => count + 1),
+  }
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { buildSignInPath } from '../account/sign-in-path.ts'
 import { useSession } from '../account/use-session.ts'
 import { buildDiscussionPath } from './discussion-paths.ts'
@@ -25,12 +26,15 @@ export function usePostActions(
   discussion: DiscussionDetail,
   { openPath, onDiscussionGone }: PostActionOptions,
 ) {
+  const { t } = useTranslation('discussions')
   const { member } = useSession()
   const moderation = useModeration()
   const [dialog, setDialog] = useState<{
     name: 'edit' | 'report'
     post: Post
   } | null>(null)
+  const [hasUnsentEdit, setHasUnsentEdit] = useState(false)
+  const closeDialog = () => setDialog(null)
   const discussionPath = buildDiscussionPath(discussion.id)
 
   function listActions(post: Post): Array<PostAction> {
@@ -86,10 +90,22 @@ export function usePostActions(
     return actions
   }
 
+  function cancelEdit() {
+    if (!hasUnsentEdit) return closeDialog()
+    moderation.confirmation.request({
+      title: t('leave.title'),
+      message: t('leave.message'),
+      confirmLabel: t('leave.confirm'),
+      run: async () => closeDialog(),
+    })
+  }
+
   return {
     listActions,
     dialog,
-    closeDialog: () => setDialog(null),
+    closeDialog,
+    cancelEdit,
+    setHasUnsentEdit,
     confirmation: moderation.confirmation,
   }
 }

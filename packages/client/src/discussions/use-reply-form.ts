@@ -1,6 +1,6 @@
 import { replyInput } from '@kardhara/core/discussions/discussion-inputs.ts'
 import { useStore } from '@tanstack/react-form'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useAppClient } from '../app-context.ts'
 import { useMutationForm } from '../forms/use-mutation-form.ts'
 import { useDiscussionRefresh } from './use-discussion-refresh.ts'
@@ -12,12 +12,14 @@ export interface ReplyFormOptions {
   /** The reply to edit. Absent for a new one. */
   reply?: Post
   onSaved: () => void
+  onUnsentTextChange?: (hasUnsentText: boolean) => void
 }
 
 export function useReplyForm({
   discussionId,
   reply,
   onSaved,
+  onUnsentTextChange,
 }: ReplyFormOptions) {
   const { trpcClient, platform } = useAppClient()
   const { termsSchema } = usePostingAccess()
@@ -44,7 +46,7 @@ export function useReplyForm({
         discussionId,
       })
       lastAttemptRef.current = null
-      form.reset()
+      if (!reply) form.reset()
       await refreshDiscussions()
       onSaved()
     },
@@ -54,5 +56,9 @@ export function useReplyForm({
     form.store,
     (state) => state.values.body.trim() !== savedBody,
   )
+  useEffect(() => {
+    onUnsentTextChange?.(hasUnsentText)
+  }, [onUnsentTextChange, hasUnsentText])
+
   return { form, ...submission, hasUnsentText }
 }

@@ -1,5 +1,6 @@
 import { useParams } from '@tanstack/react-router'
 import { ArrowLeft, WifiOff } from 'lucide-react'
+import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import {
   useDiscussion,
@@ -29,14 +30,20 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
   const { t } = useTranslation('discussions')
   const { id, post, poll, replyCount } = discussion
   const openPath = useOpenPath()
-  const replies = useReplies(id)
+  const threadRef = useRef<HTMLDivElement>(null)
+  const replies = useReplies(id, () =>
+    threadRef.current?.scrollIntoView({ block: 'end' }),
+  )
   const actions = usePostActions(discussion, {
     openPath,
     onDiscussionGone: () => openPath('/discussions'),
   })
 
   return (
-    <div className="flex min-w-0 grow flex-col gap-6">
+    <div
+      ref={threadRef}
+      className="flex min-w-0 grow scroll-mb-6 flex-col gap-6"
+    >
       {post ? (
         <Card variant="list">
           <PostView post={post} actions={actions.listActions(post)} />
@@ -70,7 +77,7 @@ function Thread({ discussion }: { discussion: DiscussionDetail }) {
         </ScreenStateView>
         <ShowMore {...replies} />
       </Section>
-      {post && <ReplyForm discussionId={id} onSaved={replies.loadAll} />}
+      {post && <ReplyForm discussionId={id} onSaved={replies.showLastReply} />}
       <PostDialogs {...actions} />
     </div>
   )

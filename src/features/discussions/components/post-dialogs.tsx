@@ -34,6 +34,8 @@ function ReportDialog({ post, onClose }: { post: Post; onClose: () => void }) {
 export function PostDialogs({
   dialog,
   closeDialog,
+  cancelEdit,
+  setHasUnsentEdit,
   confirmation,
 }: PostActions) {
   const { t } = useTranslation('discussions')
@@ -44,11 +46,12 @@ export function PostDialogs({
         <ReportDialog post={dialog.post} onClose={closeDialog} />
       )}
       {dialog?.name === 'edit' && (
-        <Dialog isOpen title={t('form.editReply')} onClose={closeDialog}>
+        <Dialog isOpen title={t('form.editReply')} onClose={cancelEdit}>
           <ReplyForm
             discussionId={dialog.post.discussionId}
             reply={dialog.post}
             onSaved={closeDialog}
+            onUnsentTextChange={setHasUnsentEdit}
           />
         </Dialog>
       )}

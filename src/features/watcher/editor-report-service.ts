@@ -9,7 +9,7 @@ import type { WatcherItem } from './watcher-item-store.ts'
 const MAX_LISTED_ITEM_COUNT = 40
 
 function formatItem({ record, reason }: WatcherItem): string {
-  const line = `- ${record.number}: ${record.subject}`.replace(/\s+/g, ' ')
+  const line = `- ${record.number}: ${record.subject}`
   return reason ? `${line}\n  ${reason}` : line
 }
 

@@ -80,6 +80,10 @@ describe('status links', () => {
       ['supersedes 280', 'supersedes 281'],
     ],
     [`${EARLIER} stands modified to this extent.`, ['amends 280']],
+    [
+      `${EARLIER}, which says that kites are toys, is withdrawn.`,
+      ['rescinds 280'],
+    ],
     [`Para 3.2 of ${EARLIER} is hereby withdrawn.`, ['amends 280']],
     [
       `The clarification at Sl. No. 4 of ${EARLIER} is withdrawn.`,

@@ -62,7 +62,7 @@ export function readCircular(letter: LetterText): ImportedResource | undefined {
   const heading = `${letter.masthead}\n${letter.subject}`
   const isCorrigendum = /^corrigendum/im.test(heading)
   const identity = findIdentity(isCorrigendum ? heading : letter.masthead)
-  if (!identity && !/circular ?no.*(?:gst|cess)/i.test(letter.masthead))
+  if (!identity && !/circular ?no.{0,40}(?:gst|cess)/i.test(letter.masthead))
     return undefined
 
   const issuedOn = readMastheadDate(letter.masthead)

@@ -64,6 +64,29 @@ describe('PDF layout', () => {
     ])
   })
 
+  it('keeps a formula that happens to end every page', async () => {
+    const lastLine = '\tentries shall be inserted, namely:-'
+    const { blocks } = await readPdf(
+      await createTextPdf(buildCircularText() + lastLine, lastLine),
+    )
+    expect(formatBody(blocks).match(/shall be inserted/g)).toHaveLength(2)
+  })
+
+  it('keeps the words below a list out of its last item', async () => {
+    const paragraphs = [
+      '(i) set up by law; or',
+      '(ii) set up by a State,',
+      'with ten or more members.',
+    ]
+    const { blocks } = await readPdf(
+      await createTextPdf(buildCircularText({ paragraphs })),
+    )
+    expect(blocks.at(-1)).toEqual({
+      kind: 'paragraph',
+      text: 'with ten or more members.',
+    })
+  })
+
   it('closes up letter-spaced words', async () => {
     const paragraphs = [
       'The maker may sell the kite.',

@@ -1,4 +1,4 @@
-import { findCommencementDate, findPreambleEnd } from './instrument-text.ts'
+import { findCommencementDate, findPreamble } from './instrument-text.ts'
 import { findInstrumentAuthority } from './links/authority-links.ts'
 import { findClosingNoteStart } from './links/change-targets.ts'
 import { getCitationsInRange } from './links/cited-text.ts'
@@ -22,18 +22,15 @@ export function readInstrumentEffects(
   series: string,
 ): InstrumentEffects {
   const effectiveFrom = findCommencementDate(body.text)
-  const changes = findInstrumentChanges(
-    body,
-    findPreambleEnd(body.text),
-    `${root}/${series}`,
-  )
+  const preamble = findPreamble(body.text)
+  const changes = findInstrumentChanges(body, preamble.end, `${root}/${series}`)
   const end = findClosingNoteStart(body.text)
   return {
     links: [
       ...changes.links.map((link) =>
         effectiveFrom ? { ...link, effectiveFrom } : link,
       ),
-      ...findInstrumentAuthority(body, series),
+      ...findInstrumentAuthority(body, series, preamble),
       ...createLinks('related', getCitationsInRange(body, { start: 0, end })),
     ],
     effectiveFrom,

@@ -7,7 +7,7 @@ import { repairFigures } from './masthead.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { DocumentLayout, DocumentPart } from './layout/document-layout.ts'
-import type { CitedText } from './links/cited-text.ts'
+import type { CitedText, TextRange } from './links/cited-text.ts'
 
 /** An official document, split where its masthead ends. */
 export interface DocumentText {
@@ -71,10 +71,16 @@ export function readInstrumentText(
 }
 
 /** The preamble is the enacting sentence, up to "namely" or its full stop. */
-export function findPreambleEnd(text: string): number {
-  const start = Math.max(0, text.search(/in ?ex(?:er)?cise/i))
+export function findPreamble(text: string): TextRange {
+  const start = Math.max(
+    0,
+    text.search(/^.{0,30}in ?pursuance|in ?(?:the )?ex(?:er)?cise/i),
+  )
   const length = text.slice(start).search(/namely|(?<=[a-z]{3}|\d{4}|\))\.\n/)
-  return length === -1 ? text.length : start + length
+  return {
+    start: text.lastIndexOf('\n', start) + 1,
+    end: length === -1 ? text.length : start + length,
+  }
 }
 
 /** Reads the day from "This notification shall come into force on …", or else from a date that heads the first amending clause. */

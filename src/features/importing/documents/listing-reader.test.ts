@@ -78,6 +78,15 @@ it('reads a later row with the same number as a corrigendum', () => {
   ])
 })
 
+it.each([null, '', '\0'])(
+  'titles a row whose subject is %j with its number',
+  (notificationName) => {
+    expect(readRows({ notificationName })[0].title).toBe(
+      '07 /2026- Central Tax',
+    )
+  },
+)
+
 it('names the row that it cannot read', () => {
   expect(() => readRows({}, { notificationDt: '05/03/2026' })).toThrow(
     'Row 2 of the listing',

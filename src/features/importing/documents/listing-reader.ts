@@ -7,7 +7,6 @@ import {
   formatCorrigendumNumber,
   formatIdentity,
 } from './document-paths.ts'
-import { cleanText } from './layout/text-cleaning.ts'
 import { mergeLinks } from './links/link-list.ts'
 import { findSubjectLinks } from './links/subject-links.ts'
 import { listingSchema } from './listing-records.ts'
@@ -53,7 +52,7 @@ export function createReferenceRecord(
   record: ListingRecord,
   isCorrection = false,
 ): ImportedResource & { officialUrl: string } {
-  const title = cleanText(record.subject).replace(/ ?\.$/, '')
+  const title = record.subject.replace(/ ?\.$/, '') || record.number
   const isCircular = record.kind === 'circular'
   const fields = {
     type: record.kind,
@@ -67,7 +66,7 @@ export function createReferenceRecord(
   }
 
   const series = isCircular ? undefined : parseSeries(record.category)
-  const own = parseIdentity(record, cleanText(record.number))
+  const own = parseIdentity(record, record.number)
   if (
     own &&
     !isCorrection &&

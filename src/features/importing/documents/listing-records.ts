@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { cleanText } from './layout/text-cleaning.ts'
 
 const recordFields = {
   id: z.number().int().positive(),
@@ -16,15 +17,15 @@ const notificationRecordSchema = z
   .object({
     ...recordFields,
     notificationNo: z.string(),
-    notificationName: z.string(),
+    notificationName: z.string().nullable(),
     notificationCategory: z.string(),
     notificationDt: daySchema,
   })
   .transform((record) => ({
     kind: 'notification' as const,
     id: record.id,
-    number: record.notificationNo,
-    subject: record.notificationName,
+    number: cleanText(record.notificationNo),
+    subject: cleanText(record.notificationName ?? ''),
     category: record.notificationCategory,
     issuedOn: record.notificationDt,
     filePath: record.docFilePath || null,
@@ -34,15 +35,15 @@ const circularRecordSchema = z
   .object({
     ...recordFields,
     circularNo: z.string(),
-    circularName: z.string(),
+    circularName: z.string().nullable(),
     circularCategory: z.string(),
     circularDt: daySchema,
   })
   .transform((record) => ({
     kind: 'circular' as const,
     id: record.id,
-    number: record.circularNo,
-    subject: record.circularName,
+    number: cleanText(record.circularNo),
+    subject: cleanText(record.circularName ?? ''),
     category: record.circularCategory,
     issuedOn: record.circularDt,
     filePath: record.docFilePath || null,

@@ -34,6 +34,7 @@ export function normalizeRulingNumber(text: string): string {
     .replace(/[–—]/g, '-')
     .replace(/ ?([/-]) ?/g, '$1')
     .trim()
+    .toUpperCase()
 }
 
 export function readRulingNumber(heading: string): string | undefined {

@@ -40,7 +40,12 @@ function startsParagraph(line: DocumentLine, previous: DocumentLine): boolean {
   }
   if (splitLabel(previous.text).text === '' && previous.isAfterGap) return false
   if (OPENING_WORD.test(text)) return isClosed || isSetApart
-  if (/^[a-z]/.test(text)) return isClosed && previous.isShort
+  // Words set apart below a list qualify all of its items, so they must not join the last one.
+  if (/^[a-z]/.test(text))
+    return (
+      previous.isShort &&
+      (isClosed || line.isAfterGap || previous.text.endsWith(','))
+    )
   if (Math.abs(line.fontScale - previous.fontScale) > MIN_FONT_SCALE_CHANGE) {
     return isSetApart || line.isEmphasized !== previous.isEmphasized
   }
@@ -62,7 +67,7 @@ function groupIntoParagraphs(
     if (part.kind === 'table') {
       groups.push(part)
       paragraph = []
-    } else if (/^[*_=.…\s-]+$/.test(part.text)) {
+    } else if (/^[*_=\s-]+$/.test(part.text)) {
       paragraph = []
     } else if (previous && !startsParagraph(part, previous)) {
       paragraph.push(part)

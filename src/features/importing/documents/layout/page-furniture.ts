@@ -7,7 +7,8 @@ import type { PdfPage } from '../../source/source-file.ts'
 
 const MARGIN_FRACTION = 0.15
 const MIN_REPEAT_SHARE = 0.4
-const MAX_STAMP_ITEM_COUNT = 12
+/** An amending notification repeats its formulas, and one of them may end several pages. */
+const SENTENCE_FRAGMENT = /^[a-z(“]|[,;:”-]$|\bshall\b/
 
 const PAGE_MARK_PATTERNS = [
   /^(?:.{0,60} )?p ?a ?g ?e ?[\dl]{1,3} ?of ?\w{1,3}$/i,
@@ -22,16 +23,6 @@ const PAGE_MARK_PATTERNS = [
 /** True for a page count, scanner stamp or similar mark, wherever it stands. */
 export function isPageMark(text: string): boolean {
   return PAGE_MARK_PATTERNS.some((pattern) => pattern.test(text))
-}
-
-/** Courts stamp a signature over the finished page, so its items come last and overlap the text. */
-export function removeSignatureStamp(page: PdfPage): PdfPage {
-  const stampIndex = page.items.findIndex((item) =>
-    /^(?:Signature Not Verified|Digitally signed)/i.test(item.text),
-  )
-  const hasStamp =
-    stampIndex !== -1 && page.items.length - stampIndex <= MAX_STAMP_ITEM_COUNT
-  return hasStamp ? { ...page, items: page.items.slice(0, stampIndex) } : page
 }
 
 function isInMargin({ y }: { y: number }, page: PdfPage): boolean {
@@ -62,6 +53,7 @@ export function createFurnitureTest(pages: ReadonlyArray<PdfPage>) {
     const isFirstHeader = line.pageIndex === 0 && line.y < page.height / 2
     return (
       !isFirstHeader &&
+      !SENTENCE_FRAGMENT.test(line.text) &&
       isInMargin(line, page) &&
       (repeatCounts.get(getRepeatKey(line, page)) ?? 0) >= minRepeatCount
     )

@@ -1,4 +1,4 @@
-const NUMBER_LABEL = String.raw`\d{1,3}(?:\.\d{1,2}){1,3}\.?(?= ?[A-Z(“"‘])|\d{1,3}[A-Z]?[.)](?!\d)`
+const NUMBER_LABEL = String.raw`\d{1,3}(?:\.\d{1,2}){1,3}\.?(?= [A-Z(“"‘]|[A-Z][a-z]|\()|\d{1,3}[A-Z]?[.)](?!\d)`
 const COUNTER = String.raw`(?:[a-z]{1,2}|[ivxl]{1,6}|[A-Z]|[IVX]{1,5})`
 const LABEL = new RegExp(
   String.raw`^(?:${NUMBER_LABEL}|[“"‘]?\( ?(?:\d{1,2}[A-Z]?|${COUNTER}) ?\)\.?|${COUNTER}\)|(?:[a-zA-Z]|[ivx]{1,5}|[IVX]{1,5})\.(?= )|•)`,

@@ -2,7 +2,7 @@ import { readDocumentContent } from '../../source/pdf-tables.ts'
 import { findLineIndex } from './document-layout.ts'
 import { repairLetterSpacing } from './letter-spacing.ts'
 import { describeLines, measureBodyStyle } from './line-cues.ts'
-import { createFurnitureTest, removeSignatureStamp } from './page-furniture.ts'
+import { createFurnitureTest } from './page-furniture.ts'
 import { getQuantile } from './statistics.ts'
 import { createTableBlock } from './table-blocks.ts'
 import type { PageContent, PageLine } from '../../source/pdf-tables.ts'
@@ -87,8 +87,7 @@ function removeHindiParts(parts: Array<DocumentPart>): Array<DocumentPart> {
 }
 
 /** Footnotes move to the end, so that paragraphs run on across pages. */
-export function readPdfLayout(sourcePages: Array<PdfPage>): DocumentLayout {
-  const pages = sourcePages.map(removeSignatureStamp)
+export function readPdfLayout(pages: Array<PdfPage>): DocumentLayout {
   const content = readDocumentContent(pages, {
     isPageFurniture: createFurnitureTest(pages),
   }).flatMap(unwrapLetterhead)

@@ -3,7 +3,7 @@ import { repairOrdinals } from '../../source/ocr-repair.ts'
 /** Applied in order. Most undo the wrong glyph maps of official PDFs. */
 const REPLACEMENTS: ReadonlyArray<[RegExp, string]> = [
   [/\p{Cf}/gu, ''],
-  [/\s+/g, ' '],
+  [/[\s\p{Cc}]+/gu, ' '],
   [/^ ?(?:[\p{Co}●▪➢❖] ?(?=\D)|[·-] (?=[A-Z][a-z]+ ))/u, '• '],
   [/(?<=\b\d{1,2}) (?=(?:st|nd|rd|th)\b)/g, ''],
   [/\p{Co}/gu, ''],

@@ -6,7 +6,7 @@ import {
 import { createLinks } from './link-list.ts'
 import type { OutgoingLink } from '@kardhara/core/library/links.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
-import type { CitedText } from './cited-text.ts'
+import type { CitedText, TextRange } from './cited-text.ts'
 
 // Official files lose spaces, and one prints "In excise of".
 const POWERS_OPENING =
@@ -25,8 +25,10 @@ export function getSeriesStatute(series: string): StatutePath {
 function findPowerClauses(
   cited: CitedText,
   series: string,
+  { start, end }: TextRange,
 ): Array<Array<OutgoingLink>> {
   return findClauses(cited.text, POWERS_OPENING, POWERS_CLOSING)
+    .filter((clause) => clause.start >= start && clause.start <= end)
     .map((clause) =>
       getCitationsInRange(cited, clause).filter(
         (citation) => !isDocumentCitation(citation),
@@ -41,12 +43,13 @@ function findPowerClauses(
     )
 }
 
-/** Only the first clause counts: later ones belong to the forms and rules that the instrument inserts. */
+/** Only the enacting sentence counts: recitals and inserted forms name other powers. */
 export function findInstrumentAuthority(
   cited: CitedText,
   series: string,
+  preamble: TextRange,
 ): Array<OutgoingLink> {
-  return findPowerClauses(cited, series)[0] ?? []
+  return findPowerClauses(cited, series, preamble).flat()
 }
 
 /** Instructions (168), proper officers (2, 5) and their application to the other taxes. */
@@ -58,9 +61,10 @@ export function findCircularAuthority(
   cited: CitedText,
   series: string,
 ): Array<OutgoingLink> {
-  const clauses = findPowerClauses(cited, series).filter((links) =>
-    CIRCULAR_POWERS.test(links[0]?.path ?? ''),
-  )
+  const clauses = findPowerClauses(cited, series, {
+    start: 0,
+    end: cited.text.length,
+  }).filter((links) => CIRCULAR_POWERS.test(links[0]?.path ?? ''))
   const instructionLinks = createLinks('issued_under', cited.citations, [
     '/acts/cgst',
   ]).filter(({ path }) => path === '/acts/cgst/168')

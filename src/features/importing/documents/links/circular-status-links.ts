@@ -23,6 +23,7 @@ const ANAPHOR =
   /\b(?:the|said|above|aforesaid|aforementioned|original) circular\b(?! ?no)/i
 const OTHER_CLAUSE =
   /\b(?:that|where|if|when|clarifie[sd]|shall|should|may|hereby|stands?|is|are)\b|, (?:the|an?|such|any|all) (?!same|following|said circular|[Cc]ircular)/
+const RELATIVE_CLAUSE = /, which .*, (?:also )?$/
 const ASIDE_OPENING =
   /(?:in (?:view|terms|(?:the )?light) of|as (?:per|in)|according to|pursuant to) (?:the )?$/i
 const REQUEST_OR_DOUBT = /\b(?:whether|if|requested|represented|suggested)\b/i
@@ -31,6 +32,9 @@ const SENTENCE_END =
 /** The Board can withdraw its own orders, but not the Government's Removal of Difficulties orders. */
 const BOARD_ORDERS_PATH = '/orders/central-tax'
 const MAX_LIST_LENGTH = 3000
+const MAX_ANTECEDENT_DISTANCE = 6000
+/** A longer run without a full stop is a table or damaged text. */
+const MAX_SENTENCE_LENGTH = 3000
 const MAX_DATE_OFFSET = 32
 
 function getRelation(verb: string): StatusRelation {
@@ -70,7 +74,10 @@ function resolveTargets(cited: CitedText, range: TextRange): Array<Citation> {
     return findTargets(cited, { start: range.end, end: range.end + listLength })
   }
   const anaphor = ANAPHOR.exec(text)
-  const antecedent = findTargets(cited, { start: 0, end: range.start }).at(-1)
+  const antecedent = findTargets(cited, {
+    start: range.start - MAX_ANTECEDENT_DISTANCE,
+    end: range.start,
+  }).at(-1)
   return anaphor && antecedent
     ? [{ ...antecedent, start: range.start + anaphor.index }]
     : []
@@ -102,7 +109,7 @@ function isGovernedByVerb(
       ? text.slice(target.start, verb.start)
       : text.slice(verb.end, target.start)
   return (
-    !OTHER_CLAUSE.test(gap) &&
+    !OTHER_CLAUSE.test(gap.replace(RELATIVE_CLAUSE, '')) &&
     !ASIDE_OPENING.test(getTextBefore(text, target.start, 40))
   )
 }
@@ -149,9 +156,9 @@ export function findCircularChanges(
   body: CitedText,
   seriesPath: string,
 ): Array<OutgoingLink> {
-  const bodyLinks = splitSentences(body.text).flatMap((sentence) =>
-    findSentenceLinks(body, sentence, seriesPath),
-  )
+  const bodyLinks = splitSentences(body.text)
+    .filter(({ start, end }) => end - start <= MAX_SENTENCE_LENGTH)
+    .flatMap((sentence) => findSentenceLinks(body, sentence, seriesPath))
   const verb = SUBJECT_VERB.exec(subject.text)?.[1]
   if (!verb) return bodyLinks
   const subjectLinks = findTargets(subject, {

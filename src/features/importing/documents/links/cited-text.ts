@@ -28,12 +28,27 @@ export function isDocumentCitation({ kind }: Citation): boolean {
   return kind === 'notification' || kind === 'circular' || kind === 'order'
 }
 
+/** Binary search for the first citation that starts at `position` or later. */
+function findCitationIndex(
+  citations: Array<Citation>,
+  position: number,
+): number {
+  let [low, high] = [0, citations.length]
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2)
+    if ((citations[middle]?.start ?? position) < position) low = middle + 1
+    else high = middle
+  }
+  return low
+}
+
 export function getCitationsInRange(
   { citations }: CitedText,
   range: TextRange,
 ): Array<Citation> {
-  return citations.filter(
-    ({ start }) => start >= range.start && start < range.end,
+  return citations.slice(
+    findCitationIndex(citations, range.start),
+    findCitationIndex(citations, range.end),
   )
 }
 

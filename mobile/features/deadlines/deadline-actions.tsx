@@ -7,6 +7,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
+import { ConfirmationSheet } from '@/components/data/confirmation-sheet.tsx'
 import { RowGroup } from '@/components/data/list-row.tsx'
 import { Section } from '@/components/layout/section.tsx'
 import { Button } from '@/components/ui/button.tsx'
@@ -68,10 +69,7 @@ export function DeadlineActions({
   children,
 }: DeadlineActionsProps) {
   const { t } = useTranslation('deadlines', { keyPrefix: 'editor' })
-  const { openDialog, setOpenDialog, ...actions } = useDeadlineActions(
-    detail,
-    reload,
-  )
+  const actions = useDeadlineActions(detail, reload)
   const { deadline } = detail
   const extendButton = (
     <Button
@@ -79,7 +77,7 @@ export function DeadlineActions({
       size="compact"
       icon={CalendarPlus}
       label={t('extensions.add')}
-      onPress={() => setOpenDialog('extend')}
+      onPress={() => actions.setIsExtending(true)}
     />
   )
   return (
@@ -98,7 +96,7 @@ export function DeadlineActions({
               </View>
               <IconButton
                 icon={X}
-                label={t('extensions.remove')}
+                label={t('removeExtension.action')}
                 onPress={extension.remove}
               />
             </View>
@@ -121,8 +119,7 @@ export function DeadlineActions({
                 <Button
                   variant="ghost"
                   size="compact"
-                  label={t('history.restore')}
-                  isDisabled={actions.isPending}
+                  label={t('restore.action')}
                   onPress={change.restore}
                 />
               )}
@@ -134,24 +131,15 @@ export function DeadlineActions({
         <Button
           variant="secondary"
           label={t('remove.action')}
-          onPress={() => setOpenDialog('remove')}
+          onPress={actions.removeDeadline}
         />
       )}
       <ExtensionSheet
         deadline={deadline}
-        isOpen={openDialog === 'extend'}
-        onClose={() => setOpenDialog(null)}
+        isOpen={actions.isExtending}
+        onClose={() => actions.setIsExtending(false)}
       />
-      <ConfirmSheet
-        isOpen={openDialog === 'remove'}
-        isDestructive
-        title={t('remove.title')}
-        message={t('remove.body')}
-        confirmLabel={t('remove.action')}
-        isPending={actions.isPending}
-        onConfirm={actions.removeDeadline}
-        onCancel={() => setOpenDialog(null)}
-      />
+      <ConfirmationSheet {...actions.confirmation} />
     </>
   )
 }

@@ -1,12 +1,10 @@
 import { getGeneralDueDate } from '@kardhara/core/deadlines/deadline.ts'
 import { formatDate, formatTimestamp } from '@kardhara/core/format/dates.ts'
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
+import { useQuery, useQueryClient } from '@tanstack/react-query'
 import { useReducer, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { getErrorCode } from '../api/api-errors.ts'
 import { useTRPC, useTRPCClient } from '../api/trpc.ts'
-import { useErrorTranslator } from '../api/use-error-translator.ts'
-import { usePlatform } from '../app-context.ts'
+import { useConfirmation } from '../state/use-confirmation.ts'
 import { joinLabels } from '../library/resource-labels.ts'
 import { useScreenState } from '../state/screen-state.ts'
 import { buildDeadlineRow } from './deadline-rows.ts'
@@ -15,7 +13,7 @@ import type { ApiOutputs } from '../api/trpc.ts'
 
 export type DeadlineDetail = ApiOutputs['deadlines']['getForEditor']
 
-/** Loads one deadline. It never refreshes by itself, since a save must name the revision that the editor saw. */
+/** Loads one deadline. It does not refresh by itself, so nothing changes under the editor unasked. */
 export function useDeadlineEditor(id: string) {
   const query = useQuery(
     useTRPC().deadlines.getForEditor.queryOptions(
@@ -41,36 +39,42 @@ export function useDeadlineActions(
   const trpc = useTRPC()
   const api = useTRPCClient().deadlines
   const queryClient = useQueryClient()
-  const { showToast } = usePlatform()
-  const translateError = useErrorTranslator()
+  const confirmation = useConfirmation()
   const today = useIndianDate()
-  const [openDialog, setOpenDialog] = useState<'extend' | 'remove' | null>(null)
+  const [isExtending, setIsExtending] = useState(false)
   const seen = { id: deadline.id, revision: deadline.revision }
 
-  const { mutate, isPending } = useMutation({
-    mutationFn: (sendChange: () => Promise<unknown>) => sendChange(),
-    onSuccess: () => queryClient.invalidateQueries(trpc.deadlines.pathFilter()),
-    onError(error) {
-      const hasConflict = getErrorCode(error) === 'deadlines.editConflict'
-      showToast(translateError(error), {
-        action: hasConflict
-          ? { label: t('editor.reload'), onPress: reload }
-          : undefined,
-      })
-    },
-    onSettled: () => setOpenDialog(null),
-  })
+  // Each of these reaches every subscriber, so none happens on a single tap.
+  function confirmChange(
+    name: 'remove' | 'removeExtension' | 'restore',
+    sendChange: () => Promise<unknown>,
+  ) {
+    confirmation.request({
+      title: t(`editor.${name}.title`),
+      message: t(`editor.${name}.body`),
+      confirmLabel: t(`editor.${name}.action`),
+      async run() {
+        await sendChange()
+        await queryClient.invalidateQueries(trpc.deadlines.pathFilter(), {
+          cancelRefetch: false,
+        })
+      },
+    })
+  }
 
   return {
-    isPending,
-    openDialog,
-    setOpenDialog,
-    removeDeadline: () => mutate(() => api.remove.mutate(seen)),
+    confirmation,
+    isExtending,
+    setIsExtending,
+    removeDeadline: () =>
+      confirmChange('remove', () => api.remove.mutate(seen)),
     extensions: buildDeadlineRow(t, deadline, today).extensions.map(
       (extension, extensionIndex) => ({
         ...extension,
         remove: () =>
-          mutate(() => api.removeExtension.mutate({ ...seen, extensionIndex })),
+          confirmChange('removeExtension', () =>
+            api.removeExtension.mutate({ ...seen, extensionIndex }),
+          ),
       }),
     ),
     history: changes.map(
@@ -86,9 +90,10 @@ export function useDeadlineActions(
         ),
         canRestore: revision !== deadline.revision && !content.isRemoved,
         restore: () =>
-          mutate(
-            () => api.restore.mutate({ ...seen, restoredRevision: revision }),
-            { onSuccess: reload },
+          confirmChange('restore', () =>
+            api.restore
+              .mutate({ ...seen, restoredRevision: revision })
+              .then(reload),
           ),
       }),
     ),

@@ -40,6 +40,14 @@ const getUnsavedFields = defineClientService(
   () => new Map<string, DeadlineFields>(),
 )
 
+/** An extension raises the revision without touching the fields. Any other newer revision must conflict. */
+function getSeenRevision(opened: Deadline, latest: Deadline): number {
+  const [openedFields, latestFields] = [opened, latest].map((deadline) =>
+    JSON.stringify(deadlineFieldsSchema.parse(deadline)),
+  )
+  return openedFields === latestFields ? latest.revision : opened.revision
+}
+
 /** The form for a new deadline, or for the fields of `saved`. */
 export function useDeadlineForm(saved?: Deadline) {
   const { t } = useTranslation('deadlines')
@@ -50,6 +58,7 @@ export function useDeadlineForm(saved?: Deadline) {
   const unsavedFields = getUnsavedFields(client)
   const unsavedKey = saved ? `${saved.id}:${saved.revision}` : 'new'
 
+  const [opened] = useState(saved)
   const [errorCode, setErrorCode] = useState<string>()
   const [defaultValues] = useState(
     () =>
@@ -60,7 +69,11 @@ export function useDeadlineForm(saved?: Deadline) {
   async function saveFields(fields: DeadlineFields) {
     try {
       await (saved
-        ? api.update.mutate({ id: saved.id, revision: saved.revision, fields })
+        ? api.update.mutate({
+            id: saved.id,
+            revision: getSeenRevision(opened ?? saved, saved),
+            fields,
+          })
         : api.create.mutate(fields))
     } catch (error) {
       setErrorCode(getErrorCode(error))

@@ -38,7 +38,7 @@ export const deadlinesStrings = {
     group_2: 'QRMP group 2 (the 24th)',
   },
   editor: {
-    reload: 'Load their version',
+    reload: 'Reload',
     new: 'New deadline',
     edit: 'Edit deadline',
     search: 'Search by form or period',
@@ -79,7 +79,6 @@ export const deadlinesStrings = {
       add: 'Extend',
       dialogTitle: 'Extend this deadline',
       confirm: 'Publish extension',
-      remove: 'Remove extension',
       dueOn: 'New due date',
       dueOnHint: 'Subscribers get a push with this date',
       appliesTo: 'Whom it covers',
@@ -95,9 +94,18 @@ export const deadlinesStrings = {
       notice:
         'This deadline is removed. Restore an earlier version to publish it again.',
     },
+    removeExtension: {
+      action: 'Remove extension',
+      title: 'Remove this extension?',
+      body: 'Subscribers get a push with the date that then applies.',
+    },
+    restore: {
+      action: 'Restore',
+      title: 'Restore this version?',
+      body: 'It replaces the current one at once. Subscribers get a push if the date or the filers change.',
+    },
     history: {
       title: 'History',
-      restore: 'Restore',
       dueOn: 'Due {{date}}',
       action: {
         generated: 'Added by the standard calendar',
@@ -118,7 +126,7 @@ export const deadlinesStrings = {
   },
   errors: {
     editConflict:
-      'Another editor has changed this deadline. Load their version, then make your change again.',
+      'Another editor has changed this deadline. Reload it, then make your change again.',
     extensionNotLater: 'An extension must be later than {{date}}.',
   },
 } as const

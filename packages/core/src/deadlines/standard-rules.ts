@@ -36,8 +36,7 @@ const NEXT_30_NOVEMBER = dueYearly(8, 30)
 const NEXT_31_DECEMBER = dueYearly(9, 31)
 
 const REGULAR: Array<FilerType> = ['monthly', 'qrmp']
-const GSTR_1_SOURCE =
-  'Section 37(1); Rule 59(1); Notification 83/2020-Central Tax'
+const GSTR_1_SOURCE = 'Section 37(1); Rule 59(1); Notification 83/2020-CT'
 const ANNUAL_RETURN_NOTE =
   'The limit is the day you file that year’s annual return, if that is earlier.'
 
@@ -125,7 +124,7 @@ export const STANDARD_RULES: ReadonlyArray<DeadlineRule> = [
     title: 'Yearly composition return',
     appliesTo: 'Composition taxpayers',
     filerTypes: ['composition'],
-    source: 'Rule 62(1); Notification 12/2024-Central Tax',
+    source: 'Rule 62(1); Notification 12/2024-CT',
     recurrence: dueYearly(3, 30),
   },
   {
@@ -181,7 +180,7 @@ export const STANDARD_RULES: ReadonlyArray<DeadlineRule> = [
     title: 'Annual return',
     appliesTo: 'Regular taxpayers with turnover above Rs 2 crore',
     filerTypes: REGULAR,
-    source: 'Section 44; Rule 80(1); Notification 15/2025-Central Tax',
+    source: 'Section 44; Rule 80(1); Notification 15/2025-CT',
     recurrence: NEXT_31_DECEMBER,
   },
   {
@@ -259,7 +258,7 @@ export const STANDARD_RULES: ReadonlyArray<DeadlineRule> = [
       'Exporters who do not pay integrated tax, before the year’s first export',
     filerTypes: REGULAR,
     note: 'The law sets no calendar date for this. 31 March is only a reminder.',
-    source: 'Rule 96A(1); Notification 37/2017-Central Tax',
+    source: 'Rule 96A(1); Notification 37/2017-CT',
     recurrence: BEFORE_THE_YEAR,
   },
 ]

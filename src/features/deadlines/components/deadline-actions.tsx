@@ -5,6 +5,7 @@ import {
 } from '@kardhara/client/deadlines/use-extension-form.ts'
 import { CalendarPlus, Trash2, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { Section } from '#/components/data/page.tsx'
 import { Button, IconButton } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
@@ -65,14 +66,14 @@ export function DeadlineActions({
 }) {
   const { t } = useTranslation('deadlines', { keyPrefix: 'editor' })
   const actions = useDeadlineActions(detail, reload)
-  const closeDialog = () => actions.setOpenDialog(null)
+  const closeDialog = () => actions.setIsExtending(false)
   const { isRemoved } = detail.deadline
   const extendButton = !isRemoved && (
     <Button
       variant="secondary"
       size="sm"
       icon={CalendarPlus}
-      onClick={() => actions.setOpenDialog('extend')}
+      onClick={() => actions.setIsExtending(true)}
     >
       {t('extensions.add')}
     </Button>
@@ -89,8 +90,7 @@ export function DeadlineActions({
             <ExtensionNote extension={extension} />
             <IconButton
               icon={X}
-              label={t('extensions.remove')}
-              disabled={actions.isPending}
+              label={t('removeExtension.action')}
               onClick={extension.remove}
             />
           </div>
@@ -108,13 +108,8 @@ export function DeadlineActions({
                 <p className="text-xs text-muted">{change.details}</p>
               </div>
               {change.canRestore && (
-                <Button
-                  variant="secondary"
-                  size="sm"
-                  disabled={actions.isPending}
-                  onClick={change.restore}
-                >
-                  {t('history.restore')}
+                <Button variant="secondary" size="sm" onClick={change.restore}>
+                  {t('restore.action')}
                 </Button>
               )}
             </div>
@@ -126,27 +121,17 @@ export function DeadlineActions({
           variant="secondary"
           icon={Trash2}
           className="self-start text-danger"
-          onClick={() => actions.setOpenDialog('remove')}
+          onClick={actions.removeDeadline}
         >
           {t('remove.action')}
         </Button>
       )}
       <ExtensionDialog
         deadline={detail.deadline}
-        isOpen={actions.openDialog === 'extend'}
+        isOpen={actions.isExtending}
         onClose={closeDialog}
       />
-      <ConfirmDialog
-        isOpen={actions.openDialog === 'remove'}
-        isDestructive
-        title={t('remove.title')}
-        confirmLabel={t('remove.action')}
-        isLoading={actions.isPending}
-        onConfirm={actions.removeDeadline}
-        onClose={closeDialog}
-      >
-        <p className="text-muted">{t('remove.body')}</p>
-      </ConfirmDialog>
+      <ConfirmationDialog {...actions.confirmation} />
     </div>
   )
 }

@@ -68,9 +68,7 @@ function Statement({
         </Text>
       ) : null}
       <View className="border-l-2 border-line-strong pl-3">
-        <Text variant="law" className="text-[16px]">
-          {content}
-        </Text>
+        <Text variant="law">{content}</Text>
       </View>
     </View>
   )

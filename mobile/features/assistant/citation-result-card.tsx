@@ -35,7 +35,7 @@ export function CitationResultCard({ row }: { row: CitationRow }) {
     >
       <View className="items-start gap-1.5 px-3.5 py-3">
         <Badge label={row.verdict} tone={row.tone} />
-        <Text className="font-serif text-[16px]">{`“${row.citedText}”`}</Text>
+        <Text variant="law">{`“${row.citedText}”`}</Text>
         {row.footnote ? (
           <Text variant="caption" className="text-xs">
             {row.footnote}

@@ -3,7 +3,7 @@ import type { Deadline } from '@kardhara/core/deadlines/deadline.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 
 const ASKS_DUE_DATE =
-  /\b(?:due|deadline|last (?:date|day)|(?:what|which) (?:date|day)|when|kab)\b/i
+  /\b(?:due|deadline|last (?:date|day)|(?:what|which) (?:date|day)|when|kab|tar(?:ee|i)kh?)\b/i
 const OTHER_TOPIC =
   /\b(?:late|fees?|penalty|interest|correct\w*|rectif\w+|amend\w*|mistake|revers\w+|hasn't|missed|mismatch|turnover|block\w*|bar\w*|cancel\w*)\b/i
 const MONTH =

@@ -1,5 +1,5 @@
 import { parseCitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
-import { splitAnchor } from '@kardhara/core/citations/paths.ts'
+import { buildCodePath, splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
 import {
   asksDueDate,
@@ -13,6 +13,7 @@ import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { lookupRates } from '#/features/rates/rate-lookup-service.ts'
 import { searchRates } from '#/features/rates/rate-search-service.ts'
 import { retrieveResources } from '#/features/search/retrieval-service.ts'
+import { findTopics } from '#/features/search/topics.ts'
 import type {
   Evidence,
   RateEvidence,
@@ -41,6 +42,7 @@ async function findRates(
       ...answer,
       codes: nearestCode ? [nearestCode] : [],
       subjectWords: [],
+      namesByCode: {},
       asksWhoPays,
     }
   }
@@ -48,7 +50,22 @@ async function findRates(
     searchRates(dependencies, { query, on }),
     retrieveResources(dependencies, { query, types: ['rate_entry'] }),
   ])
-  return { ...answer, subjectWords: toQuestionWords(analysis), asksWhoPays }
+  const codes = [
+    ...answer.codes.map((each) => each.code),
+    ...answer.entries.flatMap((entry) => entry.codes),
+  ]
+  const listNames = (each: string) =>
+    [each, each.slice(0, 4)]
+      .flatMap((prefix) => findTopics(buildCodePath(prefix)))
+      .flatMap(({ phrases }) => phrases)
+  return {
+    ...answer,
+    asksWhoPays,
+    subjectWords: toQuestionWords(analysis),
+    namesByCode: Object.fromEntries(
+      codes.map((each) => [each, listNames(each)]),
+    ),
+  }
 }
 
 async function findCitedResources(database: Database, question: string) {

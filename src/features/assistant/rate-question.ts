@@ -19,13 +19,14 @@ const ASKS_WHO_PAYS =
   /\bwho (?:pays|has to pay|should pay|must pay|is liable)|\b(?:rcm|reverse charge) (?:\w+ ){0,2}(?:on|for|to)\b|under (?:rcm|reverse charge)\W*$/i
 /** These have rates, limits or values of their own, which the Act and Rules set. */
 const LEGAL_SUBJECT =
-  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling|section|rule|circular|regist\w+|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit|itc|appeal|invoices?|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of)\b/i
+  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling|section|rule|circular|regist\w+|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit|itc|appeal|invoices?|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of|depreciation|drawback|why|a supply|subsumed|portal)\b/i
 
 const FILLER_WORDS: ReadonlySet<string> = new Set(
   `gst igst tax taxes taxed taxable rate rates slab percent percentage much applies apply applicable applied attract attracts
   charge charged levied leviable payable pay today now current currently present new old latest total exempt exempted free after before since
   until till effective date day hsn sac code heading sell selling sold buy buying bought purchase purchased supply supplied costing priced worth
-  per rs rupees inr lakh lakhs kitna hai par pe ka kya lagta fall falls under come comes revised cut back`.split(
+  per rs rupees inr lakh lakhs kitna hai par pe ka kya lagta fall falls under come comes revised cut back
+  ko lagega lagti delivered ordinary normal regular council changes reform 56 rcm reverse pays liable`.split(
     /\s+/,
   ),
 )
@@ -61,7 +62,12 @@ export function removeRateDate(question: string): string {
 }
 
 /** Reads a question about the rate on some goods or service, or returns undefined for any other. */
-export function readRateQuestion(question: string): RateQuestion | undefined {
+export function readRateQuestion(
+  wholeQuestion: string,
+): RateQuestion | undefined {
+  const [question = ''] = wholeQuestion.split(
+    /,? and (?=(?:do|does|is|can|will) )/i,
+  )
   const asksWhoPays = ASKS_WHO_PAYS.test(question)
   if (
     LEGAL_SUBJECT.test(question) ||
@@ -77,13 +83,14 @@ export function readRateQuestion(question: string): RateQuestion | undefined {
   const subject = tokenizeText(text)
     .filter(
       (token) =>
-        isContentToken(token) &&
+        (isContentToken(token) || token.word === 't') &&
         !FILLER_WORDS.has(token.word) &&
         !/^\d{4}/.test(token.word),
     )
     .map(({ start, end }) => text.slice(start, end))
     .join(' ')
-  const namesCode = subject === '' || /\b(?:hsn|sac|code|heading)\b/i.test(text)
+  const namesCode =
+    !/[a-z]/i.test(subject) || /\b(?:hsn|sac|code|heading)\b/i.test(text)
   const code = namesCode ? CODE.exec(text)?.[0].replace(/\D/g, '') : undefined
   if (!subject && !code) return undefined
   return {

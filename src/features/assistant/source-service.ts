@@ -1,5 +1,7 @@
 import { listAmendedPaths } from './amendment-store.ts'
+import { findPathsByClauseTopic } from './answering/clause-topics.ts'
 import { readPartyWords } from './case-question.ts'
+import { buildSearchQuery, isRomanisedHindi } from './search-query.ts'
 import { createDetailReader } from '#/features/library/detail-service.ts'
 import { createLibraryCache } from '#/features/library/library-cache-service.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
@@ -23,13 +25,13 @@ const SOURCE_COUNTS: Partial<Record<ResourceType, number>> = {
   notification: 5,
   faq: 5,
 }
+const UNRANKED_RELEVANCE = 0.5
+/** Everyday words are rare in the law, and would otherwise outweigh a question's legal terms. */
+const MAX_IDF = 5
 const CASE_COUNTS = { case_law: 5 }
 const LATER_NOTIFICATION_COUNT = 4
 /** The notification that made the CGST Rules. Its amendments are read in the Rules themselves. */
 const RULES_NOTIFICATION_PATH = '/notifications/central-tax/2017/3'
-/** Words that shape a question and say nothing of its subject. */
-const FRAMING_WORDS =
-  /\bhow (?:long|many|much|soon|early|often|quickly)\b|\b(?:tell me|explain|summari[sz]e|says?|now(?:adays)?|currently|today|yesterday|actually|exactly|(?:under|in) gst|these days)\b/gi
 
 export function toQuestionWords({
   units,
@@ -37,6 +39,7 @@ export function toQuestionWords({
 }: QueryAnalysis): Array<QuestionWord> {
   return units.map((unit) => ({
     ...unit,
+    idf: Math.min(unit.idf, MAX_IDF),
     isKnown: !unknownWords.includes(unit.text),
   }))
 }
@@ -96,14 +99,26 @@ export function createSourceFinder(dependencies: SearchDependencies) {
     const counts =
       readPartyWords(question).length > 0 ? CASE_COUNTS : SOURCE_COUNTS
     const { analysis, matches } = await retrieveResources(dependencies, {
-      query: question.replace(FRAMING_WORDS, ' '),
+      query: buildSearchQuery(question),
       types: Object.keys(counts) as Array<ResourceType>,
     })
     const paths = [
       ...cited,
       ...selectMatches(matches, counts).map(({ resource }) => resource),
     ].map(({ path }) => path)
-    const resources = await Promise.all([...new Set(paths)].map(loadResource))
+    // The library lacks most Hindi verbs, which says nothing about the question's subject.
+    const words = toQuestionWords(analysis).filter(
+      ({ isKnown }) => isKnown || !isRomanisedHindi(question),
+    )
+    const topical = await findSummariesByPaths(
+      database,
+      findPathsByClauseTopic(words),
+    )
+    const resources = await Promise.all(
+      [...new Set([...paths, ...topical.map(({ path }) => path)])].map(
+        loadResource,
+      ),
+    )
     const amended = await listAmendedPaths(
       database,
       resources.map(({ id }) => id),
@@ -121,7 +136,10 @@ export function createSourceFinder(dependencies: SearchDependencies) {
       sources.push({
         resource,
         citation,
-        relevance: (match?.score ?? 0) / (matches[0]?.score ?? 1),
+        relevance: match
+          ? match.score / (matches[0]?.score ?? 1)
+          : UNRANKED_RELEVANCE,
+        similarity: match?.similarity ?? 0,
         passages: match?.passages ?? [],
         topics: findTopics(resource.path),
         laterNotifications: await loadLaterNotifications(
@@ -130,6 +148,6 @@ export function createSourceFinder(dependencies: SearchDependencies) {
         ),
       })
     }
-    return { words: toQuestionWords(analysis), sources }
+    return { words, sources }
   }
 }

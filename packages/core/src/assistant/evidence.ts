@@ -14,8 +14,10 @@ export interface QuestionWord {
 
 export interface EvidenceSource {
   resource: ResourceDetail
-  /** The search score as a share of the best one; 0 for a source that was only cited. */
+  /** The search score as a share of the best one. */
   relevance: number
+  /** The cosine between the question and the resource's nearest passage. */
+  similarity: number
   /** The blocks that search matched, best first. `blockEnd` is exclusive. */
   passages: Array<{ blockStart: number; blockEnd: number }>
   /** Everyday descriptions of the resource, or of the clause at `anchor`. */
@@ -29,6 +31,8 @@ export interface EvidenceSource {
 export interface RateEvidence extends RateSearch {
   /** The words that name the goods or service. Empty when a code names them. */
   subjectWords: Array<QuestionWord>
+  /** The everyday names of the codes in `codes` and `entries`. */
+  namesByCode: Record<string, Array<string>>
   asksWhoPays: boolean
 }
 

@@ -21,6 +21,16 @@ function formatDocumentName({ type, number, title }: CitableResource): string {
   return /^\d/.test(number) ? `${prefix} ${number}` : number
 }
 
+/** A schedule has paragraphs: "Schedule II, paragraph 5(b)". */
+function formatClause(number: string, clauseRef: string): string {
+  return (
+    number +
+    (number.startsWith('Schedule')
+      ? clauseRef.replace(/^\((\d\w*)\)/, ', paragraph $1')
+      : clauseRef)
+  )
+}
+
 /** Formats a short reference: "Section 16(2)(aa), CGST Act" or "Circular No. 183/15/2022-GST". */
 export function formatShortCitation(
   resource: CitableResource,
@@ -28,7 +38,7 @@ export function formatShortCitation(
 ): string {
   const statute = findStatute(resource.path)
   return statute && resource.number
-    ? `${resource.number}${clauseRef}, ${statute.shortTitle}`
+    ? `${formatClause(resource.number, clauseRef)}, ${statute.shortTitle}`
     : formatDocumentName(resource)
 }
 
@@ -39,7 +49,8 @@ export function formatCitation(
 ): string {
   const { type, number, title, issuer, issuedOn } = resource
   const statute = findStatute(resource.path)
-  if (statute && number) return `${number}${clauseRef} of the ${statute.title}`
+  if (statute && number)
+    return `${formatClause(number, clauseRef)} of the ${statute.title}`
   if (type === 'hsn_sac' && number) {
     return `${number.startsWith('99') ? 'SAC' : 'HSN'} ${number} (${title})`
   }

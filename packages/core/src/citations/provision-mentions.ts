@@ -1,3 +1,4 @@
+import { getLabelReadings } from '../library/clause-labels.ts'
 import { matchAt, matchBefore } from './match-at.ts'
 import type { ProvisionKind } from './citation.ts'
 
@@ -22,7 +23,7 @@ const NUMBER = new RegExp(
   'iy',
 )
 const SPACED_SUFFIX = /^(\d{1,3}) ([A-H])(?=\s?\(|\s(?:of|and|or)\b|[,;]|$)/
-const SCHEDULE_NUMBER = /(iv|vi{0,2}|i{1,3}|[1-7])(?![a-z0-9]|\.\w)()/iy
+const SCHEDULE_NUMBER = /([ivx]{1,4}|\d{1,2})(?![a-z0-9]|\.\w)()/iy
 const ORDINAL_SCHEDULE = /\b(first|second|third)\sschedule\b/gi
 const SEPARATOR =
   /\s{0,2}(?:,\s{0,2}(?:and\s|or\s)?|(?:and\/or|and|or|&)\s{1,2}|(to)\s{1,2})/iy
@@ -37,7 +38,6 @@ const PART_PREFIX = new RegExp(
   'i',
 )
 
-const SCHEDULE_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii']
 const SCHEDULE_ORDINALS = ['first', 'second', 'third']
 
 const removeSpaces = (text: string) => text.replace(/\s/g, '')
@@ -56,9 +56,10 @@ function readMention(
     kind,
     start: index,
     end: index + matched.length,
-    number: String(
-      SCHEDULE_NUMERALS.indexOf(number.toLowerCase()) + 1 || number,
-    ),
+    number:
+      kind === 'schedule'
+        ? String(getLabelReadings(number)[0]?.ordinal ?? 0)
+        : number,
     clauseRef: removeSpaces(labels),
     isImplied: false,
   }

@@ -10,7 +10,7 @@ const TAX_NAMES = [
   ],
   [
     'compensation-cess',
-    String.raw`(?:comp(?:ensation|\.)?\s*)?cess|cc|goods\sand\sservices\stax\s\(?compensation\)?`,
+    String.raw`(?:comp(?:ensation|\.)?\s*)?cess|cc|goods\s?and\s?services\s?tax\s?\(?compensation\)?`,
   ],
 ] as const
 

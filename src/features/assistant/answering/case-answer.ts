@@ -13,9 +13,11 @@ const QUOTATION_LENGTH = 370
 /** A decision states its result at the end. Before that it mostly recites the parties and other cases. */
 const CONCLUSION_START = 0.7
 const HOLDING =
-  /\b(?:we,? (?:\w+,? ){0,2}(?:hold|uphold|conclude|declare|rule|confirm|reject|modify|set aside|quash|allow|dismiss)|it is (?:\w+ )?held|(?:is|are|stands?) (?:\w+ )?(?:upheld|set aside|quashed|rejected|dismissed|allowed|modified)|will have to be|is not established)\b/i
+  /\b(?:we,? (?:\w+,? ){0,2}(?:hold|uphold|conclude|declare|rule|confirm|reject|modify|set aside|quash|allow|dismiss|find|are of the)|it is (?:\w+ )?held|(?:is|are|stands?) (?:\w+ )?(?:upheld|set aside|quashed|rejected|dismissed|allowed|modified)|(?:will have|has) to be (?:applied|decided)|is not established)\b/i
 const ARGUMENT =
-  /\b(?:submitted|contended|argued|submission|contention|learned counsel)\b/i
+  /\b(?:submitted|contended|argued|submission|contention|learned counsel)\b|\.[”"]$/i
+const STATES_LAW =
+  /\b(?:section \d|itc|input tax|gst|supply|exempt\w*|classifi\w+)\b/i
 
 function listCaveats({
   displayStatus,
@@ -69,6 +71,7 @@ export function writeCaseAnswer(
       ...each,
       score:
         4 * each.position +
+        Number(STATES_LAW.test(each.excerpt.text)) / 2 +
         measureCoverage(subjectWords, each.excerpt.terms) +
         Math.min(each.excerpt.text.length / QUOTATION_LENGTH, 1) / 2,
     }))

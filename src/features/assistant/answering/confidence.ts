@@ -1,35 +1,94 @@
+import { measureCoverage } from './coverage.ts'
+import { readExpectedKinds } from './figures.ts'
 import type { Evidence } from '@kardhara/core/assistant/evidence.ts'
 import type { RankedExcerpt } from './excerpt-ranking.ts'
-import type { Focus } from './shortening.ts'
 
 /** Laws that the library mentions in passing and does not hold. */
 const OTHER_LAW =
-  /\b(?:income[- ]tax|itr|capital gains?|advance tax|stamp duty|property tax|professional tax|road tax|(?:customs?|import|excise|anti-dumping) duty|bcd|vat|sales tax|provident fund|e?pf|esic?|gratuity|companies act|roc|sebi|fema|labour (?:law|code)|pan card|passport|visa|trademark)\b/i
+  /\b(?:income[- ]tax|itr|capital gains?|advance tax|stamp duty|property tax|professional tax|road tax|(?:customs?|import|excise|anti-dumping) duty|bcd|vat|sales tax|provident fund|e?pf|esic?|gratuity|companies act|roc|sebi|fema|rera|labour (?:law|code)|pan card|passport|visa|trademark)\b/i
 const OTHER_COUNTRY =
   /\b(?:in|of) (?:the )?(?:uk|usa?|uae|eu|dubai|singapore|australia|canada|new zealand|malaysia|germany|france|japan|china|saudi arabia|united \w+|europe)\b|\b(?:australian?|canad(?:a|ian)|singapore|new zealand|malaysian?)(?:'s)? gst\b/i
 const GST_VOCABULARY =
-  /\b(?:[a-z]{0,2}gst[a-z]{0,2}|gstr\w*|itc|input (?:tax|credit)|e-?way|e-?invoic\w*|reverse charge|rcm|composition|hsn|lut|qrmp|isd|aa?ar|scn|sez|(?:place|time|value) of supply|job ?work\w*)\b/i
+  /\b(?:[a-z]{0,2}gst[a-z]{0,2}|gstr\w*|[23]b|(?:drc|asmt|rfd|reg)-\d+|itc|input (?:tax|credit)|e-?way|e-?invoic\w*|reverse charge|rcm|composition|hsn|lut|qrmp|isd|aa?ar|scn|sez|(?:place|time|value) of supply|taxable|advance ruling|tax invoices?|challan|show cause|pre-?deposit|blocked credit|credit blocked|job ?work\w*)\b/i
 const CROSS_BORDER =
   /\b(?:export\w*|import\w*|client|customer|supply|parent|subsidiary|branch)\b/i
 
-export const CONFIDENCE = { minScore: 9, minScoreWithGstVocabulary: 8 }
+const FORM_NAME = /^(?:gstr|drc|reg|rfd|cmp|pmt|apl|asmt|itc|ewb)\W{0,3}\d/i
 
-export function isOutsideGst(question: string): boolean {
+/** Fitted by logistic regression to tell right answers from wrong ones and from questions that have none. */
+export const CONFIDENCE_WEIGHTS = {
+  bias: -6.9,
+  contextCoverage: 1.9,
+  topicFit: 4.2,
+  similarity: 3.9,
+  usesGstVocabulary: 1.2,
+  isGstFigure: 0.9,
+  clauseTopicFit: 0.7,
+  unknownShare: -3.7,
+  hasFigure: 0.1,
+  lacksFigure: -2.2,
+  matchedWordCount: 3.4,
+}
+
+export function isOutsideGst({ question, words }: Evidence): boolean {
   return (
     (OTHER_LAW.test(question) && !GST_VOCABULARY.test(question)) ||
-    (OTHER_COUNTRY.test(question) && !CROSS_BORDER.test(question))
+    (OTHER_COUNTRY.test(question) && !CROSS_BORDER.test(question)) ||
+    words.some(({ text, isKnown }) => !isKnown && FORM_NAME.test(text))
   )
+}
+
+export function measureConfidence(
+  { source, features }: RankedExcerpt,
+  { question, words }: Evidence,
+): typeof CONFIDENCE_WEIGHTS {
+  const unknownStems = words.flatMap(({ terms, isKnown }) =>
+    isKnown ? [] : terms,
+  )
+  return {
+    bias: 1,
+    contextCoverage: features.contextCoverage,
+    topicFit: Math.max(
+      features.topicFit,
+      features.titleFit,
+      Math.sqrt(features.clauseTopicFit),
+      features.definesSubject,
+      features.isCited,
+    ),
+    similarity: source.similarity,
+    usesGstVocabulary: Number(
+      GST_VOCABULARY.test(question) || features.isCited === 1,
+    ),
+    isGstFigure:
+      Number(GST_VOCABULARY.test(question)) * features.hasExpectedFigure,
+    clauseTopicFit: Math.sqrt(features.clauseTopicFit),
+    unknownShare: measureCoverage(words, new Set(unknownStems)),
+    hasFigure: features.hasExpectedFigure,
+    lacksFigure:
+      Number(readExpectedKinds(question).length > 0) -
+      features.hasExpectedFigure,
+    // A long question holds words that no source needs to match.
+    matchedWordCount: Math.min(
+      (features.contextCoverage * words.length) / 6,
+      1,
+    ),
+  }
 }
 
 export function isConfident(
   chosen: Array<RankedExcerpt>,
-  { expectedKinds }: Focus,
-  { question }: Evidence,
+  evidence: Evidence,
 ): boolean {
-  const minScore = GST_VOCABULARY.test(question)
-    ? CONFIDENCE.minScoreWithGstVocabulary
-    : CONFIDENCE.minScore
-  return chosen.some(
-    ({ score }) => score + (expectedKinds.length === 0 ? 3 : 0) >= minScore,
-  )
+  const names = Object.keys(CONFIDENCE_WEIGHTS) as Array<
+    keyof typeof CONFIDENCE_WEIGHTS
+  >
+  return chosen.some((candidate) => {
+    const signals = measureConfidence(candidate, evidence)
+    return (
+      names.reduce(
+        (total, name) => total + CONFIDENCE_WEIGHTS[name] * signals[name],
+        0,
+      ) > 0
+    )
+  })
 }

@@ -1,6 +1,7 @@
 import { findCitations } from '@kardhara/core/citations/find-citations.ts'
 import { formatShortCitation } from '@kardhara/core/citations/format-citation.ts'
 import { countDaysBetween, formatDate } from '@kardhara/core/format/dates.ts'
+import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { listExcerpts } from './excerpts.ts'
 import { createCaveat, referTo } from './statements.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -15,7 +16,12 @@ const CURRENT_STATUSES: ReadonlyArray<DisplayStatus> = [
   'amended',
   'dated',
 ]
+const COUNTERPART_MARGIN = 3
 const OLD_FAQ_AGE_DAYS = 3 * 365
+/** The Council reset most rates at its meeting on this day, so a rate stated earlier cannot be relied on. */
+const RATE_RESET_DATE = '2025-09-03'
+const STATES_RATE =
+  /\b(?:attract\w*|i?gst (?:rate|at|@|of)|rate of i?gst|taxable (?:at|@)|taxed at)[^.]{0,50}\d ?%|\d ?% i?gst/i
 const SUBSTITUTION = /\bfor the (?:words?|figures?)\b.*\bshall be substituted/i
 
 const isAmount = ({ kind }: Figure) => kind !== 'form' && kind !== 'officer'
@@ -35,7 +41,7 @@ export function isOldFaq(
   )
 }
 
-function wasAmendedAfter(
+export function wasAmendedAfter(
   { source, excerpt }: RankedExcerpt,
   date: IsoDate,
 ): boolean {
@@ -47,6 +53,25 @@ function wasAmendedAfter(
       (madeOn > date || (effectiveFrom ?? '') > date) &&
       (clauseRef === '' || clauseRef.startsWith(subSection)),
   )
+}
+
+/** Tests whether `candidate` still gives a figure that an amendment removed from a clause of the Act. */
+function statesFormerFigure(
+  candidate: RankedExcerpt,
+  { source, excerpt, answers, score }: RankedExcerpt,
+): boolean {
+  const isRival =
+    source !== candidate.source &&
+    source.resource.type === 'act_section' &&
+    score > candidate.score - COUNTERPART_MARGIN
+  if (!isRival || answers.length === 0) return false
+  const formerTerms = source.resource.amendmentNotes
+    .filter(({ anchors }) => anchors.includes(excerpt.anchor))
+    .flatMap(({ formerWording }) => extractTerms(formerWording ?? ''))
+  return candidate.answers.some(({ key }) => {
+    const [, number = ''] = key.split(' ')
+    return formerTerms.includes(number) && !excerpt.terms.has(number)
+  })
 }
 
 function citesAmendedClause({ source, excerpt }: RankedExcerpt): boolean {
@@ -75,7 +100,18 @@ export function isCurrentLaw(
 ): boolean {
   const { resource, citation } = candidate.source
   if (!hasCurrentStatus(resource)) return false
+  if (
+    !citation &&
+    provisions.some((provision) => statesFormerFigure(candidate, provision))
+  )
+    return false
   if (resource.provision || citation || !resource.issuedOn) return true
+
+  if (
+    resource.issuedOn < RATE_RESET_DATE &&
+    STATES_RATE.test(candidate.excerpt.text)
+  )
+    return false
 
   const currentKeys = provisions.flatMap(({ excerpt }) =>
     excerpt.figures.map(({ key }) => key),
@@ -87,10 +123,17 @@ export function isCurrentLaw(
     governing !== undefined && wasAmendedAfter(governing, resource.issuedOn)
 
   if (isOldFaq(resource, today)) {
+    // With no provision near it, the FAQ is about something else, such as the Council or the portal.
+    const hasCounterpart =
+      governing !== undefined &&
+      governing.score > candidate.score - COUNTERPART_MARGIN
+    const figures = candidate.excerpt.figures.filter(
+      ({ kind }) => hasCounterpart || kind !== 'date',
+    )
     return (
-      !isOvertaken &&
+      !(hasCounterpart && isOvertaken) &&
       resource.laterAmendments.length === 0 &&
-      areConfirmed(candidate.excerpt.figures)
+      areConfirmed(figures)
     )
   }
   const mayRestateOldLaw =

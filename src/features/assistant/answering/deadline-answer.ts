@@ -56,7 +56,7 @@ export function writeDeadlineAnswer(
     shown[0]?.sourceLinks.filter(({ path }) => path).slice(1) ?? []
   return [
     ...shown.flatMap(describeDeadline),
-    ...[...notes].map((note) => createCaveat(note)),
+    ...[...notes].map((note) => createNote(note)),
     ...furtherLinks.map((link) =>
       createNote(`See also ${link.label}.`, referToFirst([link])),
     ),

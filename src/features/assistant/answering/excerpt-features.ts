@@ -14,6 +14,8 @@ import type { Excerpt } from './excerpts.ts'
 const YEAR = /(?<!Act,? |Rules,? |Code,? |of |\/ ?)\b20[123]\d\b/g
 const DEFINITION_QUESTION =
   /^(?:define|(?:what|who) (?:is|are|counts as)(?: meant by)?|(?:meaning|definition) of|what does) (?:the (?:meaning|definition) of )?(?:an? |the )?["“']?([\w -]{3,50}?)["”']?(?: mean)?(?: (?:under|in) (?:the )?\w*gst(?: act| law)?)?\W*$/i
+export const CONCLUSION =
+  /\b(?:it is (?:\w+ )?clarified|therefore|accordingly|hence|thus)\b/i
 const DEFINED_TERM = /^["“]([^"”]+)["”]/
 /** These Acts largely repeat the CGST Act, and answer only a question about their own field. */
 const MINOR_ACTS = [
@@ -45,24 +47,6 @@ function weighLocally(
         word.idf * (count === 0 ? 0.2 : Math.log(1 + excerpts.length / count)),
     }
   })
-}
-
-/** Returns the share of the question's adjacent word pairs that are within three words in `terms`. */
-function measureWordPairs(
-  words: Array<QuestionWord>,
-  terms: Array<string>,
-): number {
-  const stems = words.map((word) => word.terms[0] ?? '')
-  const pairs = stems
-    .slice(1)
-    .filter((second, pairIndex) =>
-      terms.some(
-        (term, index) =>
-          term === stems[pairIndex] &&
-          terms.slice(Math.max(0, index - 2), index + 3).includes(second),
-      ),
-    )
-  return pairs.length / Math.max(stems.length - 1, 1)
 }
 
 /** Tests for a transitional clause about years that the question does not name. */
@@ -102,6 +86,7 @@ export function describeExcerpts(
     relevance: source.relevance,
     titleFit: measurePhraseFit(words, title),
     isProvision: Number(provision !== null),
+    isTopDocument: Number(!provision && source.relevance > 0.95),
     isMinorAct: Number(
       MINOR_ACTS.some(
         ([prefix, name]) => path.startsWith(prefix) && !name.test(question),
@@ -112,8 +97,10 @@ export function describeExcerpts(
   return excerpts.map((excerpt) => {
     const { terms, anchor, blockIndex, text } = excerpt
     const answers = excerpt.figures.filter(
-      ({ kind, key }) =>
-        expectedKinds.includes(kind) && !askedKeys.includes(key),
+      ({ kind, key, start }) =>
+        start > excerpt.opening.length &&
+        expectedKinds.includes(kind) &&
+        !askedKeys.includes(key),
     )
     const ownTopics = topics.filter((topic) => isWithin(anchor, topic.anchor))
     const clausePhrases = findClausePhrases(path, anchor)
@@ -141,7 +128,6 @@ export function describeExcerpts(
     const features = {
       ...sourceFeatures,
       inMatchedPassage: passageRank < 0 ? 0 : 1 / (passageRank + 1),
-      quotedCoverage: measureCoverage(words, terms),
       contextCoverage: measureCoverage(words, ...contextTerms),
       distinctiveCoverage: measureCoverage(localWords, terms),
       topicFit: Math.max(0, ...topicFits),
@@ -149,7 +135,6 @@ export function describeExcerpts(
         0,
         ...clausePhrases.map((phrase) => measurePhraseFit(words, phrase) ** 2),
       ),
-      wordPairs: measureWordPairs(words, excerpt.ownTerms),
       hasExpectedFigure: Number(answers.length > 0),
       isCited: Number(
         citation !== null && isWithin(anchor, citedBlock?.anchor),
@@ -157,12 +142,12 @@ export function describeExcerpts(
       definesSubject: Number(
         DEFINED_TERM.exec(text)?.[1]?.toLowerCase() === askedTerm,
       ),
+      isConclusion: Number(!provision && CONCLUSION.test(text)),
       isException: Number(/proviso|explanation|illustration/.test(anchor)),
-      isOpening: Number(/^(?:1|text-1|p1)(?:-[a-z]{1,3})*$/.test(anchor)),
       isForOtherYear: Number(isForOtherYear(text, question)),
       length: Math.min(1, (excerpt.opening.length + text.length) / 2000),
     }
-    return { source, excerpt, answers, contextTerms, features }
+    return { source, excerpt, answers, features }
   })
 }
 

@@ -24,8 +24,6 @@ export interface Excerpt extends Wording {
   blockIndex: number
   anchor: string
   clauseRef: string
-  /** Of the block's own words, in order. */
-  ownTerms: Array<string>
   /** Of `opening` and `text`. */
   terms: Set<string>
   backgroundTerms: Set<string>
@@ -34,10 +32,10 @@ export interface Excerpt extends Wording {
 
 const MAX_PIECE_LENGTH = 520
 const SENTENCE_BREAK = /(?<=[a-z)”"]{3}[.?]|\d{4}\.|GST\.|ITC\.) (?=[A-Z])|\n/
-const INTRODUCES_LIST = /[-–—,]\s?$|^$|[a-z]$/
+const INTRODUCES_LIST = /[-–—,]\s?$|^.{0,60}$(?<![.;:])/
 const PREAMBLE = /^.{0,40}In (?:exercise|pursuance) of.*?, (?=hereby )/
 const FORMALITY =
-  /^\[?F\. ?No|^Note ?:|principal notification|trade notices|^Difficult(?:y|ies),? if any|Hindi version|^hereby makes the following|representations? ha(?:ve|s) been received|to ensure uniformity/i
+  /^\[?F\. ?No|^Note ?:|principal notification|trade notices|^Difficult(?:y|ies),? if any|Hindi version|^hereby makes the following|representations? ha(?:ve|s) been received|to ensure uniformity|^(?:doubts|references|representations) (?:have been|were) (?:raised|received)|^This notification shall come into force/i
 
 const isParagraph = (block: Block): block is ParagraphBlock =>
   block.kind !== 'table'
@@ -226,7 +224,6 @@ export function listExcerpts(resource: ResourceDetail): Array<Excerpt> {
             blockIndex,
             anchor: getBlockAnchor(block, blockIndex),
             clauseRef: clause?.clauseRef ?? '',
-            ownTerms: extractTerms(clause?.text ?? wording.text),
             terms: new Set(extractTerms(quotable)),
             backgroundTerms: new Set(extractTerms(wording.background)),
             figures: findFigures(quotable),

@@ -29,7 +29,7 @@ const ORDINAL = String.raw`(?:\d{1,2} ?(?:st|nd|rd|th)|(?:(?:twenty|thirty)[- ]{
 const FIGURE_PATTERNS = Object.entries({
   duration: String.raw`${NUMBER}[ -](?:(?:working|consecutive|calendar|clear|financial) )?(?:days?|months?|years?|hours?|minutes|weeks?|tax periods|quarters)\b`,
   date: String.raw`${ORDINAL} (?:day )?(?:of )?${MONTH}|${ORDINAL} (?:day )?of the (?:\w+ )?month`,
-  money: String.raw`(?:rs\.?|inr|rupees) ?${NUMBER}|${NUMBER} rupees?|${NUMBER}(?<=lakhs?|crores?)`,
+  money: String.raw`(?:rs\.?|inr|rupees) ?${NUMBER}|${NUMBER} rupees?|${NUMBER}(?<=lakhs?|crores?)|\d{1,2}(?:,\d\d){1,4},000`,
   percent: String.raw`${NUMBER} ?(?:%|per ?cent(?:age points|um)?)`,
   form: String.raw`(?:form (?:gst[ -]{0,2})?)?(?:gstr|drc|rfd|reg|cmp|pmt|apl|asmt|adt|ara|ewb|ins|mov|tran|spl|pct|cpd|enr|rvn|itc) ?[-–] ?\d{1,2}[a-d]?\b`,
   distance: String.raw`${NUMBER} ?(?:kms?\b|kilomet(?:er|re)s?)`,
@@ -46,6 +46,13 @@ const QUESTION_PATTERNS: ReadonlyArray<[RegExp, Array<FigureKind>]> = [
     /\b(?:which|what) (?:\w+ )?form\b|\bform (?:number|no)\b|\bwhat is the form\b|\bwhich return\b/,
     ['form'],
   ],
+  [/\bwhich (?:document|date decides)|^why\b/, []],
+  [
+    /\bkitn[aei] (?:din|time|samay|saal|mahin|ghant)|\bkab tak/,
+    ['duration', 'date'],
+  ],
+  [/\bby how much\b/, ['duration', 'percent', 'money']],
+  [/\bkitn[aei]\b/, ['money', 'percent']],
   [/\b(?:distance|kilomet|kms?\b|how far)/, ['distance']],
   [/\b(?:what|which) (?:rank|level)|\bwhich officer/, ['officer']],
   [
@@ -61,20 +68,20 @@ const QUESTION_PATTERNS: ReadonlyArray<[RegExp, Array<FigureKind>]> = [
     ['percent'],
   ],
   [
-    /\bwhat (?:\w+ ){0,2}?(?:turnover|value|amount)\b(?! of)(?<!is the \w+ \w+|is \w+ turnover)/,
+    /\bwhat (?:\w+ ){0,2}?(?:turnover|value|amount|income|sales)\b(?! of)(?<!is the \w+ \w+|is \w+ turnover)/,
     ['money'],
   ],
   [
-    /\b(?:by|till|until) when|\b(?:what|which) (?:date|day)|\b(?:due|last) (?:date|day)|\bdeadline|\btime (?:limit|frame|period)|\blimitation|\bvalidity|\btenure|\bthe latest|\bjail|\bimprison|\bwhen\b.*\bdue\b/,
+    /\b(?:by|till|until|from|since) when|\b(?:what|which) (?:date|day)|\b(?:due|last) (?:date|day)|\bdeadline|\btime (?:limit|frame|period)|\blimitation|\bvalidity|\btenure|\bthe latest|\bjail|\bimprison|\bwhen\b.*\bdue\b/,
     ['duration', 'date'],
   ],
-  [/\b(?:rate|percentage)\b/, ['percent']],
+  [/^(?!(?:is|can|do|does|will) ).*\b(?:rate|percentage)\b/, ['percent']],
   [
     /\b(?:threshold|turnover|limit|(?:above|below|up to) what|smallest|crores?|lakhs?)\b/,
     ['money'],
   ],
   [
-    /\bhow much|\bwhat\b.*\b(?:fees?|penalty|fined?|cost|cap|interest|(?:pre-?)?deposit|amount|maximum|minimum)\b/,
+    /\bhow much|\bwhat\b.*\b(?:fees?|penalty|fined?|cost|cap|interest|(?:pre-?)?deposit|amount|maximum|minimum|most|highest)\b/,
     ['money', 'percent'],
   ],
   [
@@ -83,6 +90,8 @@ const QUESTION_PATTERNS: ReadonlyArray<[RegExp, Array<FigureKind>]> = [
   ],
 ]
 
+const SECOND_QUESTION =
+  / and (?=(?:(?:within|in|by|at|for) )?(?:how|what|which|when)\b)/
 const UNIT_WORDS = /^(?:rs|inr|rupees?|per|cent|percent|form|gst|of|the|and|a)$/
 
 function buildKey(kind: FigureKind, text: string): string {
@@ -121,6 +130,11 @@ export function findFigures(text: string): Array<Figure> {
 
 /** Returns the kinds of figure that `question` asks for, or none if it asks for no figure. */
 export function readExpectedKinds(question: string): Array<FigureKind> {
-  const text = question.toLowerCase()
-  return QUESTION_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? []
+  return question
+    .toLowerCase()
+    .split(SECOND_QUESTION)
+    .flatMap(
+      (part) =>
+        QUESTION_PATTERNS.find(([pattern]) => pattern.test(part))?.[1] ?? [],
+    )
 }

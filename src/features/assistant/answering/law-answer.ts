@@ -1,12 +1,5 @@
-import {
-  findCaveat,
-  findReplacement,
-  hasCurrentStatus,
-  isCurrentLaw,
-  isOldFaq,
-  isSubstitution,
-} from './currency.ts'
-import { findFigures } from './figures.ts'
+import { findCaveat, findReplacement, isSubstitution } from './currency.ts'
+import { findFigures, readExpectedKinds } from './figures.ts'
 import {
   MAX_ANSWER_LENGTH,
   createQuotation,
@@ -17,69 +10,9 @@ import type { SourcedStatement } from '@kardhara/core/ports/answerer.ts'
 import type { RankedExcerpt } from './excerpt-ranking.ts'
 import type { Focus } from './shortening.ts'
 
-export const SELECTION = {
-  /** A further excerpt is quoted only if it scores within this of the first. */
-  scoreMargin: 3,
-  maxCount: 4,
-  firstLength: 430,
-  furtherLength: 320,
-  minLength: 170,
-}
-const CONSIDERED_COUNT = 30
-const CONFIRMING_PROVISION_COUNT = 5
-
-function addsNothing(
-  candidate: RankedExcerpt,
-  chosen: Array<RankedExcerpt>,
-): boolean {
-  const sameSource = chosen.filter(({ source }) => source === candidate.source)
-  const hasKnownAnswers = (others: Array<RankedExcerpt>) =>
-    candidate.answers.length > 0 &&
-    candidate.answers.every(({ key }) =>
-      others.some(({ answers }) =>
-        answers.some((answer) => answer.key === key),
-      ),
-    )
-  const overlaps = sameSource.some(
-    ({ excerpt }) =>
-      excerpt.text.length < SELECTION.furtherLength &&
-      excerpt.text.includes(candidate.excerpt.text),
-  )
-  return (
-    overlaps ||
-    sameSource.length >= 3 ||
-    hasKnownAnswers(
-      candidate.source.resource.type === 'faq' ? chosen : sameSource,
-    )
-  )
-}
-
-/** Picks the excerpts to quote: the best that is current law, and those close behind it. */
-export function selectExcerpts(
-  ranked: Array<RankedExcerpt>,
-  { today }: Evidence,
-): Array<RankedExcerpt> {
-  const provisions = ranked
-    .filter(
-      ({ source }) =>
-        source.resource.provision && hasCurrentStatus(source.resource),
-    )
-    .slice(0, CONFIRMING_PROVISION_COUNT)
-  const chosen: Array<RankedExcerpt> = []
-  for (const candidate of ranked.slice(0, CONSIDERED_COUNT)) {
-    const minScore = (chosen[0]?.score ?? -Infinity) - SELECTION.scoreMargin
-    if (candidate.score < minScore || chosen.length === SELECTION.maxCount)
-      break
-    if (
-      isCurrentLaw(candidate, provisions, today) &&
-      !addsNothing(candidate, chosen)
-    )
-      chosen.push(candidate)
-  }
-  const isDated = ({ source }: RankedExcerpt) =>
-    Number(isOldFaq(source.resource, today))
-  return chosen.sort((left, right) => isDated(left) - isDated(right))
-}
+const FIRST_LENGTH = 430
+const FURTHER_LENGTH = 320
+const MIN_LENGTH = 190
 
 /** Quotes `candidate`. Where its figure was later replaced, the amendment leads and the old figure is cut out. */
 function quoteExcerpt(
@@ -125,19 +58,22 @@ function quoteExcerpt(
 /** Quotes as many of `chosen` as fit in one answer. */
 export function writeQuotations(
   chosen: Array<RankedExcerpt>,
-  focus: Focus,
   evidence: Evidence,
 ): Array<SourcedStatement> {
+  const focus = {
+    words: evidence.words,
+    expectedKinds: readExpectedKinds(evidence.question),
+  }
   const statements: Array<SourcedStatement> = []
   for (const [index, candidate] of chosen.entries()) {
     const room = MAX_ANSWER_LENGTH - measureStatements(statements)
     const share = Math.max(
-      index === 0 ? SELECTION.firstLength : SELECTION.furtherLength,
+      index === 0 ? FIRST_LENGTH : FURTHER_LENGTH,
       (0.7 * room) / (chosen.length - index),
     )
     for (
       let length = Math.min(share, room - 40);
-      length >= SELECTION.minLength;
+      length >= MIN_LENGTH;
       length -= 50
     ) {
       const additions = quoteExcerpt(candidate, length, focus, evidence).filter(

@@ -1,12 +1,12 @@
 import { formatDate } from '@kardhara/core/format/dates.ts'
 import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
-import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { Decimal } from 'decimal.js'
-import { measureCoverage } from './coverage.ts'
+import { sharesCode } from './rate-selection.ts'
 import { shortenQuotation } from './shortening.ts'
 import {
   MAX_ANSWER_LENGTH,
   createCaveat,
+  createNote,
   createValue,
   measureStatements,
   referTo,
@@ -16,38 +16,8 @@ import type { SourcedStatement } from '@kardhara/core/ports/answerer.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 
 const MAX_ENTRY_COUNT = 4
-const MIN_COVERAGE = 0.5
 /** The words around an entry's description: its rate, codes and date. */
 const ENTRY_OVERHEAD = 95
-const EXCLUSION =
-  /[[(](?:other than|except|excluding)[^\])]*|\b(?:other than|excluding)\b[^;]*|\nExplanation[^]*/gi
-
-function measureFit(
-  entry: RateVersion,
-  { subjectWords }: RateEvidence,
-): number {
-  return measureCoverage(
-    subjectWords,
-    new Set(extractTerms(entry.description.replace(EXCLUSION, ' '))),
-  )
-}
-
-const sharesCode = (entry: RateVersion, other: RateVersion) =>
-  other.codes.some((code) => namesCode(entry, code))
-
-/** Picks the entry that best names the subject, and those for the same goods under another condition. */
-function selectEntries(rates: RateEvidence): Array<RateVersion> {
-  const entries = rates.asksWhoPays ? rates.reverseCharge : rates.entries
-  if (rates.subjectWords.length === 0) return entries
-  const [best] = entries
-  if (!best || measureFit(best, rates) < MIN_COVERAGE) return []
-  return entries.filter(
-    (entry) =>
-      entry === best ||
-      (sharesCode(entry, best) &&
-        measureFit(entry, rates) >= measureFit(best, rates)),
-  )
-}
 
 function formatRate({
   levy,
@@ -70,14 +40,17 @@ function describeEntry(
   maxLength: number,
 ): SourcedStatement {
   const focus = { words: rates.subjectWords, expectedKinds: ['money' as const] }
+  const wording = entry.description.replace(/\s*Explanation\W[^]*/, '')
   const condition =
     entry.condition &&
-    `Condition: ${shortenQuotation(entry.condition, maxLength * 0.45, focus)}`
+    !wording.toLowerCase().includes(entry.condition.toLowerCase())
+      ? `Condition: ${shortenQuotation(entry.condition, maxLength * 0.45, focus)}`
+      : ''
   const description = shortenQuotation(
-    entry.description,
-    maxLength - (condition?.length ?? 0),
+    wording,
+    maxLength - condition.length,
     focus,
-  )
+  ).replace(/\.$/, '')
   const codes =
     entry.codes.length > 0 &&
     `${entry.kind.toUpperCase()} ${entry.codes.slice(0, 3).join(', ')}${entry.codes.length > 3 ? ' …' : ''}`
@@ -95,19 +68,26 @@ function listCaveats(
   entries: Array<RateVersion>,
 ): Array<SourcedStatement> {
   const [unapplied] = rates.unappliedNotifications
-  const [code] = rates.codes
+  const code = rates.codes.find((each) =>
+    entries.some((entry) => namesCode(entry, each.code)),
+  )
+  const isCodeLookup = rates.subjectWords.length === 0
+  const hasMore =
+    entries.length > MAX_ENTRY_COUNT ||
+    (entries[0]?.kind === 'sac' && !rates.asksWhoPays) ||
+    (isCodeLookup && rates.entries.length > entries.length)
   const amended = entries.find(
     (entry) => entry.principalPath !== entry.sourcePath,
   )
   return [
-    entries.length > MAX_ENTRY_COUNT &&
+    hasMore &&
       createCaveat(
-        `${entries.length - MAX_ENTRY_COUNT} more entries may apply.`,
+        'Other entries may apply to particular supplies.',
         code && referTo(code.path),
       ),
     amended &&
-      createCaveat(
-        `Read this with Notification ${amended.principalLabel}, which it amends.`,
+      createNote(
+        `The entry stands in Notification ${amended.principalLabel}, as amended.`,
         referTo(amended.principalPath),
       ),
     rates.nearbyChangeOn &&
@@ -127,10 +107,10 @@ function listCaveats(
   ].flatMap((caveat) => caveat || [])
 }
 
-/** Answers from the rate tables, or returns nothing when no entry names the subject. */
-export function writeRateAnswer(rates: RateEvidence): Array<SourcedStatement> {
-  const entries = selectEntries(rates)
-  if (entries.length === 0) return []
+export function writeRateAnswer(
+  rates: RateEvidence,
+  entries: Array<RateVersion>,
+): Array<SourcedStatement> {
   const cess = rates.cess.filter(
     (each) =>
       !rates.asksWhoPays &&

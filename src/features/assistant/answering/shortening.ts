@@ -1,6 +1,7 @@
 import { OMISSION } from '@kardhara/core/library/parse-clauses.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { measureCoverage } from './coverage.ts'
+import { CONCLUSION } from './excerpt-features.ts'
 import { findFigures } from './figures.ts'
 import type { QuestionWord } from '@kardhara/core/assistant/evidence.ts'
 import type { FigureKind } from './figures.ts'
@@ -24,11 +25,16 @@ const WEAK_BREAK =
   / (?=(?:within|where|which|who|shall|may|if|unless|under|in respect|in accordance|either|along with|by the|and the|or the) )/
 const FORMULA =
   /^(?:notwithstanding|subject to (?:such|the provisions)|without prejudice|as the case may|on the recommendations? of|by notification|either directly|duly signed|in such (?:form|manner)|electronically|published in|vide |namely)/i
+const PARALLEL_ACTS =
+  /or the State Goods and Services Tax Act or the Union Territory Goods and Services Tax Act|\(here(?:in)?after [^)]{10,90}\)/gi
 const NEGATION =
-  /\b(?:no|not|neither|nothing|except|unless|other than|whichever)\b/i
+  /\b(?:no|not|neither|nothing|except|unless|other than|whichever|as substituted)\b/i
+/** Forms listed as alternatives are references, not the form to file. */
+const FORM_LIST = /\bor FORM|\d or\b/
 const MODAL = /\b(?:shall|may(?! be)|means)\b/
 
 function splitPhrases(text: string, { expectedKinds }: Focus): Array<Phrase> {
+  let isConcluding = false
   const seenKeys = new Set<string>()
   return text
     .split(PHRASE_BREAK)
@@ -39,13 +45,18 @@ function splitPhrases(text: string, { expectedKinds }: Focus): Array<Phrase> {
     .slice(0, MAX_PHRASE_COUNT)
     .map((phrase) => {
       let value = FORMULA.test(phrase) ? -0.05 : phrase.length / 1000
-      for (const { kind, key } of findFigures(phrase)) {
-        if (!seenKeys.has(key))
-          value += expectedKinds.includes(kind) ? 1.5 : 0.1
-        seenKeys.add(key)
-      }
+      const figures = findFigures(phrase).filter(
+        ({ key }) => !seenKeys.has(key),
+      )
+      for (const { key } of figures) seenKeys.add(key)
+      const isAnswer =
+        figures.some(({ kind }) => expectedKinds.includes(kind)) &&
+        !FORM_LIST.test(phrase)
+      if (figures.length > 0) value += isAnswer ? 1.5 : 0.2
       if (NEGATION.test(phrase)) value += 0.3
       if (MODAL.test(phrase)) value += 0.2
+      isConcluding ||= CONCLUSION.test(phrase)
+      if (isConcluding && value > 0) value += 0.2
       return { text: phrase, terms: new Set(extractTerms(phrase)), value }
     })
 }
@@ -75,7 +86,11 @@ export function shortenQuotation(
   maxLength: number,
   focus: Focus,
 ): string {
-  const text = quotation.replaceAll(OMISSION, '').replace(/\s+/g, ' ').trim()
+  const text = quotation
+    .replaceAll(OMISSION, '')
+    .replace(/\s+/g, ' ')
+    .replace(PARALLEL_ACTS, '…')
+    .trim()
   if (text.length <= maxLength) return text
   const phrases = splitPhrases(text, focus)
   const room = maxLength - 7

@@ -1,3 +1,4 @@
+import { submitSearch } from '../support/app-navigation.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
 import {
   buildCase,
@@ -24,8 +25,7 @@ test('check 6: the Case Law filter leaves only case law', async ({
     .getByRole('link')
 
   await openPage(page, '/search')
-  await page.getByLabel('Search the library').fill('refund')
-  await page.keyboard.press('Enter')
+  await submitSearch(page, 'refund')
   await expect(results).toHaveCount(5)
 
   await page

@@ -1,3 +1,4 @@
+import { submitSearch } from '../support/app-navigation.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
 import { LEGAL_SERVICES_FAQ, OTHER_FAQS } from '../support/faq-library.ts'
 import { publishResources } from '../support/resource-builders.ts'
@@ -17,10 +18,7 @@ test('check 7: a question finds an FAQ that shares none of its words', async ({
     .getByRole('link')
 
   await openPage(page, '/search')
-  await page
-    .getByLabel('Search the library')
-    .fill('who pays tax on lawyer fees')
-  await page.keyboard.press('Enter')
+  await submitSearch(page, 'who pays tax on lawyer fees')
 
   await expect(results.first()).toBeVisible()
   const topResults = (await results.allTextContents()).slice(0, 5)

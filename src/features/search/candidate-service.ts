@@ -1,6 +1,8 @@
 import { getCitationTerm } from './citation-terms.ts'
 import { PASSAGES_PER_MATCH } from './resource-matches.ts'
 import { filterPassagesByPatterns } from './search-store.ts'
+import { isTariffType } from './tariff.ts'
+import { listNearestPassageIds } from './vector-store.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Database } from '#/db/database.ts'
@@ -9,6 +11,7 @@ import type { QuotedPhrase } from './quoted-phrases.ts'
 
 /** Each type keeps this many candidates, however well the other types match. */
 const MIN_RESOURCES_PER_TYPE = 10
+const NEAREST_PASSAGE_COUNT = 40
 const MAX_PHRASE_CHECK_COUNT = 3000
 const MAX_PHRASE_RESOURCE_COUNT = 200
 
@@ -23,6 +26,23 @@ export function selectKeywordPassages(
       keywords.listTopResources([type], MIN_RESOURCES_PER_TYPE),
     ),
   ].flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
+}
+
+/** The tariff holds most of the vectors that are scanned exactly, so among other types it is reached by keywords alone. */
+export function selectNearestPassages(
+  database: Database,
+  queryVector: Float32Array,
+  types: ReadonlyArray<ResourceType>,
+): Promise<Array<number>> {
+  const scannedTypes = types.every(isTariffType)
+    ? types
+    : types.filter((type) => !isTariffType(type))
+  return listNearestPassageIds(
+    database,
+    queryVector,
+    scannedTypes,
+    Math.ceil(NEAREST_PASSAGE_COUNT / scannedTypes.length),
+  )
 }
 
 export function keepCitingPassages(
@@ -48,7 +68,7 @@ export async function selectPhrasePassages(
     .flatMap(({ stems }) => stems)
     .filter(keywords.isScoredTerm)
   const resources = keywords
-    .listTopResources(types, MAX_PHRASE_CHECK_COUNT)
+    .listTopResources(types, MAX_PHRASE_CHECK_COUNT / PASSAGES_PER_MATCH)
     .map((passageIds) =>
       passageIds.filter((passageId) =>
         requiredTerms.every((term) => keywords.hasPassageTerm(passageId, term)),

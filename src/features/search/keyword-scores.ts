@@ -71,37 +71,37 @@ export function computeKeywordScores(
 
   const getPassageScore = (passageId: number) =>
     passageScores[passageId - start] ?? 0
-  const getSelectionScore = (resource: number) =>
-    (bestPassageScores[resource] ?? 0) + (resourceScores[resource] ?? 0) / 2
   const hasTerm = (masks: Int32Array) => (passageId: number, term: string) =>
     ((masks[passageId - start] ?? 0) & (bitsByTerm.get(term) ?? 0)) !== 0
 
-  function listTopResources(types: ReadonlyArray<ResourceType>, limit: number) {
-    const matchedResources = new Array<number>().concat(
-      ...types.map((type) => resourcesByType.get(type) ?? []),
+  function listMatchingPassages(resource: number): Array<number> {
+    const passageIds: Array<number> = []
+    const lastPassage = resource + (lastOrdinals[resource] ?? 0)
+    for (let passage = resource; passage <= lastPassage; passage += 1) {
+      if (passageMasks[passage] !== 0) passageIds.push(start + passage)
+    }
+    return passageIds.sort(
+      (left, right) => getPassageScore(right) - getPassageScore(left),
     )
-    // A typed array sorts without a comparator, which is several times faster.
-    const minScore =
-      new Float64Array(matchedResources.map(getSelectionScore))
-        .sort()
-        .at(-limit) ?? 0
-    return matchedResources
-      .filter((resource) => getSelectionScore(resource) >= minScore)
-      .sort(
-        (left, right) =>
-          getSelectionScore(right) - getSelectionScore(left) || left - right,
-      )
-      .slice(0, limit)
-      .map((resource) =>
-        Array.from(
-          { length: (lastOrdinals[resource] ?? 0) + 1 },
-          (_, ordinal) => start + resource + ordinal,
-        )
-          .filter((passageId) => getPassageScore(passageId) > 0)
-          .sort(
-            (left, right) => getPassageScore(right) - getPassageScore(left),
-          ),
-      )
+  }
+
+  /** Keeps a short sorted list, since sorting every match would take most of the query's time. */
+  function listTopResources(types: ReadonlyArray<ResourceType>, limit: number) {
+    const top: Array<{ resource: number; score: number }> = []
+    for (const type of types) {
+      for (const resource of resourcesByType.get(type) ?? []) {
+        const score =
+          (bestPassageScores[resource] ?? 0) +
+          (resourceScores[resource] ?? 0) / 2
+        if (score <= (top[limit - 1]?.score ?? 0)) continue
+        top.splice(top.findLastIndex((entry) => entry.score >= score) + 1, 0, {
+          resource,
+          score,
+        })
+        if (top.length > limit) top.pop()
+      }
+    }
+    return top.map(({ resource }) => listMatchingPassages(resource))
   }
 
   return {

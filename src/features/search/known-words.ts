@@ -13,7 +13,10 @@ const GLOSSARY_WORDS = new Set(
     .map(({ word }) => word),
 )
 
-/** True when the lower-case `word` is in the glossary or is ordinary English. */
-export function isKnownWord(word: string): boolean {
-  return GLOSSARY_WORDS.has(word) || ENGLISH_WORDS.includes(`\n${word}\n`)
+export function isGlossaryWord(word: string): boolean {
+  return GLOSSARY_WORDS.has(word)
+}
+
+export function isEnglishWord(word: string): boolean {
+  return ENGLISH_WORDS.includes(`\n${word}\n`)
 }

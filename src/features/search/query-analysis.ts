@@ -32,19 +32,19 @@ export interface QueryAnalysis {
 /** Matched terms are recorded in the bits of one integer. */
 const MAX_TERM_COUNT = 31
 
-export const TERM_WEIGHTS = {
+const TERM_WEIGHTS = {
   citation: 1.5,
-  conversational: 0.4,
-  synonymWord: 0.5,
+  word: 1,
+  /** A word that belongs to a glossary synonym shares its weight with the concept. */
+  glossaryWord: 0.5,
   phraseConcept: 1,
   phraseHint: 0.8,
-  /** A word inside a glossary phrase shares its weight with the concept. */
-  phraseWord: 0.5,
   concept: 0.7,
   hint: 0.5,
-  /** The share of a term's IDF that is measured within the searched types. */
-  localIdf: 0.5,
 }
+const CONVERSATIONAL_SALIENCE = 0.4
+/** The share of a term's IDF that is measured within the searched types. */
+const LOCAL_IDF_SHARE = 0.5
 
 function contains(outer: TermOccurrence, inner: TermOccurrence): boolean {
   return outer.start <= inner.start && inner.end <= outer.end
@@ -64,11 +64,10 @@ function weighOccurrence(
         : TERM_WEIGHTS.phraseConcept
     return occurrence.isHint ? TERM_WEIGHTS.hint : TERM_WEIGHTS.concept
   }
-  const covering = concepts.filter(
+  const isGlossaryWord = concepts.some(
     (concept) => !concept.isHint && contains(concept, occurrence),
   )
-  if (covering.some(isPhrase)) return TERM_WEIGHTS.phraseWord
-  return covering.length > 0 ? TERM_WEIGHTS.synonymWord : 1
+  return isGlossaryWord ? TERM_WEIGHTS.glossaryWord : TERM_WEIGHTS.word
 }
 
 export function analyzeQuery(
@@ -81,8 +80,8 @@ export function analyzeQuery(
   const concepts = occurrences.filter(({ term }) => isConceptTerm(term))
   const isKnown = (term: string) => countPassages(frequencies, term) > 0
   const getIdf = (term: string) =>
-    TERM_WEIGHTS.localIdf * computeIdf(frequencies, term, types) +
-    (1 - TERM_WEIGHTS.localIdf) * computeIdf(frequencies, term)
+    LOCAL_IDF_SHARE * computeIdf(frequencies, term, types) +
+    (1 - LOCAL_IDF_SHARE) * computeIdf(frequencies, term)
 
   const weightsByTerm = new Map(
     citationTerms.map((term) => [term, TERM_WEIGHTS.citation]),
@@ -93,7 +92,7 @@ export function analyzeQuery(
     const salience = CONVERSATIONAL_WORDS.has(
       query.slice(start, end).toLowerCase(),
     )
-      ? TERM_WEIGHTS.conversational
+      ? CONVERSATIONAL_SALIENCE
       : 1
     weightsByTerm.set(
       term,

@@ -11,19 +11,18 @@ export const SIGNAL_WEIGHTS = {
   resourceScore: 0.4,
   passageCoverage: 0.7,
   resourceCoverage: 0.4,
-  titleCoverage: 0.3,
+  titleCoverage: 0.5,
   titlePrecision: 0.2,
   similarity: 1.2,
   titleExclusion: -0.8,
   topicMatch: 0.2,
   typeCue: 0.3,
-  recency: 0.15,
   resourceLength: -0.35,
 }
 
 export type RankingSignals = Record<keyof typeof SIGNAL_WEIGHTS, number>
 
-export const TYPE_AUTHORITY: Record<ResourceType, number> = {
+const TYPE_AUTHORITY: Record<ResourceType, number> = {
   act_section: 1.1,
   rule: 1.05,
   circular: 1.07,
@@ -36,7 +35,7 @@ export const TYPE_AUTHORITY: Record<ResourceType, number> = {
   news: 0.85,
 }
 
-export const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
+const STATUS_AUTHORITY: Partial<Record<DisplayStatus, number>> = {
   unverified: 0.95,
   not_in_force: 0.95,
   superseded: 0.88,
@@ -52,7 +51,7 @@ const TWIN_PATH =
 const TWIN_AUTHORITY = 0.88
 
 /** A result's score is multiplied by these once for each earlier result of its type, and of its tariff heading. */
-export const REPEAT_FACTORS = { type: 0.93, heading: 0.8 }
+const REPEAT_FACTORS = { type: 0.93, heading: 0.8 }
 
 export function computeScore(
   resource: ResourceSummary,

@@ -14,7 +14,6 @@ type CandidatePassage = Awaited<
 
 export const PASSAGES_PER_MATCH = 3
 const LONG_RESOURCE_PASSAGE_COUNT = 150
-const GST_START_YEAR = 2017
 
 export interface PassageMatch {
   passageId: number
@@ -37,13 +36,6 @@ export interface ResourceMatch {
   firstPassageId: number
   /** Best first. */
   passages: Array<PassageMatch>
-}
-
-/** Notifications on one subject recur year after year, and the latest is the likeliest to apply. */
-function computeRecency({ type, issuedOn }: ResourceSummary): number {
-  if (type !== 'notification' || issuedOn === null) return 0.5
-  const yearCount = Math.max(parseInt(issuedOn) - GST_START_YEAR, 0)
-  return yearCount / (yearCount + 4)
 }
 
 /** Groups `candidates` by resource and scores each resource, best first. */
@@ -116,7 +108,6 @@ export function buildMatches(
       ),
       topicMatch: Number(isTopic),
       typeCue: Number(hasTypeCue(query, resource.type)),
-      recency: computeRecency(resource),
       resourceLength: Math.min(
         Math.log(passageCount) / Math.log(LONG_RESOURCE_PASSAGE_COUNT),
         1,

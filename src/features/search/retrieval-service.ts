@@ -4,6 +4,7 @@ import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import {
   keepCitingPassages,
   selectKeywordPassages,
+  selectNearestPassages,
   selectPhrasePassages,
 } from './candidate-service.ts'
 import { listCitationTerms } from './citation-terms.ts'
@@ -18,7 +19,6 @@ import {
   listTermFrequencies,
 } from './search-store.ts'
 import { correctSpelling } from './spelling-service.ts'
-import { listNearestPassageIds } from './vector-store.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
@@ -48,12 +48,14 @@ export interface Retrieval {
   matches: Array<ResourceMatch>
 }
 
-const CANDIDATE_COUNT = 80
+const CANDIDATE_COUNT = 100
+/** Fewer, because each type adds its own best to these. */
+const MIXED_CANDIDATE_COUNT = 40
 /** `within` is applied after selection, so every matching provision is a candidate. */
 const WITHIN_CANDIDATE_COUNT = 400
-const NEAREST_PASSAGE_COUNT = 50
 
-export const CUT_OFFS = {
+/** A match needs the coverage or the similarity, and the share of the top score. */
+const CUT_OFFS = {
   coverage: 0.3,
   similarity: 0.4,
   shareOfTopScore: 0.4,
@@ -119,17 +121,14 @@ export async function retrieveResources(
       types,
     ),
     queryVector && !isExact
-      ? listNearestPassageIds(
-          database,
-          queryVector,
-          types,
-          Math.ceil(NEAREST_PASSAGE_COUNT / types.length),
-        )
+      ? selectNearestPassages(database, queryVector, types)
       : [],
   ])
 
   const keywords = computeKeywordScores(analysis.terms, postingRows)
-  const resourceLimit = within ? WITHIN_CANDIDATE_COUNT : CANDIDATE_COUNT
+  const candidateCount =
+    types.length > 2 ? MIXED_CANDIDATE_COUNT : CANDIDATE_COUNT
+  const resourceLimit = within ? WITHIN_CANDIDATE_COUNT : candidateCount
   const keywordIds =
     phrases.length > 0
       ? await selectPhrasePassages(database, keywords, types, phrases)

@@ -411,6 +411,15 @@ describe('spelling', () => {
     ).toBeNull()
   })
 
+  it('corrects an English word that doubles the wrong letter', async () => {
+    const { search } = await createLibrary([
+      buildFaq('paneer', { text: 'Paneer' }),
+    ])
+    expect((await search.query({ query: 'panner' })).correctedQuery).toBe(
+      'paneer',
+    )
+  })
+
   it('searches as typed on request', async () => {
     const { findPaths } = await createLibrary([CREDIT_SECTION])
     expect(await findPaths('depreciaton', { correctSpelling: false })).toEqual(
@@ -426,6 +435,13 @@ describe('suggestions', () => {
       completions: ['depreciation'],
       results: [{ path: CREDIT_SECTION.path }],
     })
+  })
+
+  it('list the results of the completed phrase', async () => {
+    const { search } = await createLibrary([buildFaq('rcm', { title: 'RCM' })])
+    expect(
+      (await search.suggest({ query: 'reverse ch' })).results,
+    ).toMatchObject([{ path: '/faqs/rcm' }])
   })
 
   it('complete a glossary phrase', async () => {

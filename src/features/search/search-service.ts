@@ -136,17 +136,18 @@ export async function suggestResults(
   dependencies: SearchDependencies,
   input: SuggestInput,
 ): Promise<SearchSuggestions> {
-  const query = await completeLastWord(dependencies.database, input.query)
+  const phrases = listCompletions(input.query)
+  // Several words that start a glossary phrase are enough to guess the rest.
+  const [phrase] = input.query.includes(' ') ? phrases : []
+  const query =
+    phrase ?? (await completeLastWord(dependencies.database, input.query))
   const { results } = await searchLibrary(
     dependencies,
     { ...input, query, page: 1, correctSpelling: true },
     SUGGESTED_RESULT_COUNT,
   )
   if (results.length === 0) return { completions: [], results }
-  const completions = new Set([
-    query.toLowerCase(),
-    ...listCompletions(input.query),
-  ])
+  const completions = new Set([query.toLowerCase(), ...phrases])
   completions.delete(input.query.toLowerCase())
   return { completions: [...completions].slice(0, COMPLETION_COUNT), results }
 }

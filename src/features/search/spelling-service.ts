@@ -1,7 +1,7 @@
 import { isContentToken } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { distance } from 'fastest-levenshtein'
-import { isKnownWord } from './known-words.ts'
+import { isEnglishWord, isGlossaryWord } from './known-words.ts'
 import { listTermFrequencies, listWords } from './search-store.ts'
 import { countPassages } from './term-statistics.ts'
 import type { Database } from '#/db/database.ts'
@@ -28,6 +28,10 @@ function isTransposition(typed: string, word: string): boolean {
 function countEdits(typed: string, word: string): number {
   const editCount = distance(typed, word)
   return editCount === 2 && isTransposition(typed, word) ? 1 : editCount
+}
+
+function collapseDoubledLetters(word: string): string {
+  return word.replace(/(.)\1/g, '$1')
 }
 
 async function sortByFrequency(
@@ -62,9 +66,16 @@ async function findCorrection(
     minLength: typed.length - maxEditCount,
     maxLength: typed.length + maxEditCount,
   })
+  // An English word is taken as meant, unless it only doubles the wrong letter: "panner" for "paneer".
+  const isEnglish = isEnglishWord(typed)
   const candidates = await sortByFrequency(
     database,
-    words.filter(({ word }) => countEdits(typed, word) <= maxEditCount),
+    words.filter(
+      ({ word }) =>
+        countEdits(typed, word) <= maxEditCount &&
+        (!isEnglish ||
+          collapseDoubledLetters(word) === collapseDoubledLetters(typed)),
+    ),
   )
   return candidates
     .filter(
@@ -90,7 +101,7 @@ export async function correctSpelling(
         isContentToken(token) &&
         countPassages(frequencies, token.stem) <=
           MAX_MISSPELLING_PASSAGE_COUNT &&
-        !isKnownWord(token.word),
+        !isGlossaryWord(token.word),
     )
     .slice(0, MAX_CORRECTION_COUNT)
 
@@ -130,7 +141,10 @@ export async function completeLastWord(
   const [commonest] = candidates
   return commonest &&
     commonest.passageCount > typedPassageCount * MIN_FREQUENCY_RATIO &&
-    !(typedPassageCount > 0 && isKnownWord(token.word))
+    !(
+      typedPassageCount > 0 &&
+      (isGlossaryWord(token.word) || isEnglishWord(token.word))
+    )
     ? query.slice(0, token.start) + commonest.word
     : query
 }

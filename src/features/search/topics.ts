@@ -2,6 +2,7 @@ import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import cgstActTopics from './topics/cgst-act.json' with { type: 'json' }
 import cgstRuleTopics from './topics/cgst-rules.json' with { type: 'json' }
 import documentTopics from './topics/documents.json' with { type: 'json' }
+import faqTopics from './topics/faqs.json' with { type: 'json' }
 import foodTopics from './topics/goods-01-24.json' with { type: 'json' }
 import materialTopics from './topics/goods-25-49.json' with { type: 'json' }
 import textileAndMetalTopics from './topics/goods-50-83.json' with { type: 'json' }
@@ -30,6 +31,7 @@ const TOPIC_FILES: ReadonlyArray<TopicFile> = [
   equipmentTopics,
   serviceTopics,
   documentTopics,
+  faqTopics,
 ]
 
 export const TOPICS: ReadonlyArray<Topic> = TOPIC_FILES.flatMap((file) =>
@@ -46,6 +48,8 @@ for (const topic of TOPICS) {
   topicsByPath.set(topic.path, [...findTopics(topic.path), topic])
 }
 
+/** An FAQ's topics are listed under its number in the book, without the words that follow in its path. */
 export function findTopics(path: string): Array<Topic> {
-  return topicsByPath.get(path) ?? []
+  const faqPath = /^\/faqs\/[^/]+\/\d+(?:-\d+)?/.exec(path)?.[0]
+  return topicsByPath.get(faqPath ?? path) ?? []
 }

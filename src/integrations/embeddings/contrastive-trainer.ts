@@ -27,7 +27,8 @@ export interface TrainingOptions {
   onProgress?: (step: number, loss: number) => void
 }
 
-export const HYPER = { temperature: 0.08, learningRate: 0.3 }
+const TEMPERATURE = 0.08
+const LEARNING_RATE = 0.3
 
 function initializeModel({
   importanceByTerm,
@@ -77,9 +78,7 @@ function computeGradients(
       (other) => other === example || other.group !== example.group,
     )
     const exponentials = choices.map(({ passage }) =>
-      Math.exp(
-        computeDotProduct(query.vector, passage.vector) / HYPER.temperature,
-      ),
+      Math.exp(computeDotProduct(query.vector, passage.vector) / TEMPERATURE),
     )
     const sum = exponentials.reduce((total, value) => total + value, 0)
     choices.forEach((choice, index) => {
@@ -120,7 +119,7 @@ export function trainStaticModel(options: TrainingOptions): StaticModel {
 
   for (let step = 0; step < stepCount; step += 1) {
     const { usedRows, loss } = computeGradients(model, sampleBatch(), gradients)
-    const learningRate = HYPER.learningRate * (1 - step / stepCount)
+    const learningRate = LEARNING_RATE * (1 - step / stepCount)
     for (const row of usedRows) {
       const gradient = getRow(gradients, row)
       const squaredSum =

@@ -78,17 +78,18 @@ export function findConcepts(
   tokens: ReadonlyArray<Token>,
 ): Array<ConceptMatch> {
   const matches: Array<ConceptMatch> = []
-  for (const [tokenStart, firstToken] of tokens.entries()) {
+  tokens.forEach((firstToken, tokenStart) => {
     let node = PHRASE_TRIE.children.get(firstToken.lemma)
     let tokenEnd = tokenStart + 1
     while (node) {
       for (const [term, isHint] of node.isHintByTerm) {
         matches.push({ term, isHint, tokenStart, tokenEnd })
       }
+      if (node.children.size === 0) break
       if (DETERMINERS.has(tokens[tokenEnd]?.word ?? '')) tokenEnd += 1
       node = node.children.get(tokens[tokenEnd]?.lemma ?? '')
       tokenEnd += 1
     }
-  }
+  })
   return matches
 }

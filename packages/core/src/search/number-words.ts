@@ -27,7 +27,8 @@ function extendNumber(total: number, word: string): number | null {
 /** Statutes spell numbers out and readers type digits, so "one hundred and eighty" becomes the single token "180". */
 export function mergeNumberWords<
   TToken extends TextRange & WordStems & { word: string },
->(tokens: ReadonlyArray<TToken>): Array<TToken> {
+>(tokens: Array<TToken>): Array<TToken> {
+  if (!tokens.some(({ word }) => VALUES_BY_WORD.has(word))) return tokens
   const merged: Array<TToken> = []
   let resumeIndex = 0
   for (const [index, token] of tokens.entries()) {

@@ -1,4 +1,3 @@
-import { LRUCache } from 'lru-cache'
 import { stemmer } from 'stemmer'
 
 /**
@@ -119,7 +118,9 @@ export interface WordStems {
   lemma: string
 }
 
-const stemCache = new LRUCache<string, WordStems>({ max: 50_000 })
+// An LRU cache's bookkeeping would cost more than the lookup, on every word of the library.
+const stemCache = new Map<string, WordStems>()
+const MAX_CACHED_WORD_COUNT = 50_000
 
 function computeStems(word: string): WordStems {
   const override = STEM_OVERRIDES.get(word)
@@ -136,6 +137,7 @@ export function stemWord(word: string): WordStems {
   const cached = stemCache.get(word)
   if (cached) return cached
   const stems = computeStems(word)
+  if (stemCache.size >= MAX_CACHED_WORD_COUNT) stemCache.clear()
   stemCache.set(word, stems)
   return stems
 }

@@ -10,18 +10,17 @@ interface PairSource {
   samplePair: () => TrainingPair
 }
 
-export const SAMPLING = {
-  batchSize: 192,
-  tariffShare: 0.3,
-  dropout: 0.2,
-  noise: 0.4,
+const PAIR_SHARES = {
   topic: 3,
   title: 2,
   excerpt: 4,
   citation: 1,
   synonym: 0.5,
 }
-
+const BATCH_SIZE = 192
+const TARIFF_BATCH_SHARE = 0.3
+const DROPOUT_RATE = 0.2
+const MASKING_RATE = 0.4
 const MIN_QUERY_LENGTH = 3
 const MAX_QUERY_LENGTH = 14
 
@@ -36,7 +35,7 @@ export function createBatchSampler(
 
   /** Dropping terms keeps the model from relying on any single one. */
   function dropTerms(terms: Terms): Terms {
-    const kept = terms.filter(() => random.nextFloat() >= SAMPLING.dropout)
+    const kept = terms.filter(() => random.nextFloat() >= DROPOUT_RATE)
     return kept.length > 0 ? kept : terms
   }
 
@@ -47,7 +46,7 @@ export function createBatchSampler(
     return terms.slice(start, start + length)
   }
 
-  /** Half of the time the passage loses the query's own terms, so that only related terms can match. */
+  /** The passage loses some of the query's own terms, so that related terms must match instead. */
   function createPair(
     group: string,
     query: Terms,
@@ -55,7 +54,7 @@ export function createBatchSampler(
   ): TrainingPair {
     const queryTerms = dropTerms(query)
     const hiddenTerms = new Set(
-      queryTerms.filter(() => random.nextFloat() < SAMPLING.noise),
+      queryTerms.filter(() => random.nextFloat() < MASKING_RATE),
     )
     return {
       group: getHeadingPath(group) ?? group,
@@ -98,25 +97,31 @@ export function createBatchSampler(
         }),
     )
     return [
-      ...createSource(SAMPLING.topic, phrases, ({ path, topic, phrase }) =>
+      ...createSource(PAIR_SHARES.topic, phrases, ({ path, topic, phrase }) =>
         createPair(path, phrase, random.pickItem([topic.clause, topic.whole])),
       ),
-      ...createSource(SAMPLING.title, weighted, ({ path, title, passages }) =>
-        createPair(path, title, random.pickItem(passages).body),
+      ...createSource(
+        PAIR_SHARES.title,
+        weighted,
+        ({ path, title, passages }) =>
+          createPair(path, title, random.pickItem(passages).body),
       ),
-      ...createSource(SAMPLING.excerpt, weighted, ({ path, passages }) => {
+      ...createSource(PAIR_SHARES.excerpt, weighted, ({ path, passages }) => {
         const { whole } = random.pickItem(passages)
         return createPair(path, pickExcerpt(whole), whole)
       }),
-      ...createSource(SAMPLING.citation, citations, ({ cited, context }) =>
+      ...createSource(PAIR_SHARES.citation, citations, ({ cited, context }) =>
         createPair(cited.path, context, random.pickItem(cited.passages).whole),
       ),
-      ...createSource(SAMPLING.synonym, CONCEPTS, ({ term, synonyms, hints }) =>
-        createPair(
-          term,
-          extractTerms(random.pickItem([...synonyms, ...hints])),
-          extractTerms(random.pickItem(synonyms)),
-        ),
+      ...createSource(
+        PAIR_SHARES.synonym,
+        CONCEPTS,
+        ({ term, synonyms, hints }) =>
+          createPair(
+            term,
+            extractTerms(random.pickItem([...synonyms, ...hints])),
+            extractTerms(random.pickItem(synonyms)),
+          ),
       ),
     ]
   }
@@ -129,11 +134,11 @@ export function createBatchSampler(
   )
   return () => {
     const sources =
-      random.nextFloat() < SAMPLING.tariffShare ? tariffSources : lawSources
+      random.nextFloat() < TARIFF_BATCH_SHARE ? tariffSources : lawSources
     const totalShare = sources.reduce((total, { share }) => total + share, 0)
     return sources.flatMap(({ share, samplePair }) =>
       Array.from(
-        { length: Math.round((SAMPLING.batchSize * share) / totalShare) },
+        { length: Math.round((BATCH_SIZE * share) / totalShare) },
         samplePair,
       ),
     )

@@ -1,8 +1,7 @@
+import { EXCLUSION } from '@kardhara/core/search/exclusions.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 
-const EXCLUSION =
-  /\[\s?(?:other than|except|excluding)[^\]]*|\(\s?(?:other than|except|excluding)[^)]*|\b(?:other than|except|excluding)\b[^;\n]*/gi
 const WHOLE_HEADING = /^all (?:goods|services)\b/i
 const LEADING_WORDS = /(?<=^|[;\n])(?:\W*\w+){1,3}/g
 const PACKAGING = /pre-?packaged and labell?ed/gi

@@ -34,6 +34,7 @@ export function listCurrentInstruments(database: Database) {
       path: resources.path,
       issuedOn: resources.issuedOn,
       effectiveFrom: resources.effectiveFrom,
+      effectiveTo: resources.effectiveTo,
     })
     .from(rateInstruments)
     .innerJoin(

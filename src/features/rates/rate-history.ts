@@ -15,6 +15,7 @@ import type { ReplayedVersion } from './replay/replay-types.ts'
 
 /** Entries of different serials count as one that moved if this share of their words is common. */
 const MIN_SIMILARITY = 0.6
+const TIE_BREAK_BONUS = 0.01
 const NEGATION = /\b(?:other than|not exceeding)\b/gi
 
 /** Lists the days on which any of `periods` starts, or has just ended, oldest first. */
@@ -75,7 +76,7 @@ export function pairChanges<TVersion extends ReplayedVersion>(
       if (!isSameEntry && !shareCode(before.version, after.version)) return []
       const score =
         measureSimilarity(before.terms, after.terms) +
-        (isSameEntry ? MIN_SIMILARITY : 0)
+        (isSameEntry ? getSameEntryBonus(before.version, after.version) : 0)
       return score >= MIN_SIMILARITY
         ? [{ before: before.version, after: after.version, score }]
         : []
@@ -105,6 +106,18 @@ export function pairChanges<TVersion extends ReplayedVersion>(
       changedFields: [],
     })),
   ]
+}
+
+/** Amendments reuse item numbers for other services, so there a change of rate must also keep the wording. */
+function getSameEntryBonus(
+  before: ReplayedVersion,
+  after: ReplayedVersion,
+): number {
+  const mayBeReused =
+    before.kind === 'sac' &&
+    before.item !== null &&
+    before.ratePct !== after.ratePct
+  return mayBeReused ? TIE_BREAK_BONUS : MIN_SIMILARITY
 }
 
 function shareCode(first: ReplayedVersion, second: ReplayedVersion): boolean {

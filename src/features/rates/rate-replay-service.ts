@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util'
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
 import {
   deleteResources,
@@ -24,6 +25,7 @@ import {
   replaceVersions,
   updateRateState,
 } from './rate-store.ts'
+import { findCheckedDate } from './replay/checked-date.ts'
 import { replayInstruments } from './replay/rate-replay.ts'
 import { findClash } from './version-overlap.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -59,6 +61,7 @@ export async function loadReplayInput(
           path,
           issuedOn,
           effectiveFrom: dates.effectiveFrom ?? issuedOn,
+          validUntil: dates.effectiveTo ?? instrument.validUntil,
         },
       }
     },
@@ -93,23 +96,23 @@ export async function loadReplayInput(
 }
 
 /** Rebuilds the rate versions and their searchable entries from the published notifications. */
-export function replayRates(
+export async function replayRates(
   dependencies: LibraryDependencies,
 ): Promise<{ versionCount: number; unappliedCount: number }> {
+  // Replaying before taking the lock spares editors the wait, unless the input changes meanwhile.
+  const earlyInput = await loadReplayInput(dependencies.database)
+  const earlyResult = await replayInstruments(earlyInput)
   return runLibraryTransaction(dependencies, async ({ database, clock }) => {
     const input = await loadReplayInput(database)
-    const { versions, unapplied } = await replayInstruments(input)
+    const { versions, unapplied } = isDeepStrictEqual(input, earlyInput)
+      ? earlyResult
+      : await replayInstruments(input)
     const replayHash = hashValue([versions, OUTSIDE_GST_VERSIONS])
     if (replayHash !== (await findRateState(database))?.replayHash) {
       await storeReplayedVersions(database, versions)
     }
 
-    const today = getIndianDate(clock.now())
-    const checkedUpTo = input.published
-      .map(({ issuedOn }) => issuedOn)
-      .filter((date) => date <= today)
-      .sort()
-      .at(-1)
+    const checkedUpTo = findCheckedDate(input, getIndianDate(clock.now()))
     await updateRateState(database, { replayHash, unapplied, checkedUpTo })
     await refreshEntryResources({ database, clock })
     return {

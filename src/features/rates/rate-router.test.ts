@@ -7,6 +7,7 @@ import {
   composeExemptions,
   composeRateTable,
   composeSchedules,
+  composeSuccessor,
   getRatePath,
   importRateNotifications,
 } from '../../../test/support/goods-notifications.ts'
@@ -153,6 +154,13 @@ describe('reliability', () => {
     },
   )
 
+  it('does not move the checked date past a gap in the numbering', async () => {
+    await importRateNotifications(backend.dependencies, [CAR_OMISSION])
+    expect((await rates.lookup({ code: '1006' })).checkedUpTo).toBe(
+      '2024-01-02',
+    )
+  })
+
   it('never moves the checked date back', async () => {
     await advanceCheckedDate(backend.database, '2020-01-01')
     expect((await rates.lookup({ code: '1006' })).checkedUpTo).toBe(
@@ -229,17 +237,7 @@ describe('reliability', () => {
 
 describe('history and tables', () => {
   it('follows an entry into the table that supersedes its own', async () => {
-    const heading = {
-      number: 8,
-      supersedes: 1,
-      issuedOn: '1st August, 2024',
-      startsOn: '1st September, 2024',
-    }
-    const successor = composeSchedules(
-      [['1.', '8703', 'Motor cars']],
-      [['1.', '3401', 'Soap']],
-      heading,
-    )
+    const successor = composeSuccessor([['1.', '8703', 'Motor cars']])
     await importRateNotifications(backend.dependencies, [successor])
     expect(await rates.history({ code: '8703' })).toMatchObject([
       {

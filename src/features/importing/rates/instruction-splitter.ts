@@ -28,9 +28,12 @@ interface Clause {
   parts: Array<PageContent>
 }
 
+/** Real notifications nest seven deep. The limit keeps the work linear on a list that only looks like clauses. */
+const MAX_CLAUSE_DEPTH = 10
+
 const LABEL_PATTERN = String.raw`(?:\( ?([a-zA-Z]{1,9}|\d{1,2})[ .]?\)(?:\.| ?\))?|([ivxlc]{1,9}|[IVX]{1,4}|(?!S)[a-zA-Z]|\d{1,2})[.)](?!\d))`
 const LABEL = new RegExp(
-  String.raw`^${LABEL_PATTERN} ?(?![ ,;]|and |or |to |of |shall )`,
+  String.raw`^${LABEL_PATTERN} ?(?![ ,;]|\(\d\) \(\d\)|and |or |to |of |shall )`,
 )
 
 const LOCATION = String.raw`(?:Sl?\.? ?Nos?\b|serial|schedule|table|column|(?:sub-? ?)?(?:item|clause|paragraph)|explanation|annexure|list\b|condition|proviso|opening|said notification|page|line \d|words?\b|figures?\b|brackets?\b|entry|entries|phrase)`
@@ -60,12 +63,17 @@ export function splitInstructions(
   let path: Array<Clause> = []
   clauses.forEach((clause, index) => {
     if (COMMENCEMENT.test(getClauseText(clause))) return
-    const depth = findDepth(path, clause.label)
+    const depth = Math.min(findDepth(path, clause.label), MAX_CLAUSE_DEPTH)
     path = [
       ...path.slice(0, depth),
       { ...clause, previousLabel: path[depth]?.label },
     ]
-    if (isLeadIn(clause) && index < clauses.length - 1) return
+    if (
+      depth < MAX_CLAUSE_DEPTH &&
+      isLeadIn(clause) &&
+      index < clauses.length - 1
+    )
+      return
     const instruction = createInstruction(clause, path)
     const count = (clauseCounts.get(instruction.clause) ?? 0) + 1
     clauseCounts.set(instruction.clause, count)

@@ -66,7 +66,8 @@ export function extractRulings(
         const isFill = FILL_OPERATORS.has(paintOperator)
         if ((isFill ? state.fillColor : state.strokeColor) === WHITE) break
         for (const points of parseSubpaths(commands, state.transform)) {
-          segments.push(...(isFill ? getCenterLine(points) : getEdges(points)))
+          const lines = isFill ? getCenterLine(points) : getEdges(points)
+          for (const line of lines) segments.push(line)
         }
       }
     }

@@ -6,7 +6,7 @@ import {
   composeAmendment,
   composeCorrigendum,
   composeRateTable,
-  composeSchedules,
+  composeSuccessor,
   getRatePath,
   readRateNotification,
   replayNotifications,
@@ -73,17 +73,7 @@ describe('dates', () => {
   })
 
   it('ends a superseded table when its successor starts', async () => {
-    const heading = {
-      number: 8,
-      supersedes: 1,
-      issuedOn: '1st August, 2024',
-      startsOn: '1st September, 2024',
-    }
-    const successor = composeSchedules(
-      [['1.', '6904', 'Bricks']],
-      [['1.', '3401', 'Soap']],
-      heading,
-    )
+    const successor = composeSuccessor([['1.', '6904', 'Bricks']])
     expect(await listBrickPeriods(successor)).toEqual([
       ['6', '2024-02-01', '2024-08-31', getRatePath(1)],
       ['5', '2024-09-01', null, getRatePath(8)],

@@ -201,6 +201,17 @@ describe('instructions on schedules', () => {
 })
 
 describe('instructions that are not guessed at', () => {
+  it('does not take an unlabelled instruction for quoted text', async () => {
+    const result = await applyInstructions([
+      `(a) in Schedule I – 2.5%, against S. No. 2, for the entry in column (3), the following ${SUBSTITUTED}, namely:- “Tea bags;`,
+      `S. No. 3 ${THERETO} shall be omitted.`,
+    ])
+    expect(result).toMatchObject({
+      changes: [],
+      unapplied: [{ scope: { serials: null } }],
+    })
+  })
+
   it.each([
     ['S. No. 2 shall be read as covering herbal teas.', 'unread'],
     [

@@ -1,5 +1,6 @@
 import { parseCodeCell } from '@kardhara/core/rates/code-coverage.ts'
-import { stripOuterQuotes } from '../instruction-quotations.ts'
+import { UNKNOWN_SCOPE } from '#/features/rates/replay/replay-types.ts'
+import { VERB_PATTERN, stripOuterQuotes } from '../instruction-quotations.ts'
 import { readGoodsEdits } from './goods-edit-reader.ts'
 import { listCellTexts } from './goods-rows.ts'
 import { readTarget } from './instruction-target.ts'
@@ -22,15 +23,24 @@ export function readGoodsInstruction(
     readTarget([...printed.context, printed.wording].join(' ')),
     correction,
   )
+  const isMerged = containsAnotherInstruction(printed)
+  const edits = isMerged ? undefined : readGoodsEdits(instruction, target)
   return {
     clause: printed.clause,
     text: printed.text,
     targetPath,
     effectiveFrom: target.effectiveFrom,
-    edits:
-      correctEdits(readGoodsEdits(instruction, target), correction) ?? null,
-    scope: readScope(instruction, target),
+    edits: correctEdits(edits, correction) ?? null,
+    scope: isMerged ? UNKNOWN_SCOPE : readScope(instruction, target),
   }
+}
+
+/** A lost label or quotation mark can hide the next instruction inside this one's quoted text. */
+function containsAnotherInstruction({
+  quotations,
+  insertion,
+}: InstructionText): boolean {
+  return new RegExp(VERB_PATTERN).test([...quotations, insertion].join(' '))
 }
 
 function correctQuotations(

@@ -24,5 +24,8 @@ export function formatResourceHeading({
   if (!number) return typeLabel
   const statute = findStatute(path)
   if (statute) return `${number}, ${statute.shortTitle}`
-  return number.includes(typeLabel) ? number : `${typeLabel} ${number}`
+  // An amending Act is numbered "Act 13 of 2021".
+  return type === 'act_section' || number.includes(typeLabel)
+    ? number
+    : `${typeLabel} ${number}`
 }

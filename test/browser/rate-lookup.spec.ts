@@ -1,4 +1,5 @@
 import { readCodeWorkbook } from '#/features/importing/codes/code-workbook-reader.ts'
+import { advanceCheckedDate } from '#/features/rates/rate-replay-service.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
 import { buildCase, publishResources } from '../support/resource-builders.ts'
 import {
@@ -27,6 +28,7 @@ const getCard = (page, rate: string) =>
   page.getByRole('article', { name: rate, exact: true })
 
 test.beforeEach(async ({ backend }) => {
+  await advanceCheckedDate(backend.database, '2022-01-01')
   const rows = [
     ['SAC', 'Description'],
     ['99', 'All services'],

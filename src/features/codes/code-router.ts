@@ -1,5 +1,5 @@
-import { codeSchema } from '@kardhara/core/rates/rate-inputs.ts'
 import { z } from 'zod'
+import { codeSchema } from '@kardhara/core/rates/rate-inputs.ts'
 import {
   createRouter,
   publicProcedure,

@@ -136,7 +136,10 @@ export function describeChange(
         ? null
         : keepOuterWords(version?.description ?? '', SUBJECT_WORD_COUNT, 0),
     wording:
-      before && after && wordingField
+      before &&
+      after &&
+      wordingField &&
+      (wordingField !== 'notes' || kind === 'notes')
         ? compareField(before, after, wordingField)
         : [],
   }

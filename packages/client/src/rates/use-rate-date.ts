@@ -13,24 +13,51 @@ export interface RateDate {
   resetToToday: () => void
 }
 
+interface DateDraft {
+  on: IsoDate | undefined
+  text?: string
+  /** Values passed to `onChange` that have not come back as `param` yet. */
+  pendingDates: Array<IsoDate | undefined>
+}
+
 /** Holds the day of a lookup. `param` is the address's value, and `onChange` receives only complete dates. */
 export function useRateDate(
   param: string | undefined,
   onChange: (on: IsoDate | undefined) => void,
 ): RateDate {
   const today = getIndianDate(useAppClient().clock.now())
-  const [incompleteText, setIncompleteText] = useState<string>()
   const on = param === today ? undefined : rateDateSchema.safeParse(param).data
+  // The address follows keystrokes with a delay. Only a change that typing did not cause may replace the typed text.
+  const [draft, setDraft] = useState<DateDraft>({ on, pendingDates: [] })
+  if (draft.on !== on) {
+    const pendingIndex = draft.pendingDates.lastIndexOf(on)
+    setDraft(
+      pendingIndex === -1
+        ? { on, pendingDates: [] }
+        : {
+            on,
+            text: draft.text,
+            pendingDates: draft.pendingDates.slice(pendingIndex + 1),
+          },
+    )
+  }
 
   function setText(text: string) {
-    const date = rateDateSchema.safeParse(text).data
-    setIncompleteText(date ? undefined : text)
-    if (date) onChange(date === today ? undefined : date)
+    const isComplete = rateDateSchema.safeParse(text).success
+    const date = text === today ? undefined : text
+    setDraft({
+      on,
+      text,
+      pendingDates: isComplete
+        ? [...draft.pendingDates, date]
+        : draft.pendingDates,
+    })
+    if (isComplete) onChange(date)
   }
 
   return {
     on,
-    text: incompleteText ?? on ?? today,
+    text: draft.text ?? on ?? today,
     setText,
     resetToToday: () => setText(today),
   }

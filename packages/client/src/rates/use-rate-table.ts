@@ -1,8 +1,9 @@
-import { formatDate } from '@kardhara/core/format/dates.ts'
+import { formatDate, getIndianDate } from '@kardhara/core/format/dates.ts'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTRPC } from '../api/trpc.ts'
+import { useAppClient } from '../app-context.ts'
 import { useDebouncedValue } from '../state/use-debounced-value.ts'
 import { listRateNotices } from './rate-notices.ts'
 import { useRateDate } from './use-rate-date.ts'
@@ -12,6 +13,7 @@ import type { IsoDate } from '@kardhara/core/format/dates.ts'
 /** Loads one page of a notification's table as it stood on a chosen day. */
 export function useRateTable(path: string) {
   const { t } = useTranslation('rates')
+  const { clock } = useAppClient()
   const [filters, setFilters] = useState<{
     on?: IsoDate
     text: string
@@ -51,7 +53,9 @@ export function useRateTable(path: string) {
         : []),
       ...(table ? listRateNotices(t, table) : []),
     ],
-    date: useRateDate(on ?? table?.on, setDate),
+    date: useRateDate(on ?? table?.on, (date) =>
+      setDate(date ?? getIndianDate(clock.now())),
+    ),
     versionFilter: {
       label: t('table.version'),
       value: changeDates.find((date) => date === on),

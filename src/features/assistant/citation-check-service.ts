@@ -22,7 +22,6 @@ interface CitationGroup {
   occurrenceCount: number
 }
 
-const MAX_CITED_TEXT_LENGTH = 160
 const DETAIL_CONCURRENCY = 2
 
 /** A bare "section 73" is certain only in a text that names one Act. */
@@ -36,23 +35,26 @@ function inferStatute(text: string): StatutePath | undefined {
   return references.size === 1 && only !== 'outside' ? only : undefined
 }
 
-function quoteCitation(text: string, citation: Citation): string {
+function quoteCitation(
+  text: string,
+  citation: Citation,
+  nextStart = Infinity,
+): string {
   const { kind, start, end, qualifiedEnd, isImplied, paths } = citation
   if (isImplied) return `${kind} ${paths[0]?.split('/').at(-1)}`
-  const isShort = qualifiedEnd - start <= MAX_CITED_TEXT_LENGTH
+  const hasOwnQualifier = qualifiedEnd <= nextStart
   const words = text
-    .slice(start, isShort ? qualifiedEnd : end)
+    .slice(start, hasOwnQualifier ? qualifiedEnd : end)
     .replace(/\s+/g, ' ')
   return /^\d/.test(words) ? `${kind} ${words}` : words
 }
 
 function groupCitations(text: string): Array<CitationGroup> {
   const groups = new Map<string, CitationGroup>()
-  for (const citation of findCitations(text, {
-    statutePath: inferStatute(text),
-  })) {
+  const citations = findCitations(text, { statutePath: inferStatute(text) })
+  for (const [index, citation] of citations.entries()) {
     if (citation.isImplied && citation.resolution === 'outside') continue
-    const citedText = quoteCitation(text, citation)
+    const citedText = quoteCitation(text, citation, citations[index + 1]?.start)
     const key = (citation.paths.join() || citedText) + citation.clauseRef
     const group = groups.get(key) ?? {
       key,

@@ -14,19 +14,19 @@ export interface RateQuestion {
 }
 
 const ASKS_RATE =
-  /\b(?:rates?|slab|percent(?:age)?|taxable|taxed|exempt(?:ed)?|attracts?|tax[- ]free)\b|\b(?:i?gst|tax|cess) (?:\w+ ){0,3}?(?:on|for)\b|\b(?:how much|what|which|any|kitna) (?:i?gst|tax)\b|\bgst\W*$|%/i
+  /\b(?:rates?|slab|percent(?:age)?|taxable|taxed|exempt(?:ed)?|attracts?|tax[- ]free)\b|\b(?:i?gst|tax|cess) (?:\w+ ){0,3}?(?:on|for)\b|\b(?:how much|what|which|any|kitna) (?:i?gst|tax)\b|\bgst(?: kitn|\W*$)|%/i
 const ASKS_WHO_PAYS =
   /\bwho (?:pays|has to pay|should pay|must pay|is liable)|\b(?:rcm|reverse charge) (?:\w+ ){0,2}(?:on|for|to)\b|under (?:rcm|reverse charge)\W*$/i
 /** These have rates, limits or values of their own, which the Act and Rules set. */
 const LEGAL_SUBJECT =
-  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling|section|rule|circular|regist\w+|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit|itc|appeal|invoices?|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of|depreciation|drawback|why|a supply|subsumed|portal)\b/i
+  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling|section|rule|circular|regist\w+|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit|itc|appeal|tax invoices?|e-?invoic\w+|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many|do|can|to)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of|depreciation|drawback|why|a supply|subsumed|portal)\b/i
 
 const FILLER_WORDS: ReadonlySet<string> = new Set(
   `gst igst tax taxes taxed taxable rate rates slab percent percentage much applies apply applicable applied attract attracts
   charge charged levied leviable payable pay today now current currently present new old latest total exempt exempted free after before since
   until till effective date day hsn sac code heading sell selling sold buy buying bought purchase purchased supply supplied costing priced worth
   per rs rupees inr lakh lakhs kitna hai par pe ka kya lagta fall falls under come comes revised cut back
-  ko lagega lagti delivered ordinary normal regular council changes reform 56 rcm reverse pays liable`.split(
+  invoice invoiced invoicing dated ko lagega lagti delivered ordinary normal regular council changes reform 56 rcm reverse pays liable`.split(
     /\s+/,
   ),
 )

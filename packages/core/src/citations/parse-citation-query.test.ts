@@ -63,7 +63,7 @@ describe('parseCitationQuery', () => {
     ['Circular-211/5/2024', '/circulars/cgst/211'],
     ['178/10/2022-GST', '/circulars/cgst/178'],
     ['cess circular 1/1/2017', '/circulars/cess/1'],
-    ['ROD 1/2017 central tax', '/orders/central-tax/2017/1'],
+    ['ROD 1/2017 central tax', '/orders/removal-of-difficulties/2017/1'],
     ['HSN 6109', '/codes/6109'],
     ['hsn8703', '/codes/8703'],
     ['1006 30 10', '/codes/10063010'],

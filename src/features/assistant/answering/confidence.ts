@@ -5,9 +5,11 @@ import type { RankedExcerpt } from './excerpt-ranking.ts'
 
 /** Laws that the library mentions in passing and does not hold. */
 const OTHER_LAW =
-  /\b(?:income[- ]tax|itr|capital gains?|advance tax|stamp duty|property tax|professional tax|road tax|(?:customs?|import|excise|anti-dumping) duty|bcd|vat|sales tax|provident fund|e?pf|esic?|gratuity|companies act|roc|sebi|fema|rera|labour (?:law|code)|pan card|passport|visa|trademark)\b/i
-const OTHER_COUNTRY =
-  /\b(?:in|of) (?:the )?(?:uk|usa?|uae|eu|dubai|singapore|australia|canada|new zealand|malaysia|germany|france|japan|china|saudi arabia|united \w+|europe)\b|\b(?:australian?|canad(?:a|ian)|singapore|new zealand|malaysian?)(?:'s)? gst\b/i
+  /\b(?:income[- ]tax|itr|capital gains?|advance tax|stamp duty|property tax|professional tax|(?:road|carbon|wealth|corporate|inheritance) tax|standard deduction|(?:customs?|import|excise|anti-dumping) duty|bcd|vat|sales tax|provident fund|e?pf|esic?|gratuity|companies act|roc|sebi|fema|rera|labour (?:law|code)|pan card|passport|visa|trademark)\b/i
+const OTHER_COUNTRY = new RegExp(
+  String.raw`\b(?:in|of) (?:the )?(?:uk|usa?|uae|eu|dubai|europe|${listForeignCountries().join('|')})\b|\b(?:australian?|canad(?:a|ian)|singapore|new zealand|malaysian?)(?:'s)? gst\b`,
+  'i',
+)
 const GST_VOCABULARY =
   /\b(?:[a-z]{0,2}gst[a-z]{0,2}|gstr\w*|[23]b|(?:drc|asmt|rfd|reg)-\d+|itc|input (?:tax|credit)|e-?way|e-?invoic\w*|reverse charge|rcm|composition|hsn|lut|qrmp|isd|aa?ar|scn|sez|(?:place|time|value) of supply|taxable|advance ruling|tax invoices?|challan|show cause|pre-?deposit|blocked credit|credit blocked|job ?work\w*)\b/i
 const CROSS_BORDER =
@@ -30,11 +32,29 @@ export const CONFIDENCE_WEIGHTS = {
   matchedWordCount: 3.4,
 }
 
-export function isOutsideGst({ question, words }: Evidence): boolean {
+function listForeignCountries(): Array<string> {
+  const names = new Intl.DisplayNames('en', {
+    type: 'region',
+    fallback: 'none',
+  })
+  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ']
+  return letters
+    .flatMap((first) =>
+      letters.flatMap((second) => names.of(first + second) ?? []),
+    )
+    .filter((name) => name !== 'India' && /^[\w ]+$/.test(name))
+}
+
+export function isOutsideGst({
+  question,
+  words,
+  deadlines,
+}: Evidence): boolean {
   return (
     (OTHER_LAW.test(question) && !GST_VOCABULARY.test(question)) ||
     (OTHER_COUNTRY.test(question) && !CROSS_BORDER.test(question)) ||
-    words.some(({ text, isKnown }) => !isKnown && FORM_NAME.test(text))
+    (deadlines.length === 0 &&
+      words.some(({ text, isKnown }) => !isKnown && FORM_NAME.test(text)))
   )
 }
 

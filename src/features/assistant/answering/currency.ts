@@ -4,6 +4,7 @@ import { countDaysBetween, formatDate } from '@kardhara/core/format/dates.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { listExcerpts } from './excerpts.ts'
 import { createCaveat, referTo } from './statements.ts'
+import type { Evidence } from '@kardhara/core/assistant/evidence.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type { DisplayStatus } from '@kardhara/core/library/resource.ts'
@@ -16,12 +17,13 @@ const CURRENT_STATUSES: ReadonlyArray<DisplayStatus> = [
   'amended',
   'dated',
 ]
+const SAME_TOPIC_RELEVANCE = 0.7
 const COUNTERPART_MARGIN = 3
 const OLD_FAQ_AGE_DAYS = 3 * 365
 /** The Council reset most rates at its meeting on this day, so a rate stated earlier cannot be relied on. */
 const RATE_RESET_DATE = '2025-09-03'
 const STATES_RATE =
-  /\b(?:attract\w*|i?gst (?:rate|at|@|of)|rate of i?gst|taxable (?:at|@)|taxed at)[^.]{0,50}\d ?%|\d ?% i?gst/i
+  /\b(?:attract\w*|i?gst (?:rate|at|@|of)|rate of i?gst|taxable (?:at|@)|taxed at).{0,160}\d ?%|\d ?% i?gst/i
 const SUBSTITUTION = /\bfor the (?:words?|figures?)\b.*\bshall be substituted/i
 
 const isAmount = ({ kind }: Figure) => kind !== 'form' && kind !== 'officer'
@@ -96,7 +98,7 @@ function citesAmendedClause({ source, excerpt }: RankedExcerpt): boolean {
 export function isCurrentLaw(
   candidate: RankedExcerpt,
   provisions: Array<RankedExcerpt>,
-  today: IsoDate,
+  { today, sources }: Evidence,
 ): boolean {
   const { resource, citation } = candidate.source
   if (!hasCurrentStatus(resource)) return false
@@ -123,6 +125,17 @@ export function isCurrentLaw(
     governing !== undefined && wasAmendedAfter(governing, resource.issuedOn)
 
   if (isOldFaq(resource, today)) {
+    const { issuedOn } = resource
+    const sharesAmendedTopic = sources.some(
+      (source) =>
+        source.relevance > SAME_TOPIC_RELEVANCE &&
+        source.resource.amendmentNotes.some(
+          ({ action, madeOn }) =>
+            action === 'omitted' && (madeOn ?? '') > issuedOn,
+        ),
+    )
+    // An omitted clause has no excerpt to compare the FAQ with.
+    if (sharesAmendedTopic) return false
     // With no provision near it, the FAQ is about something else, such as the Council or the portal.
     const hasCounterpart =
       governing !== undefined &&

@@ -124,8 +124,9 @@ function selectOpening(cited: Array<RankedExcerpt>): Array<RankedExcerpt> {
 /** Picks the excerpts to quote: the best that is current law, and those close behind it. */
 export function selectExcerpts(
   ranked: Array<RankedExcerpt>,
-  { question, today, words }: Evidence,
+  evidence: Evidence,
 ): Array<RankedExcerpt> {
+  const { question, today, words } = evidence
   const cited = ranked.filter(
     ({ source, features }) => source.citation && features.isCited,
   )
@@ -147,7 +148,7 @@ export function selectExcerpts(
     if (first.score - candidate.score > getMargin(first, candidate, question))
       continue
     if (
-      isCurrentLaw(candidate, provisions, today) &&
+      isCurrentLaw(candidate, provisions, evidence) &&
       !addsNothing(candidate, chosen)
     )
       chosen.push(candidate)

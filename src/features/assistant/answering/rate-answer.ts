@@ -40,7 +40,14 @@ function describeEntry(
   maxLength: number,
 ): SourcedStatement {
   const focus = { words: rates.subjectWords, expectedKinds: ['money' as const] }
-  const wording = entry.description.replace(/\s*Explanation\W[^]*/, '')
+  const example = rates.codes.find(({ code }) => namesCode(entry, code))
+  const wording = entry.description
+    .replace(/\s*Explanation\W[^]*/, '')
+    .replace(/^All goods$/, (words) =>
+      example
+        ? `${words} of this code, which covers: ${example.description}`
+        : words,
+    )
   const condition =
     entry.condition &&
     !wording.toLowerCase().includes(entry.condition.toLowerCase())

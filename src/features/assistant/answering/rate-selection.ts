@@ -11,12 +11,24 @@ export interface RateSelection {
   coverage: number
 }
 
-const CONTENDER_COUNT = 3
-/** A later entry displaces the rate search's first only if it fits better by this much. */
-const DISPLACING_MARGIN = 0.3
+const CONTENDER_COUNT = 6
+const WEIGHTS = {
+  rank: -0.1,
+  ownFit: 0.6,
+  naming: 0.6,
+  opening: 0.25,
+  topCode: 0.3,
+  goods: 0.45,
+  narrow: -0.5,
+}
 const EXCLUSION =
   /[[(](?:other than|except|excluding)[^\])]*|\b(?:other than|excluding)\b[^;]*|\nExplanation[^]*/gi
 const SECOND_HAND = /\b(?:old and used|used (?:car|vehicle)|second[- ]hand)/i
+const SERVICE_WORDS =
+  /\b(?:services?|fares?|rides?|tickets?|rent\w*|hir(?:e|ing)|repairs?|fees?|charges|premium|job work|transport\w*)\b/i
+const WHOLE_HEADING = /^all goods\b/i
+const RESTRICTION =
+  /\b(?:(?:listed|specified) in (?:annexure|list)|wholly made of|^imitation)/i
 const ASKED_AMOUNT = /(?:rs\.?|₹|inr) ?(\d[\d,]*)|(\d[\d,]*) ?(?:cc|rupees)\b/i
 const THRESHOLD =
   /\b(not exceeding|up ?to|less than or equal to|exceeding|above|more than) (?:rs\.? ?|₹ ?)?(\d[\d,]*)/i
@@ -32,16 +44,34 @@ export function sharesCode(entry: RateVersion, other: RateVersion): boolean {
   return other.codes.some((code) => namesCode(entry, code))
 }
 
-/** Tests whether a price or engine size in `question` falls outside the entry's threshold. */
-function missesThreshold(
+/** Returns 1 if a price or engine size in `question` meets the entry's threshold, -1 if it misses it, and otherwise 0. */
+function compareWithThreshold(
   { description }: RateVersion,
   question: string,
-): boolean {
+): number {
   const asked = ASKED_AMOUNT.exec(question)
   const [, comparison, limit] = THRESHOLD.exec(description) ?? []
-  if (!asked || !comparison) return false
-  const isAbove = parseAmount(asked[1] ?? asked[2]) > parseAmount(limit)
-  return isAbove !== /^(?:exceeding|above|more)/i.test(comparison)
+  if (!asked || !comparison) return 0
+  const isOpenEnded = /(?:above|over|exceeding|more than) $/i.test(
+    question.slice(0, asked.index),
+  )
+  const isAbove =
+    parseAmount(asked[1] ?? asked[2]) + Number(isOpenEnded) > parseAmount(limit)
+  return isAbove === /^(?:exceeding|above|more)/i.test(comparison) ? 1 : -1
+}
+
+/** Tests for a concession, or an entry for one sub-heading, whose own words are not the asker's. */
+function isNarrowerThanAsked(entry: RateVersion, rates: RateEvidence): boolean {
+  const { description, codes, kind } = entry
+  const ownFit = measureOwnFit(entry, rates)
+  if (RESTRICTION.test(description))
+    return ownFit < 1 || /\b(?:annexure|list)\b/i.test(description)
+  return (
+    kind === 'hsn' &&
+    ownFit === 0 &&
+    !WHOLE_HEADING.test(description) &&
+    codes.every((code) => code.length >= 6)
+  )
 }
 
 function measureNaming(
@@ -59,12 +89,62 @@ function measureNaming(
   return measureCoverage(subjectWords, new Set(extractTerms(names.join('; '))))
 }
 
+/** Also reads each pair of the entry's words as one, since tables write "Tooth brushes". */
+function measureOwnFit(
+  { description }: RateVersion,
+  { subjectWords }: RateEvidence,
+): number {
+  const wording = description.replace(EXCLUSION, ' ')
+  const compounds = wording.replace(/(\w+) (?=(\w+))/g, '$1$2 ')
+  return measureCoverage(
+    subjectWords,
+    new Set(extractTerms(`${wording} ${compounds}`)),
+  )
+}
+
+/** The rate search lists every entry that may apply. An answer must lead with one, so it weighs their wording again. */
+function pickBestEntry(
+  contenders: Array<RateVersion>,
+  rates: RateEvidence,
+  question: string,
+): RateVersion | undefined {
+  const [topCode] = rates.codes
+    .slice(0, 2)
+    .sort((left, right) => right.code.length - left.code.length)
+  const scores = contenders.map(
+    (entry, rank) =>
+      WEIGHTS.rank * rank +
+      WEIGHTS.narrow * Number(isNarrowerThanAsked(entry, rates)) +
+      WEIGHTS.ownFit *
+        (WHOLE_HEADING.test(entry.description) ? measureNaming : measureOwnFit)(
+          entry,
+          rates,
+        ) +
+      WEIGHTS.naming * measureNaming(entry, rates) +
+      WEIGHTS.opening *
+        measureCoverage(
+          rates.subjectWords,
+          new Set(getOwnTerms(entry).slice(0, 3)),
+        ) +
+      WEIGHTS.topCode *
+        Number(topCode !== undefined && namesCode(entry, topCode.code)) +
+      // "Auto rickshaws" are goods, although an entry for transport services names them too.
+      WEIGHTS.goods *
+        Number(entry.kind === 'hsn' && !SERVICE_WORDS.test(question)) *
+        measureNaming(entry, rates) ** 2 -
+      Number(
+        SECOND_HAND.test(entry.description) && !SECOND_HAND.test(question),
+      ),
+  )
+  return contenders[scores.indexOf(Math.max(...scores))]
+}
+
 /** Picks the entry that best names the subject, and those for the same supplies under another condition. */
 export function selectEntries(
   rates: RateEvidence,
   question: string,
 ): RateSelection {
-  const { subjectWords, codes } = rates
+  const { subjectWords } = rates
   const ranked = rates.asksWhoPays ? rates.reverseCharge : rates.entries
   if (subjectWords.length === 0) {
     // Most chapter-wide entries name one narrow product, so they follow only their own kind.
@@ -77,26 +157,13 @@ export function selectEntries(
     return { entries, coverage: 1 }
   }
 
-  // "Auto rickshaws" are goods, although an entry for transport services names them too.
-  const namesGoods = codes[0] !== undefined && !codes[0].code.startsWith('99')
-  const contenders = ranked.slice(0, CONTENDER_COUNT)
-  const first =
-    contenders.find(({ kind }) => namesGoods && kind === 'hsn') ?? ranked[0]
-  if (!first) return { entries: [], coverage: 0 }
+  const best = pickBestEntry(ranked.slice(0, CONTENDER_COUNT), rates, question)
+  if (!best) return { entries: [], coverage: 0 }
 
-  const measureFit = (entry: RateVersion) =>
-    measureCoverage(subjectWords, new Set(getOwnTerms(entry)))
-  const displacesFirst = (entry: RateVersion) =>
-    entry.kind === 'sac' &&
-    first.kind === 'sac' &&
-    (sharesCode(entry, first)
-      ? measureFit(entry) > measureFit(first) + DISPLACING_MARGIN
-      : measureNaming(entry, rates) >
-        measureNaming(first, rates) + DISPLACING_MARGIN)
-  const best = contenders.find(displacesFirst) ?? first
-
+  const measureFit = (entry: RateVersion) => measureOwnFit(entry, rates)
   const alternatives = ranked.filter(
     (entry) =>
+      best.treatment !== 'outside' &&
       sharesCode(entry, best) &&
       (!SECOND_HAND.test(entry.description) || SECOND_HAND.test(question)) &&
       (getOpening(entry) === getOpening(best) ||
@@ -113,8 +180,8 @@ export function selectEntries(
       )
       .sort(
         (left, right) =>
-          Number(missesThreshold(left, question)) -
-          Number(missesThreshold(right, question)),
+          compareWithThreshold(right, question) -
+          compareWithThreshold(left, question),
       ),
   }
 }

@@ -149,6 +149,29 @@ describe("the portal's text", () => {
     )
   })
 
+  it('treats pending words as in force once a later amendment has changed them', () => {
+    const [section] = readText(
+      'Section 5. Time.-',
+      '(1) Subject to 1 [section 41 2 [***]], tax is due in a month.',
+      '1. Substituted by the CGST (Amendment) Act, 2018 from a date to be notified.',
+      `2. Omitted ${FINANCE_2022}.`,
+    )
+    expect(section.amendmentNotes.map((note) => note.isNotInForce)).toEqual([
+      false,
+      false,
+    ])
+  })
+
+  it('does not leave a bracketless marker before a period', () => {
+    const [section] = readText(
+      'Section 5. Time.-',
+      '(1) Appeal within 1 three months.',
+      '*Enforced w.e.f. 1st July, 2017.',
+      '1. The period starts later.',
+    )
+    expect(section.blocks[0].text).toBe('Appeal within three months.')
+  })
+
   it('rebuilds a table that was flattened to lines', () => {
     const [section] = readText(
       'Section 5. Time.-',

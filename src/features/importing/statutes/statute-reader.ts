@@ -6,7 +6,7 @@ import { readIndiaCodeLayout } from './india-code-layout.ts'
 import { readPortalLayout } from './portal-layout.ts'
 import { readPortalPdfLines, readPortalTextLines } from './portal-lines.ts'
 import { buildProvision } from './provision-builder.ts'
-import { normalizeLine } from './raw-statute.ts'
+import { findMarkerIds, normalizeLine } from './raw-statute.ts'
 import type { ImportedResource } from '../imported-resource.ts'
 import type { SourceFile } from '../source/source-file.ts'
 import type { AmendingAct } from './amending-acts.ts'
@@ -15,6 +15,8 @@ type StatuteFile = Exclude<SourceFile, { format: 'workbook' }>
 
 const PORTAL_URL = 'https://taxinformation.cbic.gov.in/'
 const INDIA_CODE_URL = 'https://www.indiacode.nic.in/'
+/** Each marker is compared with each block of its provision. */
+const MAX_MARKER_COUNT = 500
 const TITLE_LINE_COUNT = 4
 const EDITION_PHRASE = /(?:as on|last updated|as amended up ?to)(.{1,30})/i
 const INDIA_CODE_COVER = /^\(act no\. \d+ of \d{4}\)$/i
@@ -87,6 +89,16 @@ export function readStatute(
   if (provisions.length === 0) {
     throw new FileRefusedError(
       `This text of the ${statute.shortTitle} has no section or rule headings.`,
+    )
+  }
+
+  const overmarked = provisions.find(
+    ({ heading, paragraphs }) =>
+      findMarkerIds(heading + paragraphs.join('')).length > MAX_MARKER_COUNT,
+  )
+  if (overmarked) {
+    throw new FileRefusedError(
+      `Provision ${overmarked.number} has more than ${MAX_MARKER_COUNT} footnote markers, which is the limit.`,
     )
   }
 

@@ -1,8 +1,5 @@
 import { useDeadlineActions } from '@kardhara/client/deadlines/use-deadline-editor.ts'
-import {
-  EXTENSION_FIELDS,
-  useExtensionForm,
-} from '@kardhara/client/deadlines/use-extension-form.ts'
+import { useExtensionForm } from '@kardhara/client/deadlines/use-extension-form.ts'
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
@@ -40,16 +37,9 @@ function ExtensionSheet(props: {
       {extension.errorMessage ? (
         <Notice role="alert" tone="danger" message={extension.errorMessage} />
       ) : null}
-      {EXTENSION_FIELDS.map(({ name, control }) => (
+      {extension.fields.map(({ name, ...fieldProps }) => (
         <form.Field key={name} name={name}>
-          {(field) => (
-            <DeadlineField
-              control={control}
-              field={field}
-              label={t(name)}
-              hint={t(`${name}Hint`)}
-            />
-          )}
+          {(field) => <DeadlineField field={field} {...fieldProps} />}
         </form.Field>
       ))}
     </ConfirmSheet>

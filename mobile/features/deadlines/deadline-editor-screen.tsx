@@ -1,8 +1,5 @@
 import { useDeadlineEditor } from '@kardhara/client/deadlines/use-deadline-editor.ts'
-import {
-  DEADLINE_TEXT_FIELDS,
-  useDeadlineForm,
-} from '@kardhara/client/deadlines/use-deadline-form.ts'
+import { useDeadlineForm } from '@kardhara/client/deadlines/use-deadline-form.ts'
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -27,16 +24,9 @@ function DeadlineFields({ editor }: { editor: DeadlineFormState }) {
   const { Field } = editor.form
   return (
     <>
-      {DEADLINE_TEXT_FIELDS.map(({ name, control }) => (
+      {editor.fields.map(({ name, ...fieldProps }) => (
         <Field key={name} name={name}>
-          {(field) => (
-            <DeadlineField
-              control={control}
-              field={field}
-              label={t(`fields.${name}`)}
-              hint={t(`fields.${name}Hint`)}
-            />
-          )}
+          {(field) => <DeadlineField field={field} {...fieldProps} />}
         </Field>
       ))}
       <FieldFrame label={t('fields.filerTypes')} error={editor.filerTypesError}>

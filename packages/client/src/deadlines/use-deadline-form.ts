@@ -11,7 +11,7 @@ import { useMutationForm } from '../forms/use-mutation-form.ts'
 import type { DeadlineFields } from '@kardhara/core/deadlines/deadline-inputs.ts'
 import type { Deadline } from '@kardhara/core/deadlines/deadline.ts'
 
-export const DEADLINE_TEXT_FIELDS = [
+const DEADLINE_TEXT_FIELDS = [
   { name: 'form', control: 'text' },
   { name: 'period', control: 'text' },
   { name: 'title', control: 'text' },
@@ -99,6 +99,11 @@ export function useDeadlineForm(saved?: Deadline) {
     ...submission,
     hasUnsavedChanges: isDirty && !submission.isSuccess,
     hasConflict: errorCode === 'deadlines.editConflict',
+    fields: DEADLINE_TEXT_FIELDS.map((field) => ({
+      ...field,
+      label: t(`editor.fields.${field.name}`),
+      hint: t(`editor.fields.${field.name}Hint`),
+    })),
     stateGroupOptions: STATE_GROUPS.map((value) => ({
       value,
       label: t(`stateGroup.${value}`),

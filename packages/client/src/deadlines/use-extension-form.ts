@@ -1,5 +1,6 @@
 import { extensionSchema } from '@kardhara/core/deadlines/deadline-inputs.ts'
 import { useQueryClient } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
 import { useTRPC, useTRPCClient } from '../api/trpc.ts'
 import { useMutationForm } from '../forms/use-mutation-form.ts'
 import type {
@@ -7,7 +8,7 @@ import type {
   ExtensionContent,
 } from '@kardhara/core/deadlines/deadline.ts'
 
-export const EXTENSION_FIELDS = [
+const EXTENSION_FIELDS = [
   { name: 'dueOn', control: 'date' },
   { name: 'source', control: 'text' },
   { name: 'appliesTo', control: 'multiline' },
@@ -17,6 +18,7 @@ export function useExtensionForm(
   { id, revision }: Deadline,
   onPublished: () => void,
 ) {
+  const { t } = useTranslation('deadlines')
   const trpc = useTRPC()
   const api = useTRPCClient().deadlines
   const queryClient = useQueryClient()
@@ -33,5 +35,10 @@ export function useExtensionForm(
     onPublished()
   }
 
-  return extensionForm
+  const fields = EXTENSION_FIELDS.map((field) => ({
+    ...field,
+    label: t(`editor.extensions.${field.name}`),
+    hint: t(`editor.extensions.${field.name}Hint`),
+  }))
+  return { ...extensionForm, fields }
 }

@@ -1,8 +1,5 @@
 import { useDeadlineActions } from '@kardhara/client/deadlines/use-deadline-editor.ts'
-import {
-  EXTENSION_FIELDS,
-  useExtensionForm,
-} from '@kardhara/client/deadlines/use-extension-form.ts'
+import { useExtensionForm } from '@kardhara/client/deadlines/use-extension-form.ts'
 import { CalendarPlus, Trash2, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
@@ -26,7 +23,7 @@ function ExtensionDialog({
   onClose: () => void
 }) {
   const { t } = useTranslation('deadlines', { keyPrefix: 'editor.extensions' })
-  const { form, submit, isPending, errorMessage } = useExtensionForm(
+  const { form, fields, submit, isPending, errorMessage } = useExtensionForm(
     deadline,
     dialogProps.onClose,
   )
@@ -39,16 +36,9 @@ function ExtensionDialog({
       {...dialogProps}
     >
       <Form onSubmit={submit}>
-        {EXTENSION_FIELDS.map(({ name, control }) => (
+        {fields.map(({ name, ...fieldProps }) => (
           <form.Field key={name} name={name}>
-            {(field) => (
-              <DeadlineField
-                control={control}
-                field={field}
-                label={t(name)}
-                hint={t(`${name}Hint`)}
-              />
-            )}
+            {(field) => <DeadlineField field={field} {...fieldProps} />}
           </form.Field>
         ))}
         <FormError message={errorMessage} />

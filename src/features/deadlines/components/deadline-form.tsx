@@ -1,7 +1,4 @@
-import {
-  DEADLINE_TEXT_FIELDS,
-  useDeadlineForm,
-} from '@kardhara/client/deadlines/use-deadline-form.ts'
+import { useDeadlineForm } from '@kardhara/client/deadlines/use-deadline-form.ts'
 import { Navigate } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
@@ -54,16 +51,9 @@ export function DeadlineForm({
   return (
     <Card>
       <Form onSubmit={editor.submit}>
-        {DEADLINE_TEXT_FIELDS.map(({ name, control }) => (
+        {editor.fields.map(({ name, ...fieldProps }) => (
           <form.Field key={name} name={name}>
-            {(field) => (
-              <DeadlineField
-                control={control}
-                field={field}
-                label={t(`editor.fields.${name}`)}
-                hint={t(`editor.fields.${name}Hint`)}
-              />
-            )}
+            {(field) => <DeadlineField field={field} {...fieldProps} />}
           </form.Field>
         ))}
         <fieldset className="flex flex-wrap gap-2">

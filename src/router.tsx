@@ -7,7 +7,6 @@ import {
 import { createHttpLink } from '@kardhara/client/api/http-link.ts'
 import { AppClientProvider } from '@kardhara/client/app-client-provider.tsx'
 import { createAppClient } from '@kardhara/client/app-client.ts'
-import { routeTree } from './routeTree.gen.ts'
 import {
   formatQueryString,
   parseQueryString,
@@ -20,6 +19,7 @@ import {
   createServerPlatform,
 } from '#/platform/browser-platform.ts'
 import { loadAllStrings, websiteI18n } from '#/platform/website-strings.ts'
+import { routeTree } from './routeTree.gen.ts'
 
 const createWebsiteClient = createIsomorphicFn()
   .server(() => {

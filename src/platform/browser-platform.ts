@@ -1,6 +1,6 @@
+import { showToast } from '#/components/ui/toast.ts'
 import { version } from '../../package.json'
 import { browserPush } from './browser-push.ts'
-import { showToast } from '#/components/ui/toast.ts'
 import type {
   KeyValueStorage,
   NetworkMonitor,

@@ -4,9 +4,6 @@ import {
   createRootRouteWithContext,
 } from '@tanstack/react-router'
 import { usePlatform } from '@kardhara/client/app-context.ts'
-import type { ReactNode } from 'react'
-import type { AppClient } from '@kardhara/client/app-client.ts'
-import type { QueryParams } from '#/components/data/query-params.ts'
 import { AccountEffects } from '#/features/account/components/account-effects.tsx'
 import { ServiceWorkerRegistration } from '#/features/offline/components/service-worker-registration.tsx'
 import { AppShell } from '#/features/shell/components/app-shell.tsx'
@@ -14,6 +11,9 @@ import { AppearanceSync } from '#/features/shell/components/appearance-sync.tsx'
 import { isReaderRoute } from '#/features/shell/components/reader-route.ts'
 import { loadAllStrings } from '#/platform/website-strings.ts'
 import stylesheetUrl from '#/styles/main.css?url'
+import type { QueryParams } from '#/components/data/query-params.ts'
+import type { AppClient } from '@kardhara/client/app-client.ts'
+import type { ReactNode } from 'react'
 
 export const Route = createRootRouteWithContext<AppClient>()({
   validateSearch: (search: QueryParams) => search,

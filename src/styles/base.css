@@ -2,8 +2,15 @@
   :root {
     color-scheme: light dark;
     accent-color: var(--color-accent);
-    /* Keeps anchors and focused controls clear of the sticky bars. */
-    scroll-padding-top: calc(var(--spacing-header) + 4.5rem);
+    --sticky-height: calc(var(--spacing-header) + 4.5rem);
+  }
+
+  /*
+   * Keeps anchors and focused controls clear of the sticky bars. Scroll padding on the root
+   * would also move the page whenever a control inside one of those bars took focus.
+   */
+  main * {
+    scroll-margin-top: var(--sticky-height);
   }
 
   :root[data-theme='light'] {
@@ -106,6 +113,7 @@
 
 /* A column that stays beneath the top bar while the page scrolls. */
 @utility side-panel {
+  --sticky-height: 0;
   @apply sticky top-[calc(var(--spacing-header)+1rem)] max-h-[calc(100dvh-var(--spacing-header)-2.5rem)] print:hidden;
 }
 

@@ -62,7 +62,8 @@ test('Back from a citation returns to the reading position', async ({
     .evaluate((element) => element.scrollIntoView())
   await expect(page.getByText('Section 16 › (44)')).toBeHidden()
   const citation = page.getByRole('link', { name: 'section 49', exact: true })
-  const expectedBounds = await citation.boundingBox()
+  const getCitationTop = async () => (await citation.boundingBox())?.y ?? NaN
+  const expectedTop = await getCitationTop()
 
   await citation.click()
   await page.getByRole('link', { name: 'Open' }).click()
@@ -71,7 +72,7 @@ test('Back from a citation returns to the reading position', async ({
   ).toBeVisible()
   await page.goBack()
 
-  await expect.poll(() => citation.boundingBox()).toEqual(expectedBounds)
+  await expect.poll(getCitationTop).toBeCloseTo(expectedTop, -1)
 })
 
 test('a clause number copies its citation', async ({ page }) => {

@@ -13,7 +13,7 @@ export function TextLink({ label, detail, onPress }: TextLinkProps) {
     <Pressable
       role="link"
       onPress={onPress}
-      className="min-h-11 justify-center active:opacity-60"
+      className="min-h-11 justify-center py-0.5 active:opacity-60"
     >
       <Text className="font-medium text-sm text-accent underline">{label}</Text>
       {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -1,5 +1,6 @@
 import { findRowIndex } from '@kardhara/client/library/reader-rows.ts'
-import { useEffect, useRef, useState } from 'react'
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
 import type { FindMatch } from '@kardhara/client/library/use-find.ts'
 import type { FlashListRef } from '@shopify/flash-list'
@@ -11,6 +12,13 @@ const READING_LINE = 88
 /** A match's place in its row is an estimate, so it is shown well clear of the pinned bars. */
 const MATCH_LINE = 170
 const HIGHLIGHT_DURATION_MS = 2_500
+const MAX_RESTORE_ATTEMPTS = 3
+
+interface RowPosition {
+  index: number
+  /** The distance from the top of the list's viewport to the top of the row. */
+  line: number
+}
 
 /** Brings the point `offsetRatio` of the way down a row to `line`. */
 async function scrollToRow<TItem>(
@@ -19,13 +27,27 @@ async function scrollToRow<TItem>(
   line: number,
   offsetRatio = 0,
 ) {
-  // The first scroll lays out the row and its neighbours, whose heights were estimates until then.
   await list?.scrollToIndex({ index, animated: false, viewOffset: -line })
+  if (offsetRatio === 0) return
+  // The row's height was an estimate until the first scroll laid it out.
   const rowHeight = list?.getLayout(index)?.height ?? 0
   await list?.scrollToIndex({
     index,
+    animated: false,
     viewOffset: rowHeight * offsetRatio - line,
   })
+}
+
+async function restorePosition<TItem>(
+  list: FlashListRef<TItem> | null,
+  { index, line }: RowPosition,
+) {
+  // The first attempt can run before a list that was hidden has been measured again.
+  for (let attempt = 0; list && attempt < MAX_RESTORE_ATTEMPTS; attempt++) {
+    const rowTop = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0)
+    if (Math.abs(rowTop - list.getAbsoluteLastScrollOffset() - line) < 1) return
+    await scrollToRow(list, index, line)
+  }
 }
 
 /** Scrolls the reader's list to `anchor` and to `activeMatch`, and tracks the row being read. */
@@ -61,6 +83,19 @@ export function useReaderScroll<TItem>(
     )
   }, [activeMatch])
 
+  // Rows may have been laid out again while another screen was on top, as after a change of text size.
+  const positionRef = useRef<RowPosition>(null)
+  const blurPositionRef = useRef<RowPosition>(null)
+  useFocusEffect(
+    useCallback(() => {
+      const position = blurPositionRef.current
+      if (position) void restorePosition(listRef.current, position)
+      return () => {
+        blurPositionRef.current = positionRef.current
+      }
+    }, []),
+  )
+
   function trackPosition({
     nativeEvent,
   }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -70,7 +105,9 @@ export function useReaderScroll<TItem>(
     let index = Math.max(0, list.getFirstVisibleIndex())
     while ((list.getLayout(index + 1)?.y ?? Infinity) <= offset + READING_LINE)
       index++
-    setCurrentIndex(offset > -TAB_STRIP_HEIGHT ? index : null)
+    const line = (list.getLayout(index)?.y ?? 0) - offset
+    positionRef.current = offset > -TAB_STRIP_HEIGHT ? { index, line } : null
+    setCurrentIndex(positionRef.current?.index ?? null)
   }
 
   /** Keeps the tabs where they are pinned while the content beneath them is replaced. */

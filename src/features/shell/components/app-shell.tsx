@@ -3,13 +3,13 @@ import { useMatches, useRouter } from '@tanstack/react-router'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useTRPC } from '@kardhara/client/api/trpc.ts'
+import { cn } from '#/components/ui/class-names.ts'
+import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
+import { useMediaQuery } from '#/components/ui/use-media-query.ts'
 import { isReaderRoute } from './reader-route.ts'
 import { Sidebar } from './sidebar.tsx'
 import { TopBar } from './top-bar.tsx'
 import type { ReactNode } from 'react'
-import { cn } from '#/components/ui/class-names.ts'
-import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
-import { useMediaQuery } from '#/components/ui/use-media-query.ts'
 
 const SidebarDrawer = createLazyOverlay(
   async () => (await import('./sidebar-drawer.tsx')).SidebarDrawer,

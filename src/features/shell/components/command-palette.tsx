@@ -5,10 +5,10 @@ import { Dialog } from 'radix-ui'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MAX_QUERY_LENGTH } from '@kardhara/core/search/search-limits.ts'
-import { usePaletteGroups } from './use-palette-groups.ts'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { cn } from '#/components/ui/class-names.ts'
 import { DIALOG_CLASSES, Modal } from '#/components/ui/dialog.tsx'
+import { usePaletteGroups } from './use-palette-groups.ts'
 
 export function CommandPalette({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('shell')

@@ -1,10 +1,10 @@
 import { X } from 'lucide-react'
 import { Dialog } from 'radix-ui'
 import { useTranslation } from 'react-i18next'
-import { Sidebar } from './sidebar.tsx'
 import { IconButton } from '#/components/ui/button.tsx'
 import { cn } from '#/components/ui/class-names.ts'
 import { DRAWER_CLASSES, Modal } from '#/components/ui/dialog.tsx'
+import { Sidebar } from './sidebar.tsx'
 
 export function SidebarDrawer({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation(['shell', 'common'])

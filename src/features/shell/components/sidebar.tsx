@@ -2,6 +2,8 @@ import { useLocation } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
 import { buildSignInPath } from '@kardhara/client/account/sign-in-path.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
+import { PathLink } from '#/components/data/path-link.tsx'
+import { cn } from '#/components/ui/class-names.ts'
 import {
   DESTINATION_GROUPS,
   DESTINATION_ICONS,
@@ -9,8 +11,6 @@ import {
 } from './destinations.ts'
 import { Wordmark } from './wordmark.tsx'
 import type { DestinationName } from '@kardhara/client/shell/destinations.ts'
-import { PathLink } from '#/components/data/path-link.tsx'
-import { cn } from '#/components/ui/class-names.ts'
 
 interface SidebarProps {
   isCollapsed?: boolean

@@ -2,9 +2,9 @@ import { useRouterState } from '@tanstack/react-router'
 import { Menu, PanelLeft, Search, SunMoon } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useAppearance } from '@kardhara/client/shell/use-appearance.ts'
-import { Wordmark } from './wordmark.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Button, IconButton } from '#/components/ui/button.tsx'
+import { Wordmark } from './wordmark.tsx'
 
 function ThemeButton() {
   const { t } = useTranslation('shell')

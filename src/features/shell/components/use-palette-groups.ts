@@ -7,6 +7,7 @@ import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { useDebouncedValue } from '@kardhara/client/state/use-debounced-value.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
 import { getResultHref } from '@kardhara/core/search/search-results.ts'
+import { formatQueryString } from '#/components/data/query-params.ts'
 import {
   DESTINATION_GROUPS,
   DESTINATION_ICONS,
@@ -17,7 +18,6 @@ import type {
   DisplayStatus,
   ResourceSummary,
 } from '@kardhara/core/library/resource.ts'
-import { formatQueryString } from '#/components/data/query-params.ts'
 
 interface PaletteItem {
   path: string

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { Drawer } from '#/components/ui/dialog.tsx'
 import { OutlinePanel } from './outline-panel.tsx'
 import type { OutlinePanelProps } from './outline-panel.tsx'
-import { Drawer } from '#/components/ui/dialog.tsx'
 
 export function OutlineDrawer({
   onClose,

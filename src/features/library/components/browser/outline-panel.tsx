@@ -4,10 +4,10 @@ import {
   MAX_OUTLINE_QUERY_LENGTH,
   useStatuteOutline,
 } from '@kardhara/client/library/use-statute-outline.ts'
-import { OutlineResults } from './outline-results.tsx'
-import type { Statute } from '@kardhara/core/library/statutes.ts'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { SearchInput } from '#/components/ui/input.tsx'
+import { OutlineResults } from './outline-results.tsx'
+import type { Statute } from '@kardhara/core/library/statutes.ts'
 
 export interface OutlinePanelProps {
   statute: Statute

@@ -1,14 +1,14 @@
 import { BookOpen, SearchX } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
-import { OutlineTree } from './outline-tree.tsx'
-import type { StatuteOutlineView } from '@kardhara/client/library/use-statute-outline.ts'
-import type { OutlineOptions } from './outline-tree.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ShowMore } from '#/components/data/show-more.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { SkeletonLines } from '#/components/ui/skeleton.tsx'
+import { OutlineTree } from './outline-tree.tsx'
+import type { OutlineOptions } from './outline-tree.tsx'
+import type { StatuteOutlineView } from '@kardhara/client/library/use-statute-outline.ts'
 
 export function OutlineResults({
   outline,

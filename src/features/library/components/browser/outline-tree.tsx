@@ -1,15 +1,15 @@
 import { ChevronRight } from 'lucide-react'
 import { Fragment } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { KeyboardEvent } from 'react'
+import { PathLink } from '#/components/data/path-link.tsx'
+import { StatusBadge } from '#/components/data/resource-badges.tsx'
+import { cn } from '#/components/ui/class-names.ts'
 import type {
   ChapterRow,
   OutlineRow,
   ProvisionRow,
 } from '@kardhara/client/library/outline-rows.ts'
-import { PathLink } from '#/components/data/path-link.tsx'
-import { StatusBadge } from '#/components/data/resource-badges.tsx'
-import { cn } from '#/components/ui/class-names.ts'
+import type { KeyboardEvent } from 'react'
 
 export interface OutlineOptions {
   currentPath?: string

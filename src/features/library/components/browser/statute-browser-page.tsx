@@ -8,16 +8,16 @@ import {
 } from '@kardhara/client/library/use-statute-outline.ts'
 import { useDebouncedValue } from '@kardhara/client/state/use-debounced-value.ts'
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
-import { ResourcePreview } from '../reader/resource-preview.tsx'
-import { useReaderLayout } from '../reader/use-reader-layout.ts'
-import { OutlineResults } from './outline-results.tsx'
-import type { Statute } from '@kardhara/core/library/statutes.ts'
 import { Page } from '#/components/data/page.tsx'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { Button } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Chips } from '#/components/ui/chips.tsx'
 import { SearchInput } from '#/components/ui/input.tsx'
+import { useReaderLayout } from '../reader/use-reader-layout.ts'
+import { ResourcePreview } from '../reader/resource-preview.tsx'
+import { OutlineResults } from './outline-results.tsx'
+import type { Statute } from '@kardhara/core/library/statutes.ts'
 
 function StatuteBrowser({ statute }: { statute: Statute }) {
   const { t } = useTranslation('reader')

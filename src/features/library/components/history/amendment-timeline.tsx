@@ -1,11 +1,11 @@
 import { History } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useTimeline } from '@kardhara/client/library/use-history.ts'
-import { NoteDetails } from '../reader/amendment-notes.tsx'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Card } from '#/components/ui/card.tsx'
+import { NoteDetails } from '../reader/amendment-notes.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 
 export function AmendmentTimeline({ resource }: { resource: ResourceDetail }) {
   const { t } = useTranslation('reader')

@@ -5,17 +5,6 @@ import {
   useEdition,
   useEditionComparison,
 } from '@kardhara/client/library/use-history.ts'
-import { ReaderNotices } from '../reader/reader-notices.tsx'
-import { ResourceSource } from '../reader/resource-footer.tsx'
-import { ResourceText } from '../reader/resource-text.tsx'
-import { getDepthStyle } from '../reader/text-row.tsx'
-import type {
-  CaptionedParagraph,
-  HistoryParams,
-  ProvisionHistory,
-} from '@kardhara/client/library/use-history.ts'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
-import type { SelectProps } from '#/components/ui/select.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
@@ -24,6 +13,17 @@ import { Chips } from '#/components/ui/chips.tsx'
 import { Field } from '#/components/ui/field.tsx'
 import { Select } from '#/components/ui/select.tsx'
 import { SkeletonLines } from '#/components/ui/skeleton.tsx'
+import { getDepthStyle } from '../reader/text-row.tsx'
+import { ResourceText } from '../reader/resource-text.tsx'
+import { ResourceSource } from '../reader/resource-footer.tsx'
+import { ReaderNotices } from '../reader/reader-notices.tsx'
+import type { SelectProps } from '#/components/ui/select.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type {
+  CaptionedParagraph,
+  HistoryParams,
+  ProvisionHistory,
+} from '@kardhara/client/library/use-history.ts'
 
 interface EditionViewProps {
   resource: ResourceDetail

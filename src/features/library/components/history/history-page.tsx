@@ -1,14 +1,14 @@
 import { BookOpen } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useHistory } from '@kardhara/client/library/use-history.ts'
-import { AmendmentTimeline } from './amendment-timeline.tsx'
-import { EditionComparisonView, EditionReader } from './edition-views.tsx'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { Page } from '#/components/data/page.tsx'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { ButtonLink } from '#/components/ui/button.tsx'
 import { Tabs } from '#/components/ui/tabs.tsx'
 import { NotFoundPage } from '#/features/shell/components/not-found-page.tsx'
+import { EditionComparisonView, EditionReader } from './edition-views.tsx'
+import { AmendmentTimeline } from './amendment-timeline.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 
 export function HistoryPage({ resource }: { resource: ResourceDetail }) {
   const { t } = useTranslation('reader')

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useNoteLabels } from '@kardhara/client/library/use-note-labels.ts'
+import { PathLink } from '#/components/data/path-link.tsx'
+import { Badge } from '#/components/ui/badge.tsx'
 import { interceptClick } from './text-runs.tsx'
 import type { NumberedNote } from '@kardhara/client/library/reader-rows.ts'
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
-import { PathLink } from '#/components/data/path-link.tsx'
-import { Badge } from '#/components/ui/badge.tsx'
 
 export function NoteDetails({ note }: { note: AmendmentNote }) {
   const { t } = useTranslation('reader')

@@ -4,12 +4,12 @@ import {
   buildAppealBranches,
   formatDecisionByline,
 } from '@kardhara/client/library/appeal-branches.ts'
-import type { AppealBranch } from '@kardhara/client/library/appeal-branches.ts'
-import type { AppealTree } from '@kardhara/core/library/cases.ts'
 import { Section } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { cn } from '#/components/ui/class-names.ts'
+import type { AppealTree } from '@kardhara/core/library/cases.ts'
+import type { AppealBranch } from '@kardhara/client/library/appeal-branches.ts'
 
 const CARD_CLASSES =
   'flex flex-col gap-0.5 rounded-card border bg-card px-3.5 py-2.5'

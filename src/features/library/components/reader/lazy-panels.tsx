@@ -1,9 +1,9 @@
 import { CatchBoundary, ClientOnly } from '@tanstack/react-router'
 import { Suspense, lazy } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { ComponentType } from 'react'
 import { Notice } from '#/components/ui/notice.tsx'
 import { loadAllStrings } from '#/platform/website-strings.ts'
+import type { ComponentType } from 'react'
 
 function LoadFailureNotice() {
   const { t } = useTranslation('shell')

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { VISIBLE_LINK_COUNT } from '@kardhara/client/library/use-resource-header.ts'
+import { ExternalLink, PathLink } from '#/components/data/path-link.tsx'
+import { Disclosure } from '#/components/ui/disclosure.tsx'
+import { Notice } from '#/components/ui/notice.tsx'
 import type {
   NoticeLink,
   ReaderNotice,
 } from '@kardhara/client/library/status-notices.ts'
-import { ExternalLink, PathLink } from '#/components/data/path-link.tsx'
-import { Disclosure } from '#/components/ui/disclosure.tsx'
-import { Notice } from '#/components/ui/notice.tsx'
 
 function LinkList({ links }: { links: Array<NoticeLink> }) {
   return (

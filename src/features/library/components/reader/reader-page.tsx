@@ -2,12 +2,12 @@ import { useState } from 'react'
 import { formatBlock } from '@kardhara/core/library/blocks.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
+import { PageHead } from '#/components/data/page-head.tsx'
+import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
 import { OutlinePanel } from '../browser/outline-panel.tsx'
 import { ReaderArticle } from './reader-article.tsx'
 import { useReaderLayout } from './use-reader-layout.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
-import { PageHead } from '#/components/data/page-head.tsx'
-import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
 
 const OutlineDrawer = createLazyOverlay(
   async () => (await import('../browser/outline-drawer.tsx')).OutlineDrawer,

@@ -5,15 +5,15 @@ import { useCitationPreview } from '@kardhara/client/library/use-resource.ts'
 import { useAppearanceChoices } from '@kardhara/client/shell/use-appearance-choices.ts'
 import { formatShortCitation } from '@kardhara/core/citations/format-citation.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
-import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
-import type { TextSelection } from './text-row.tsx'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'
 import { Chips } from '#/components/ui/chips.tsx'
 import { AnchoredPopover } from '#/components/ui/popover.tsx'
 import { Skeleton } from '#/components/ui/skeleton.tsx'
+import type { TextSelection } from './text-row.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
 
 interface PopoverProps {
   anchor: HTMLElement

@@ -14,14 +14,14 @@ import { useTranslation } from 'react-i18next'
 import { formatPosition } from '@kardhara/client/library/reader-rows.ts'
 import { useCitationActions } from '@kardhara/client/library/use-citation-actions.ts'
 import { MAX_FIND_LENGTH } from '@kardhara/client/library/use-find.ts'
-import { useCurrentRow } from './use-reading-position.ts'
-import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
-import type { Find } from '@kardhara/client/library/use-find.ts'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { IconButton } from '#/components/ui/button.tsx'
 import { Input } from '#/components/ui/input.tsx'
 import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
 import { BookmarkButton } from '#/features/bookmarks/components/bookmark-button.tsx'
+import { useCurrentRow } from './use-reading-position.ts'
+import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
+import type { Find } from '@kardhara/client/library/use-find.ts'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 
 const AppearancePopover = createLazyOverlay(
   async () => (await import('./reader-popovers.tsx')).AppearancePopover,
@@ -100,8 +100,7 @@ export function ReaderToolbar({
   }
 
   return (
-    // The negative scroll margin cancels the root's scroll padding, which would move the page when a control here takes focus.
-    <div className="sticky top-header z-20 flex h-12 items-center border-b bg-card px-2 **:-scroll-mt-40 sm:rounded-t-card print:hidden">
+    <div className="sticky top-header z-20 flex h-12 items-center border-b bg-card px-2 [--sticky-height:0] sm:rounded-t-card print:hidden">
       {onOpenOutline && (
         <IconButton
           label={t('browser.contents')}

@@ -1,6 +1,9 @@
 import { useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRelatedResources } from '@kardhara/client/library/use-related-resources.ts'
+import { ResourceRow } from '#/components/data/resource-row.tsx'
+import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
+import { ShowMore } from '#/components/data/show-more.tsx'
 import { ResourceDiscussions } from './lazy-panels.tsx'
 import type { KeyboardEvent } from 'react'
 import type {
@@ -9,9 +12,6 @@ import type {
 } from '@kardhara/client/library/use-reader-tabs.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
-import { ResourceRow } from '#/components/data/resource-row.tsx'
-import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
-import { ShowMore } from '#/components/data/show-more.tsx'
 
 function RelatedList({ path, type }: { path: string; type: ResourceType }) {
   const { t } = useTranslation('common')

@@ -2,9 +2,9 @@ import { ArrowLeft, ArrowRight } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { usePlatform } from '@kardhara/client/app-context.ts'
 import { joinLabels } from '@kardhara/client/library/resource-labels.ts'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { ExternalLink, PathLink } from '#/components/data/path-link.tsx'
 import { cn } from '#/components/ui/class-names.ts'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 
 export function ResourceSource({ resource }: { resource: ResourceDetail }) {
   const { t } = useTranslation(['reader', 'common'])

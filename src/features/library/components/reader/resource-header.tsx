@@ -2,11 +2,11 @@ import { FileDown, History } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { buildHistoryPath } from '@kardhara/client/library/resource-labels.ts'
 import { useResourceHeader } from '@kardhara/client/library/use-resource-header.ts'
-import { ReaderNotices } from './reader-notices.tsx'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { ButtonLink, getButtonClasses } from '#/components/ui/button.tsx'
 import { cn } from '#/components/ui/class-names.ts'
+import { ReaderNotices } from './reader-notices.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 
 export function ResourceHeader({
   resource,

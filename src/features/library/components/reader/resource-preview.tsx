@@ -1,10 +1,10 @@
 import { useCallback } from 'react'
 import { useResource } from '@kardhara/client/library/use-resource.ts'
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
-import { ResourceBody } from './resource-body.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { cn } from '#/components/ui/class-names.ts'
 import { SkeletonLines } from '#/components/ui/skeleton.tsx'
+import { ResourceBody } from './resource-body.tsx'
 
 /** Loads the resource at `path` into a scrolling pane, opened at the path's anchor if it has one. */
 export function ResourcePreview({

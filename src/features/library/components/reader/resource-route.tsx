@@ -5,14 +5,14 @@ import {
   isResourceMissing,
   useResource,
 } from '@kardhara/client/library/use-resource.ts'
-import type { ComponentType } from 'react'
-import type { AppClient } from '@kardhara/client/app-client.ts'
-import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import { PageHead } from '#/components/data/page-head.tsx'
 import { PageFrame } from '#/components/data/page.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { SkeletonLines } from '#/components/ui/skeleton.tsx'
 import { NotFoundPage } from '#/features/shell/components/not-found-page.tsx'
+import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
+import type { AppClient } from '@kardhara/client/app-client.ts'
+import type { ComponentType } from 'react'
 
 /** The loader of a route that shows the resource at `path`. */
 export async function loadResource(

@@ -1,11 +1,11 @@
 import { useState } from 'react'
+import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
 import { Footnotes, HeadingNote } from './amendment-notes.tsx'
 import { TextRow } from './text-row.tsx'
 import type { ReaderText } from '@kardhara/client/library/reader-rows.ts'
 import type { Find } from '@kardhara/client/library/use-find.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type { TextSelection } from './text-row.tsx'
-import { createLazyOverlay } from '#/components/ui/lazy-overlay.tsx'
 
 const SelectionPopover = createLazyOverlay(
   async () => (await import('./reader-popovers.tsx')).SelectionPopover,

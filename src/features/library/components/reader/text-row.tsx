@@ -3,14 +3,14 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { getRowCaveat } from '@kardhara/client/library/reader-rows.ts'
 import { segmentParagraph } from '@kardhara/client/library/text-segments.ts'
+import { Badge } from '#/components/ui/badge.tsx'
+import { cn } from '#/components/ui/class-names.ts'
 import { useInlineNotes } from './amendment-notes.tsx'
 import { LawTable } from './law-table.tsx'
 import { TextRuns, interceptClick } from './text-runs.tsx'
 import type { CSSProperties, ReactNode } from 'react'
 import type { ReaderRow } from '@kardhara/client/library/reader-rows.ts'
 import type { ParagraphBlock } from '@kardhara/core/library/blocks.ts'
-import { Badge } from '#/components/ui/badge.tsx'
-import { cn } from '#/components/ui/class-names.ts'
 
 /** What the reader clicked: a citation, or the number of a clause. */
 export type TextSelection = { anchor: HTMLElement } & (

@@ -11,5 +11,12 @@ jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }))
 
+// On Android the picker requires its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
+
 StyleCollection.inject(nativeStyles.stylesheet)
 configure({ asyncUtilTimeout: 10_000 })

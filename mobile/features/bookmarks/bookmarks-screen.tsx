@@ -7,12 +7,11 @@ import { View } from 'react-native-css/components'
 import { EmptyState } from '@/components/data/empty-state.tsx'
 import { PagedList } from '@/components/data/paged-list.tsx'
 import { Screen } from '@/components/layout/screen.tsx'
-import { Button } from '@/components/ui/button.tsx'
+import { LinkButton } from '@/components/ui/link-button.tsx'
 import { Chips } from '@/components/ui/chips.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { OfflineNotice } from '@/features/offline/offline-notice.tsx'
-import { openPath } from '@/navigation/open-path.ts'
 import { BookmarkRow } from './bookmark-row.tsx'
 
 export function BookmarksScreen() {
@@ -51,11 +50,9 @@ export function BookmarksScreen() {
             title={t('empty.title')}
             message={t('empty.body')}
           >
-            <Button
-              role="link"
-              variant="secondary"
+            <LinkButton
               label={t('empty.action')}
-              onPress={() => openPath(DESTINATION_PATHS.search)}
+              path={DESTINATION_PATHS.search}
             />
           </EmptyState>
         }
@@ -67,12 +64,11 @@ export function BookmarksScreen() {
                 <Text variant="caption" className="text-center">
                   {t('invitation')}
                 </Text>
-                <Button
-                  role="link"
+                <LinkButton
                   variant="ghost"
                   size="compact"
                   label={t('common:actions.signIn')}
-                  onPress={() => openPath(signInPath)}
+                  path={signInPath}
                 />
               </View>
             ) : null}

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native-css/components'
 import { Wordmark } from '@/components/brand/wordmark.tsx'
 import { EmptyState } from '@/components/data/empty-state.tsx'
 import { Screen } from '@/components/layout/screen.tsx'
-import { Button } from '@/components/ui/button.tsx'
+import { LinkButton } from '@/components/ui/link-button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { NextDeadlines } from '@/features/deadlines/next-deadlines.tsx'
@@ -61,12 +61,11 @@ export function HomeScreen() {
         <Text variant="caption" className="text-center text-xs">
           {t('common:notGovernment')}
         </Text>
-        <Button
-          role="link"
+        <LinkButton
           variant="ghost"
           size="compact"
           label={t('sources')}
-          onPress={() => openPath(DESTINATION_PATHS.about)}
+          path={DESTINATION_PATHS.about}
         />
       </View>
     </Screen>

@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/data/empty-state.tsx'
 import { ListRow, RowGroup } from '@/components/data/list-row.tsx'
 import { ScreenStateView } from '@/components/data/screen-state-view.tsx'
 import { Section } from '@/components/layout/section.tsx'
-import { Button } from '@/components/ui/button.tsx'
+import { LinkButton } from '@/components/ui/link-button.tsx'
 import { DESTINATION_ICONS } from '@/features/shell/destination-icons.ts'
 import { openPath } from '@/navigation/open-path.ts'
 import type { HomeModel } from '@kardhara/client/home/use-home.ts'
@@ -16,13 +16,12 @@ export function LatestNews({ state }: Pick<HomeModel, 'state'>) {
     <Section
       title={t('news.title')}
       action={
-        <Button
-          role="link"
+        <LinkButton
           variant="ghost"
           size="compact"
           className="-mr-3"
           label={t('news.all')}
-          onPress={() => openPath(DESTINATION_PATHS.news)}
+          path={DESTINATION_PATHS.news}
         />
       }
     >

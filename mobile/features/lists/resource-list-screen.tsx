@@ -6,13 +6,13 @@ import { EmptyState } from '@/components/data/empty-state.tsx'
 import { PagedList } from '@/components/data/paged-list.tsx'
 import { Screen } from '@/components/layout/screen.tsx'
 import { Button } from '@/components/ui/button.tsx'
+import { LinkButton } from '@/components/ui/link-button.tsx'
 import { ChipRow, Chips } from '@/components/ui/chips.tsx'
 import { SearchField } from '@/components/ui/search-field.tsx'
 import { SelectChip } from '@/components/ui/select.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { OfflineNotice } from '@/features/offline/offline-notice.tsx'
 import { SavedResourceList } from '@/features/offline/saved-resource-list.tsx'
-import { openPath } from '@/navigation/open-path.ts'
 import type { ResourceList } from '@kardhara/client/lists/resource-list.ts'
 import type { ReactNode } from 'react'
 
@@ -32,11 +32,9 @@ function EmptyList({ list }: { list: ResourceList<unknown> }) {
     </EmptyState>
   ) : (
     <EmptyState title={t('nothingPublished.title')}>
-      <Button
-        role="link"
-        variant="secondary"
+      <LinkButton
         label={t('nothingPublished.action')}
-        onPress={() => openPath(DESTINATION_PATHS.notificationSettings)}
+        path={DESTINATION_PATHS.notificationSettings}
       />
     </EmptyState>
   )

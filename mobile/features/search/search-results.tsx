@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { EmptyState } from '@/components/data/empty-state.tsx'
 import { PagedList } from '@/components/data/paged-list.tsx'
 import { Button } from '@/components/ui/button.tsx'
+import { LinkButton } from '@/components/ui/link-button.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
 import { Text } from '@/components/ui/text.tsx'
 import { OfflineNotice } from '@/features/offline/offline-notice.tsx'
 import { SavedResourceList } from '@/features/offline/saved-resource-list.tsx'
-import { openPath } from '@/navigation/open-path.ts'
 import { SearchResultRow } from './search-result-row.tsx'
 import type { SearchModel } from '@kardhara/client/search/use-search.ts'
 
@@ -70,11 +70,9 @@ export function SearchResults({ search }: { search: SearchModel }) {
               onPress={() => search.typeFilter.onChange(undefined)}
             />
           )}
-          <Button
-            role="link"
-            variant="secondary"
+          <LinkButton
             label={t('noMatches.assistant')}
-            onPress={() => openPath(search.assistantPath)}
+            path={search.assistantPath}
           />
         </EmptyState>
       }

@@ -1,4 +1,5 @@
 import { useSession } from '@kardhara/client/account/use-session.ts'
+import { TILE_NAMES } from '@kardhara/client/home/use-home.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import SunMoon from 'lucide-react-native/icons/sun-moon'
 import { useState } from 'react'
@@ -17,18 +18,9 @@ const TOOL_NAMES = [
   'discussions',
   'checkCitations',
 ] as const
-const LIBRARY_NAMES = [
-  'acts',
-  'rules',
-  'rates',
-  'codes',
-  'cases',
-  'notifications',
-  'circulars',
-  'orders',
-  'faqs',
-  'news',
-] as const
+const LIBRARY_NAMES = TILE_NAMES.filter((name) =>
+  TOOL_NAMES.every((toolName) => toolName !== name),
+)
 
 function DestinationRow({
   name,

@@ -6,7 +6,7 @@ import { useAppClient } from '../app-context.ts'
 import { DESTINATION_PATHS } from '../shell/destinations.ts'
 import { useScreenState } from '../state/screen-state.ts'
 
-const TILE_NAMES = [
+export const TILE_NAMES = [
   'acts',
   'rules',
   'rates',

@@ -1,7 +1,7 @@
 import { useAbout } from '@kardhara/client/about/use-about.ts'
 import { useTranslation } from 'react-i18next'
 import { Page, Section } from '#/components/data/page.tsx'
-import { ExternalLink, PathLink } from '#/components/data/path-link.tsx'
+import { ExternalLink } from '#/components/data/path-link.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { LegalLinks } from '#/features/account/components/legal-links.tsx'

@@ -18,12 +18,9 @@ export function SignInScreen() {
   const signIn = useSignIn(() =>
     next ? router.dismissTo(parseReturnPath(next)) : goBack(),
   )
-  const { step, email, emailStep, codeStep, nameStep, resendSeconds } = signIn
-  const { submit, isPending, errorMessage } = signIn[`${step}Step`]
+  const { step, emailStep, codeStep, nameStep, submit } = signIn
   const fieldProps = {
-    label: t(`signIn.${step}.label`),
-    error: errorMessage,
-    autoFocus: true,
+    ...signIn.fieldProps,
     autoCorrect: false,
     onSubmitEditing: submit,
   }
@@ -33,11 +30,9 @@ export function SignInScreen() {
       <View className="gap-2 pt-4">
         <Wordmark />
         <Text variant="heading" className="mt-4 text-xl">
-          {t(`signIn.${step}.heading`)}
+          {signIn.heading}
         </Text>
-        <Text className="text-muted">
-          {t(`signIn.${step}.body`, { email })}
-        </Text>
+        <Text className="text-muted">{signIn.body}</Text>
       </View>
       {step === 'email' && (
         <emailStep.form.Field name="email">
@@ -80,8 +75,8 @@ export function SignInScreen() {
         </nameStep.form.Field>
       )}
       <Button
-        label={t(`signIn.${step}.action`)}
-        isPending={isPending}
+        label={signIn.submitLabel}
+        isPending={signIn.isPending}
         onPress={submit}
       />
       {step === 'code' ? (
@@ -91,12 +86,8 @@ export function SignInScreen() {
             <Button
               variant="ghost"
               size="compact"
-              label={
-                resendSeconds > 0
-                  ? t('signIn.resendIn', { seconds: resendSeconds })
-                  : t('signIn.resend')
-              }
-              isDisabled={resendSeconds > 0}
+              label={signIn.resendLabel}
+              isDisabled={!signIn.canResend}
               isPending={emailStep.isPending}
               onPress={emailStep.submit}
             />

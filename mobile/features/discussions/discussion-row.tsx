@@ -32,7 +32,7 @@ export function DiscussionRow({
         {formatTitle(discussion)}
       </Text>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="caption" className="shrink text-xs">
+        <Text variant="caption" numberOfLines={1} className="shrink text-xs">
           {formatByline(discussion)}
         </Text>
         <View className="flex-row items-center gap-1.5">

@@ -34,7 +34,7 @@ export function MemberList({ list }: { list: MemberListName }) {
               className="flex-row items-center gap-3 py-2 pr-1 pl-4"
             >
               <Avatar name={displayName} />
-              <Text variant="label" className="flex-1">
+              <Text variant="label" numberOfLines={1} className="flex-1">
                 {displayName}
               </Text>
               <Button

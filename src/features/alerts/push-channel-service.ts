@@ -21,7 +21,9 @@ import type {
 } from '#/integrations/push/push-transport.ts'
 import type { DeadToken } from './push-subscription-store.ts'
 
-const SEND_CONCURRENCY = 100
+// Several batches run at once. Together they stay under the 256 idle sockets that an
+// HTTPS agent keeps, past which repeated TLS handshakes cost more than the sends.
+const SEND_CONCURRENCY = 32
 
 /** Keeps subscriptions in PostgreSQL and sends through the platforms' own transports. */
 export function createPushChannel(

@@ -1,5 +1,6 @@
 import { codeInput, emailInput } from '@kardhara/core/account/account-inputs.ts'
 import { useEffect, useEffectEvent, useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useAppClient } from '../app-context.ts'
 import { useMutationForm } from '../forms/use-mutation-form.ts'
 import { claimAccountStorage } from './account-storage.ts'
@@ -36,6 +37,7 @@ function useResendCountdown() {
 
 /** The three steps of signing in. `onSignedIn` runs once the member also has a display name. */
 export function useSignIn(onSignedIn: () => void) {
+  const { t } = useTranslation('account')
   const { session, trpcClient, platform } = useAppClient()
   const { member } = useSession()
   const [email, setEmail] = useState('')
@@ -80,13 +82,32 @@ export function useSignIn(onSignedIn: () => void) {
     return email ? 'code' : 'email'
   }
 
+  const step = getStep()
+  const { submit, isPending, errorMessage } = {
+    email: emailStep,
+    code: codeStep,
+    name: nameStep,
+  }[step]
   return {
-    step: getStep(),
-    email,
+    step,
+    heading: t(`signIn.${step}.heading`),
+    body: t(`signIn.${step}.body`, { email }),
+    fieldProps: {
+      label: t(`signIn.${step}.label`),
+      error: errorMessage,
+      autoFocus: true,
+    },
+    submitLabel: t(`signIn.${step}.action`),
+    submit,
+    isPending,
     emailStep,
     codeStep,
     nameStep,
-    resendSeconds,
+    canResend: resendSeconds === 0,
+    resendLabel:
+      resendSeconds > 0
+        ? t('signIn.resendIn', { seconds: resendSeconds })
+        : t('signIn.resend'),
     changeEmail: () => setEmail(''),
   } as const
 }

@@ -1,16 +1,14 @@
-import { useTranslation } from 'react-i18next'
 import { useSignIn } from '@kardhara/client/account/use-sign-in.ts'
 import { SignInSteps } from './sign-in-steps.tsx'
 import { Dialog } from '#/components/ui/dialog.tsx'
 
 /** Signs in without leaving the page, so that a form beneath keeps its text. */
 export function SignInDialog({ onClose }: { onClose: () => void }) {
-  const { t } = useTranslation('account')
   const signIn = useSignIn(onClose)
   return (
     <Dialog
       isOpen
-      title={t(`signIn.${signIn.step}.heading`)}
+      title={signIn.heading}
       onClose={onClose}
       className="max-w-100"
     >

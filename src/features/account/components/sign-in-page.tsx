@@ -24,7 +24,7 @@ export function SignInPage() {
       >
         <Wordmark />
         <h1 className="mt-4 text-2xl font-semibold tracking-tight">
-          {t(`signIn.${signIn.step}.heading`)}
+          {signIn.heading}
         </h1>
         <SignInSteps signIn={signIn} />
       </Card>

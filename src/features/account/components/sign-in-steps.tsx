@@ -6,17 +6,11 @@ import { Form, FormError } from '#/components/ui/form.tsx'
 
 export function SignInSteps({ signIn }: { signIn: SignInModel }) {
   const { t } = useTranslation('account')
-  const { step, email, emailStep, codeStep, nameStep, resendSeconds } = signIn
-  const { submit, isPending, errorMessage } = signIn[`${step}Step`]
-  const fieldProps = {
-    label: t(`signIn.${step}.label`),
-    error: errorMessage,
-    autoFocus: true,
-  }
+  const { step, emailStep, codeStep, nameStep, fieldProps, submit } = signIn
 
   return (
     <Form onSubmit={submit}>
-      <p className="text-muted">{t(`signIn.${step}.body`, { email })}</p>
+      <p className="text-muted">{signIn.body}</p>
       {step === 'email' && (
         <emailStep.form.Field name="email">
           {(field) => (
@@ -49,8 +43,8 @@ export function SignInSteps({ signIn }: { signIn: SignInModel }) {
           )}
         </nameStep.form.Field>
       )}
-      <Button type="submit" size="lg" isLoading={isPending}>
-        {t(`signIn.${step}.action`)}
+      <Button type="submit" size="lg" isLoading={signIn.isPending}>
+        {signIn.submitLabel}
       </Button>
       {step === 'code' && (
         <>
@@ -60,13 +54,11 @@ export function SignInSteps({ signIn }: { signIn: SignInModel }) {
               variant="ghost"
               size="sm"
               className="tabular-nums"
-              disabled={resendSeconds > 0}
+              disabled={!signIn.canResend}
               isLoading={emailStep.isPending}
               onClick={emailStep.submit}
             >
-              {resendSeconds > 0
-                ? t('signIn.resendIn', { seconds: resendSeconds })
-                : t('signIn.resend')}
+              {signIn.resendLabel}
             </Button>
             <Button variant="ghost" size="sm" onClick={signIn.changeEmail}>
               {t('signIn.changeEmail')}

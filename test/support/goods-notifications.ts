@@ -6,6 +6,7 @@ import { replayInstruments } from '#/features/rates/replay/rate-replay.ts'
 import { buildNotification } from './resource-builders.ts'
 import { buildRuledPdf } from './ruled-pdf.ts'
 import type { VersionFields } from '@kardhara/core/rates/rate-editor-inputs.ts'
+import type { FileReading } from '#/features/importing/file-reading.ts'
 import type { LibraryDependencies } from '#/features/library/resource-write-service.ts'
 import type { PdfPart } from './ruled-pdf.ts'
 
@@ -86,6 +87,16 @@ export function composeSchedules(
   )
 }
 
+/** Notification 8 supersedes notification 1 from 1 September 2024, and taxes `rows` at 5%. */
+export function composeSuccessor(rows: Rows): RateNotification {
+  return composeSchedules(rows, [['1.', '3401', 'Soap']], {
+    number: 8,
+    supersedes: 1,
+    issuedOn: '1st August, 2024',
+    startsOn: '1st September, 2024',
+  })
+}
+
 export function composeExemptions(rows: Rows): RateNotification {
   return composeNotification(
     { number: 2 },
@@ -137,8 +148,17 @@ export function composeCorrigendum(
   ]
 }
 
-export async function readRateNotification(notification: RateNotification) {
-  return readSourceFile(await buildRuledPdf(notification))
+const readingCache = new WeakMap<RateNotification, Promise<FileReading>>()
+
+/** Typesets and reads a notification once, however many tests use it. */
+export function readRateNotification(
+  notification: RateNotification,
+): Promise<FileReading> {
+  const reading =
+    readingCache.get(notification) ??
+    buildRuledPdf(notification).then(readSourceFile)
+  readingCache.set(notification, reading)
+  return reading
 }
 
 /** Replays the notifications without a database. */
@@ -161,11 +181,11 @@ export async function importRateNotifications(
   { publish = true } = {},
 ): Promise<void> {
   for (const notification of notifications) {
-    const bytes = Buffer.from(await buildRuledPdf(notification))
+    const bytes = Buffer.from(JSON.stringify(notification))
     await saveReading(
       dependencies,
       { name: 'rates.pdf', bytes },
-      await readSourceFile(bytes),
+      await readRateNotification(notification),
       { publish },
     )
   }

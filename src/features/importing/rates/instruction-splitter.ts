@@ -50,6 +50,9 @@ const VERB = new RegExp(
 )
 const CLOSING_MATTER =
   /^(?:[[(]? ?F(?:ile)?\.? ?No\b|\([A-Z][\w.]+(?: [A-Z][\w.]*){1,3}\)$|Note ?[:.\p{Pd}]{1,2}.{0,4}The principal)/u
+/** A label after one of these words is a wrapped reference: "column (3) for the words". */
+const REFERENCE_PREFIX =
+  /\b(?:columns?|items?|clauses?|section|paragraph|condition|and|or|to)$/i
 const COMMENCEMENT =
   /^[^“"]{0,70}notification shall (?:come|be deemed|remain|take)/i
 
@@ -146,7 +149,7 @@ function canEnd(clause: Clause, isInstructionNext: boolean): boolean {
   if (!lastPart || !isLine(lastPart)) return true
   const ending = joinLines(clause.parts.slice(-2).filter(isLine)).slice(-40)
   if (!/(?:[,;:.”"\p{Pd}]|(?:tut|ert|itt|add)ed|[;,] and|^)$/u.test(ending)) {
-    return isInstructionNext && /(?:notification|table|%|\d)$/i.test(ending)
+    return isInstructionNext && !REFERENCE_PREFIX.test(ending)
   }
   if (isInstructionNext) return true
   if (

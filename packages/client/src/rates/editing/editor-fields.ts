@@ -25,12 +25,15 @@ const CONTROLS: Partial<
 
 /** Describes the control that both platforms draw for a field. */
 export function useRateField(name: RateFieldName) {
-  const { t, i18n } = useTranslation('rateEditor')
+  const { t } = useTranslation('rateEditor')
+  const hints: Partial<Record<RateFieldName, string>> = t('hints', {
+    returnObjects: true,
+  })
   const values = name === 'action' ? RESTATEMENT_ACTIONS : EDITABLE_TREATMENTS
   return {
     control: CONTROLS[name] ?? ('text' as const),
     label: t(`fields.${name}`),
-    hint: i18n.t(`rateEditor:hints.${name}`, { defaultValue: '' }) || undefined,
+    hint: hints[name],
     options: values.map((value) => ({ value, label: t(`options.${value}`) })),
   }
 }

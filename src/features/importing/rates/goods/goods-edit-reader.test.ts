@@ -201,6 +201,21 @@ describe('instructions on schedules', () => {
 })
 
 describe('instructions that are not guessed at', () => {
+  it('leaves a row without borders unread, and keeps the next schedule apart from it', async () => {
+    const { versions, unapplied } = await applyInstructions([
+      '(A) in Schedule I – 2.5%,',
+      `(i) after S. No. 3 ${THERETO}, the following shall be inserted, namely:-`,
+      '“4 Any Straw blocks”;',
+      'chapter',
+      '(B) in Schedule II – 9%,',
+      `(i) S. No. 1 ${THERETO} shall be omitted.`,
+    ])
+    expect(unapplied).toMatchObject([{ clause: '(A)(i)', reason: 'unread' }])
+    expect(versions.filter(({ effectiveTo }) => effectiveTo)).toMatchObject([
+      { description: 'Soap' },
+    ])
+  })
+
   it('does not take an unlabelled instruction for quoted text', async () => {
     const result = await applyInstructions([
       `(a) in Schedule I – 2.5%, against S. No. 2, for the entry in column (3), the following ${SUBSTITUTED}, namely:- “Tea bags;`,

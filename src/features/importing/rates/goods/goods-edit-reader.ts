@@ -184,7 +184,7 @@ function readAction(
     return [{ type: 'replaceAll', replacement: operand }]
   }
   const isAppended =
-    /^(?:after item )?(?:inserted|insert \{0\})$/.test(action) ||
+    /^(?:inserted|after item (?:inserted|insert \{0\}))$/.test(action) ||
     (passageName && action === 'after serial inserted')
   if (operand && isAppended) return [{ type: 'append', insertion: operand }]
   return WORD_ACTION.test(action) ? readWordEdits(instruction) : undefined

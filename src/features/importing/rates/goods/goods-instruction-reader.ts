@@ -97,7 +97,7 @@ function correctEdits(
 }
 
 function readScope(
-  { quotations, tables }: InstructionText,
+  { quotations, insertion, tables }: InstructionText,
   { schedule, serialLists, passageName }: InstructionTarget,
 ): InstructionScope {
   const ranges = serialLists.flat()
@@ -108,6 +108,7 @@ function readScope(
     ranges.every(({ first, last }) => first === last)
   const codeTexts = [
     ...quotations,
+    insertion,
     ...listCellTexts(tables).flatMap(
       (cells) => cells.at(cells.length > 2 ? 1 : 0) ?? [],
     ),

@@ -1,9 +1,9 @@
+import { UNKNOWN_SCOPE } from '#/features/rates/replay/replay-types.ts'
 import { readDocumentContent } from '../../source/pdf-tables.ts'
 import { splitInstructions } from '../instruction-splitter.ts'
 import { GOODS_CORRECTIONS } from './goods-corrections.ts'
 import { readGoodsInstruction } from './goods-instruction-reader.ts'
 import { readGoodsTable } from './goods-table-reader.ts'
-import { UNKNOWN_SCOPE } from '#/features/rates/replay/replay-types.ts'
 import type {
   GoodsEdit,
   GoodsTable,

@@ -1,5 +1,5 @@
-import { useChangePreview } from '@kardhara/client/rates/editing/use-change-preview.ts'
 import { useTranslation } from 'react-i18next'
+import { useChangePreview } from '@kardhara/client/rates/editing/use-change-preview.ts'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ShowMore } from '#/components/data/show-more.tsx'
 import { Card } from '#/components/ui/card.tsx'

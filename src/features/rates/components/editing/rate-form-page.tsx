@@ -1,5 +1,5 @@
-import { RATE_EDITOR_PATH } from '@kardhara/client/rates/editing/instruction-cards.ts'
 import { useTranslation } from 'react-i18next'
+import { RATE_EDITOR_PATH } from '@kardhara/client/rates/editing/instruction-cards.ts'
 import { Page } from '#/components/data/page.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'
 import { EditorGate } from '#/features/editorial/components/editor-frame.tsx'

@@ -1,10 +1,10 @@
+import { Percent, Plus } from 'lucide-react'
+import { useTranslation } from 'react-i18next'
 import { useRateOverview } from '@kardhara/client/rates/editing/use-rate-overview.ts'
 import {
   NEW_VERSION_PATH,
   useVersionList,
 } from '@kardhara/client/rates/editing/use-version-list.ts'
-import { Percent, Plus } from 'lucide-react'
-import { useTranslation } from 'react-i18next'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Section } from '#/components/data/page.tsx'

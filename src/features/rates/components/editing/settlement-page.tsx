@@ -1,12 +1,12 @@
-import { RATE_EDITOR_PATH } from '@kardhara/client/rates/editing/instruction-cards.ts'
-import {
-  useInstructionDetail,
-  useSettlementForm,
-} from '@kardhara/client/rates/editing/use-settlement-form.ts'
 import { Navigate } from '@tanstack/react-router'
 import { Plus, X } from 'lucide-react'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import {
+  useInstructionDetail,
+  useSettlementForm,
+} from '@kardhara/client/rates/editing/use-settlement-form.ts'
+import { RATE_EDITOR_PATH } from '@kardhara/client/rates/editing/instruction-cards.ts'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'

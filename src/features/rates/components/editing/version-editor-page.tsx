@@ -1,11 +1,11 @@
+import { Navigate, useParams } from '@tanstack/react-router'
+import { useTranslation } from 'react-i18next'
 import { RATE_EDITOR_PATH } from '@kardhara/client/rates/editing/instruction-cards.ts'
 import {
   ENTRY_FIELD_NAMES,
   useSavedVersion,
   useVersionForm,
 } from '@kardhara/client/rates/editing/use-version-form.ts'
-import { Navigate, useParams } from '@tanstack/react-router'
-import { useTranslation } from 'react-i18next'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
 import { Section } from '#/components/data/page.tsx'

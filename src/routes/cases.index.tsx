@@ -1,5 +1,5 @@
-import { parseCaseListInput } from '@kardhara/client/cases/use-case-list.ts'
 import { createFileRoute } from '@tanstack/react-router'
+import { parseCaseListInput } from '@kardhara/client/cases/use-case-list.ts'
 import { CaseListPage } from '#/features/cases/components/case-list-page.tsx'
 
 export const Route = createFileRoute('/cases/')({

@@ -1,5 +1,5 @@
-import { parseSearchInput } from '@kardhara/client/search/use-search.ts'
 import { createFileRoute } from '@tanstack/react-router'
+import { parseSearchInput } from '@kardhara/client/search/use-search.ts'
 import { SearchPage } from '#/features/search/components/search-page.tsx'
 
 export const Route = createFileRoute('/search')({

@@ -1,5 +1,5 @@
-import { parseUpdatesInput } from '@kardhara/client/lists/use-updates.ts'
 import { createFileRoute } from '@tanstack/react-router'
+import { parseUpdatesInput } from '@kardhara/client/lists/use-updates.ts'
 import { UpdatesPage } from '#/features/lists/components/updates-page.tsx'
 
 export const Route = createFileRoute('/updates')({

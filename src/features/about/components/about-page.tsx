@@ -1,5 +1,5 @@
-import { useAbout } from '@kardhara/client/about/use-about.ts'
 import { useTranslation } from 'react-i18next'
+import { useAbout } from '@kardhara/client/about/use-about.ts'
 import { Page, Section } from '#/components/data/page.tsx'
 import { ExternalLink } from '#/components/data/path-link.tsx'
 import { Card } from '#/components/ui/card.tsx'

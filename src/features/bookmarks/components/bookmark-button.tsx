@@ -1,5 +1,5 @@
-import { useBookmark } from '@kardhara/client/bookmarks/use-bookmark.ts'
 import { Bookmark } from 'lucide-react'
+import { useBookmark } from '@kardhara/client/bookmarks/use-bookmark.ts'
 import { IconButton } from '#/components/ui/button.tsx'
 import { cn } from '#/components/ui/class-names.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'

@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { useCaseList } from '@kardhara/client/cases/use-case-list.ts'
 import { formatDate } from '@kardhara/core/format/dates.ts'
-import { useTranslation } from 'react-i18next'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { Badge } from '#/components/ui/badge.tsx'

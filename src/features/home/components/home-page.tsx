@@ -1,6 +1,6 @@
+import { useTranslation } from 'react-i18next'
 import { useHome } from '@kardhara/client/home/use-home.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
-import { useTranslation } from 'react-i18next'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { PageHead } from '#/components/data/page-head.tsx'
 import { PageFrame, Section } from '#/components/data/page.tsx'

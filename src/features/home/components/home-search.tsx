@@ -1,6 +1,6 @@
-import { buildSearchPath } from '@kardhara/client/search/search-paths.ts'
 import { useNavigate } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
+import { buildSearchPath } from '@kardhara/client/search/search-paths.ts'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { SearchBox } from '#/features/search/components/search-box.tsx'

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next'
 import {
   parseDocumentListInput,
   useDocumentList,
 } from '@kardhara/client/lists/use-document-list.ts'
-import { useTranslation } from 'react-i18next'
 import { DocumentTable } from './document-table.tsx'
 import { FaqList } from './faq-list.tsx'
 import { NewsList } from './news-list.tsx'

@@ -1,5 +1,5 @@
-import { formatDate } from '@kardhara/core/format/dates.ts'
 import { useTranslation } from 'react-i18next'
+import { formatDate } from '@kardhara/core/format/dates.ts'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { Table } from '#/components/ui/table.tsx'

@@ -1,6 +1,6 @@
-import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { Bell, SearchX, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Page } from '#/components/data/page.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'

@@ -1,5 +1,5 @@
-import { useSavedResources } from '@kardhara/client/offline/use-saved-resources.ts'
 import { useTranslation } from 'react-i18next'
+import { useSavedResources } from '@kardhara/client/offline/use-saved-resources.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ResourceRow } from '#/components/data/resource-row.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'

@@ -1,10 +1,10 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useDebouncedValue } from '@kardhara/client/state/use-debounced-value.ts'
 import {
   getResultHref,
   splitHighlights,
 } from '@kardhara/core/search/search-results.ts'
-import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ResourceRow } from '#/components/data/resource-row.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { Card } from '#/components/ui/card.tsx'

@@ -1,10 +1,10 @@
-import { useSearchBox } from '@kardhara/client/search/use-search-box.ts'
-import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
 import { useNavigate } from '@tanstack/react-router'
 import { useCombobox } from 'downshift'
 import { Clock, FileText, Search } from 'lucide-react'
 import { useEffect, useEffectEvent, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
+import { useSearchBox } from '@kardhara/client/search/use-search-box.ts'
 import { Button } from '#/components/ui/button.tsx'
 import { SearchInput } from '#/components/ui/input.tsx'
 import type {

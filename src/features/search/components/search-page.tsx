@@ -1,5 +1,5 @@
-import { useSearch } from '@kardhara/client/search/use-search.ts'
 import { useTranslation } from 'react-i18next'
+import { useSearch } from '@kardhara/client/search/use-search.ts'
 import { PageHead } from '#/components/data/page-head.tsx'
 import { PageFrame, PageHeader } from '#/components/data/page.tsx'
 import { Chips } from '#/components/ui/chips.tsx'

@@ -1,5 +1,3 @@
-// Loaded before fake timers replace Date, or Indian dates would be a day off.
-import '@date-fns/tz'
 import 'react-native-gesture-handler/jestSetup'
 import { configure } from '@testing-library/react-native'
 import { StyleCollection } from 'react-native-css/native'

@@ -1,6 +1,6 @@
-import { tz } from '@date-fns/tz'
 import {
   addDays,
+  addMinutes,
   differenceInCalendarDays,
   formatISO,
   parseISO,
@@ -11,61 +11,67 @@ export type IsoDate = string
 
 export const INDIA_TIME_ZONE = 'Asia/Kolkata'
 
-const inIndia = { in: tz(INDIA_TIME_ZONE) }
+/**
+ * India has no daylight saving time, so a fixed offset is exact. `Intl` is not given the zone's name,
+ * because Hermes does not resolve named zones and their offsets reliably.
+ */
+const INDIA_OFFSET_MINUTES = 330
 
 const dateFormat = new Intl.DateTimeFormat('en-GB', {
   day: 'numeric',
   month: 'short',
   year: 'numeric',
-  timeZone: INDIA_TIME_ZONE,
+  timeZone: 'UTC',
 })
 
 const monthFormat = new Intl.DateTimeFormat('en-GB', {
   month: 'long',
   year: 'numeric',
-  timeZone: INDIA_TIME_ZONE,
+  timeZone: 'UTC',
 })
 
-const timeFormat = new Intl.DateTimeFormat('en-GB', {
-  hour: '2-digit',
-  minute: '2-digit',
-  timeZone: INDIA_TIME_ZONE,
-})
+function getUtcMidnight(date: IsoDate): Date {
+  return parseISO(`${date}T00:00Z`)
+}
+
+/** Returns the date (YYYY-MM-DD) and time (HH:mm) in India at `instant`. */
+function getIndianDateTime(instant: Date) {
+  const text = addMinutes(instant, INDIA_OFFSET_MINUTES).toISOString()
+  return { date: text.slice(0, 10), time: text.slice(11, 16) }
+}
 
 export function getIndianDate(instant: Date): IsoDate {
-  return formatISO(instant, { representation: 'date', ...inIndia })
+  return getIndianDateTime(instant).date
 }
 
 /** Returns the instant at which `date` starts in India. */
 export function getIndianMidnight(date: IsoDate): Date {
-  return new Date(parseISO(date, inIndia).getTime())
+  return addMinutes(getUtcMidnight(date), -INDIA_OFFSET_MINUTES)
 }
 
 export function shiftDate(date: IsoDate, dayCount: number): IsoDate {
-  return getIndianDate(addDays(getIndianMidnight(date), dayCount, inIndia))
+  return formatISO(addDays(parseISO(date), dayCount), {
+    representation: 'date',
+  })
 }
 
 export function countDaysBetween(start: IsoDate, end: IsoDate): number {
-  return differenceInCalendarDays(
-    getIndianMidnight(end),
-    getIndianMidnight(start),
-    inIndia,
-  )
+  return differenceInCalendarDays(parseISO(end), parseISO(start))
 }
 
 /** Formats "2025-09-22" as "22 Sep 2025". */
 export function formatDate(date: IsoDate): string {
   // ICU versions disagree on this abbreviation, which would break hydration.
-  return dateFormat.format(getIndianMidnight(date)).replace('Sept', 'Sep')
+  return dateFormat.format(getUtcMidnight(date)).replace('Sept', 'Sep')
 }
 
 /** Formats "2025-09-22" as "September 2025". */
 export function formatMonth(date: IsoDate): string {
-  return monthFormat.format(getIndianMidnight(date))
+  return monthFormat.format(getUtcMidnight(date))
 }
 
 /** Formats an ISO timestamp in Indian time, as "22 Sep 2025, 14:30". */
 export function formatTimestamp(timestamp: string): string {
-  const instant = new Date(timestamp)
-  return `${formatDate(getIndianDate(instant))}, ${timeFormat.format(instant)}`
+  const { date, time } = getIndianDateTime(new Date(timestamp))
+  return `${formatDate(date)}, ${time}`
 }

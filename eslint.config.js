@@ -2,7 +2,7 @@ import { tanstackConfig } from '@tanstack/eslint-config'
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript'
 import reactHooks from 'eslint-plugin-react-hooks'
 
-const TEST_FILES = ['**/*.test.{ts,tsx}']
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**']
 
 const DATABASE_IMPORTS = {
   group: ['drizzle-orm', 'drizzle-orm/*'],
@@ -108,6 +108,11 @@ export default [
         },
       ],
     },
+  },
+  {
+    // Expo, Metro and Jest load their configuration with require().
+    files: ['mobile/**/*.js', 'dev/phone/*.js'],
+    rules: { 'import/no-commonjs': 'off' },
   },
   restrictImports(
     ['src/**/*.{ts,tsx}'],

@@ -8,6 +8,7 @@ import { getConfiguredDatabaseName } from './database-server.ts'
 import { createLocalBackend } from './local-backend.ts'
 import { SAMPLE_NOTICE, seedSampleLibrary } from './seed/sample-library.ts'
 import { seedTestLogins } from './seed/test-logins.ts'
+import { addPageScript } from './stand-ins/page-scripts.ts'
 import { createStandInRouter } from './stand-ins/stand-in-router.ts'
 import {
   addPushStandIn,
@@ -15,6 +16,9 @@ import {
 } from './stand-ins/website-push.ts'
 import type { Website } from '#/http/http-app.ts'
 import type { WebsiteEntry } from '#/http/website-context.ts'
+
+const SCREEN_PRELOAD_TAG =
+  '<script type="module" async src="/dev/stand-ins/screen-preload.ts"></script>'
 
 await runEntryPoint(async () => {
   const isEmpty = process.argv.includes('--empty')
@@ -52,7 +56,12 @@ await runEntryPoint(async () => {
     },
   }
   app.use('/dev', createStandInRouter(backend))
-  app.use(createHttpApp(backend, addPushStandIn(website)))
+  app.use(
+    createHttpApp(
+      backend,
+      addPushStandIn(addPageScript(website, SCREEN_PRELOAD_TAG)),
+    ),
+  )
 
   // Open hot-reload sockets would hold up the shutdown.
   for (const signal of ['SIGINT', 'SIGTERM'])

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url'
 import { generateVAPIDKeys } from 'web-push'
+import { addPageScript } from './page-scripts.ts'
 import type { Website } from '#/http/http-app.ts'
 
 const SCRIPT_TAG =
@@ -27,19 +28,7 @@ export async function bundleBrowserPushService(): Promise<string> {
 
 /** Returns `website` with the push service's stand-in loaded in every page. */
 export function addPushStandIn(website: Website): Website {
-  return {
-    ...website,
-    async fetch(request, options) {
-      const response = await website.fetch(request, options)
-      if (!response.headers.get('content-type')?.startsWith('text/html'))
-        return response
-      const html = await response.text()
-      return new Response(
-        html.replace('</head>', `${SCRIPT_TAG}</head>`),
-        response,
-      )
-    },
-  }
+  return addPageScript(website, SCRIPT_TAG)
 }
 
 /** The website subscribes only when the server has a VAPID key. */

@@ -91,6 +91,18 @@ describe('limits', () => {
     },
   )
 
+  it('counts the addresses of one IPv6 /64 as one client', async () => {
+    const { sendQuery } = await startTestHttpApp({
+      environment: { REQUESTS_PER_MINUTE: '1', TRUSTED_PROXY_COUNT: '1' },
+    })
+    await sendQuery('shell.info', {}, { 'x-forwarded-for': '2001:db8::1' })
+
+    expect(
+      (await sendQuery('shell.info', {}, { 'x-forwarded-for': '2001:db8::2' }))
+        .status,
+    ).toBe(429)
+  })
+
   it('refuses past capacity with Retry-After', async () => {
     const releases: Array<() => void> = []
     const mailer = {

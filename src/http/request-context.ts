@@ -1,9 +1,15 @@
+import ipaddr from 'ipaddr.js'
 import type { TRPCError } from '@trpc/server'
 import type { Request } from 'express'
 import type { Backend } from '#/create-backend.ts'
 
-export function getClientAddress(request: Request): string {
-  return request.ip ?? 'unknown'
+/** The key of per-client limits. One IPv6 subscriber holds a whole /64, so that prefix counts as one client. */
+export function getClientAddress({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) return 'unknown'
+  const address = ipaddr.process(ip)
+  return address.kind() === 'ipv4'
+    ? address.toString()
+    : ipaddr.IPv6.networkAddressFromCIDR(`${address}/64`).toString()
 }
 
 export function createRequestContext(backend: Backend, request: Request) {

@@ -70,11 +70,7 @@ export function ReviewStep({ editor }: { editor: ResourceEditor }) {
         <Text variant="law">{view?.pendingImport?.body}</Text>
       )}
       {tabs.value === 'rates' && view && (
-        <RateChangePreview
-          path={view.form.path}
-          revision={view.revision}
-          revision={view.revision}
-        />
+        <RateChangePreview path={view.form.path} revision={view.revision} />
       )}
       {tabs.value === 'history' && <ChangeHistory {...editor} />}
       {deleteAction && (

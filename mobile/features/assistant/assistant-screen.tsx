@@ -6,8 +6,6 @@ import Trash from 'lucide-react-native/icons/trash'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
-import { Composer } from './composer.tsx'
-import { Conversation } from './conversation.tsx'
 import { Screen } from '@/components/layout/screen.tsx'
 import { Button } from '@/components/ui/button.tsx'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet.tsx'
@@ -15,6 +13,8 @@ import { IconButton } from '@/components/ui/icon-button.tsx'
 import { Icon } from '@/components/ui/icon.tsx'
 import { Notice } from '@/components/ui/notice.tsx'
 import { Text } from '@/components/ui/text.tsx'
+import { Conversation } from './conversation.tsx'
+import { Composer } from './composer.tsx'
 
 function ClearButton() {
   const { t } = useTranslation('assistant')
@@ -53,7 +53,7 @@ export function AssistantScreen() {
 
   const footer = (
     <>
-      {assistant.isOffline && status !== 'offline' && (
+      {assistant.isOffline && status !== 'offline' && !assistant.unanswered && (
         <Notice
           role="status"
           icon={WifiOff}

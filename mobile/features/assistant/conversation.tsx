@@ -2,10 +2,10 @@ import MessageSquareQuote from 'lucide-react-native/icons/message-square-quote'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native-css/components'
-import { ExchangeView, UnansweredQuestion } from './exchange-view.tsx'
 import { EmptyState } from '@/components/data/empty-state.tsx'
 import { ListRow, RowGroup } from '@/components/data/list-row.tsx'
 import { ScreenStateView } from '@/components/data/screen-state-view.tsx'
+import { ExchangeView, UnansweredQuestion } from './exchange-view.tsx'
 import type { Assistant } from '@kardhara/client/assistant/use-assistant.ts'
 import type {
   LayoutChangeEvent,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, describe, expect, it, vi } from 'vitest'
+import { assistantUsage } from '#/db/schema/assistant.ts'
 import {
   CANNED_QUOTATION,
   createCannedAnswerer,
@@ -12,7 +13,6 @@ import {
 import { signInEditor } from '../../../test/support/test-accounts.ts'
 import { createTestBackend } from '../../../test/support/test-backend.ts'
 import { unpublishByPath } from '../../../test/support/unpublish.ts'
-import { assistantUsage } from '#/db/schema/assistant.ts'
 
 const QUESTION = { question: 'Can I take credit?' }
 

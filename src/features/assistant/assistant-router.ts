@@ -1,21 +1,21 @@
+import { z } from 'zod'
 import {
   answerReportInput,
   askInput,
   citationCheckInput,
 } from '@kardhara/core/assistant/assistant-inputs.ts'
 import { pageSchema } from '@kardhara/core/library/library-inputs.ts'
-import { z } from 'zod'
-import { createCitationChecker } from './citation-check-service.ts'
-import { createConversationService } from './conversation-service.ts'
-import { deleteExchanges } from './exchange-store.ts'
-import { listAnswerReports, reportAnswer } from './report-service.ts'
-import { deleteReport } from './report-store.ts'
 import {
   createRouter,
   deviceProcedure,
   editorProcedure,
   publicProcedure,
 } from '#/integrations/trpc/procedures.ts'
+import { createCitationChecker } from './citation-check-service.ts'
+import { createConversationService } from './conversation-service.ts'
+import { deleteExchanges } from './exchange-store.ts'
+import { listAnswerReports, reportAnswer } from './report-service.ts'
+import { deleteReport } from './report-store.ts'
 import type { Dependencies } from '#/dependencies.ts'
 
 export function createAssistantRouter(dependencies: Dependencies) {

@@ -1,5 +1,5 @@
-import { parseBody } from '@kardhara/core/library/parse-body.ts'
 import { beforeEach, expect, it } from 'vitest'
+import { parseBody } from '@kardhara/core/library/parse-body.ts'
 import { getOutcome } from '../../../test/support/call-outcomes.ts'
 import {
   buildAmendmentNote,

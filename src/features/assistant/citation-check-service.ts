@@ -1,13 +1,13 @@
+import pMap from 'p-map'
 import { findCitations } from '@kardhara/core/citations/find-citations.ts'
 import {
   appendAnchor,
   buildClauseAnchor,
 } from '@kardhara/core/citations/paths.ts'
 import { findNamedStatutes } from '@kardhara/core/citations/statute-names.ts'
-import pMap from 'p-map'
-import { assessCitation } from './citation-verdicts.ts'
 import { createDetailReader } from '#/features/library/detail-service.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
+import { assessCitation } from './citation-verdicts.ts'
 import type { CheckedCitation } from '@kardhara/core/assistant/checked-citations.ts'
 import type { Citation } from '@kardhara/core/citations/citation.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'

@@ -1,19 +1,19 @@
 import { parseCitationQuery } from '@kardhara/core/citations/parse-citation-query.ts'
 import { buildCodePath, splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
-import {
-  asksDueDate,
-  filterByForm,
-  selectOccurrences,
-} from './deadline-question.ts'
-import { readRateQuestion } from './rate-question.ts'
-import { createSourceFinder, toQuestionWords } from './source-service.ts'
 import { listDeadlines } from '#/features/deadlines/deadline-service.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { lookupRates } from '#/features/rates/rate-lookup-service.ts'
 import { searchRates } from '#/features/rates/rate-search-service.ts'
 import { retrieveResources } from '#/features/search/retrieval-service.ts'
 import { findTopics } from '#/features/search/topics.ts'
+import { createSourceFinder, toQuestionWords } from './source-service.ts'
+import { readRateQuestion } from './rate-question.ts'
+import {
+  asksDueDate,
+  filterByForm,
+  selectOccurrences,
+} from './deadline-question.ts'
 import type {
   Evidence,
   RateEvidence,

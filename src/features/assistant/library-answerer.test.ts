@@ -1,6 +1,7 @@
+import { expect, it } from 'vitest'
 import { NOT_FOUND_TEXT } from '@kardhara/core/assistant/answers.ts'
 import { parseBody } from '@kardhara/core/library/parse-body.ts'
-import { expect, it } from 'vitest'
+import { publishStandardCalendar } from '#/features/deadlines/deadline-service.ts'
 import {
   composeSchedules,
   importRateNotifications,
@@ -15,7 +16,6 @@ import {
   publishResources,
 } from '../../../test/support/resource-builders.ts'
 import { createTestBackend } from '../../../test/support/test-backend.ts'
-import { publishStandardCalendar } from '#/features/deadlines/deadline-service.ts'
 
 const APPEAL_QUESTION = 'What is the time limit to appeal against an order?'
 const APPEALS = buildSection(107, {

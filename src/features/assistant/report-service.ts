@@ -1,8 +1,8 @@
 import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
+import { buildPage } from '#/db/paging.ts'
 import { findExchange } from './exchange-store.ts'
 import { loadExchangeBuilder } from './exchange-views.ts'
 import { listReports, upsertReport } from './report-store.ts'
-import { buildPage } from '#/db/paging.ts'
 import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
 

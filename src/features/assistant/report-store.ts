@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { eq } from 'drizzle-orm'
+import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { getPageOffset } from '#/db/paging.ts'
 import { answerReports } from '#/db/schema/assistant.ts'
 import type { Database } from '#/db/database.ts'

@@ -1,12 +1,12 @@
-import { listAmendedPaths } from './amendment-store.ts'
-import { findPathsByClauseTopic } from './answering/clause-topics.ts'
-import { readPartyWords } from './case-question.ts'
-import { buildSearchQuery, isRomanisedHindi } from './search-query.ts'
 import { createDetailReader } from '#/features/library/detail-service.ts'
 import { createLibraryCache } from '#/features/library/library-cache-service.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { retrieveResources } from '#/features/search/retrieval-service.ts'
 import { findTopics } from '#/features/search/topics.ts'
+import { buildSearchQuery, isRomanisedHindi } from './search-query.ts'
+import { readPartyWords } from './case-question.ts'
+import { findPathsByClauseTopic } from './answering/clause-topics.ts'
+import { listAmendedPaths } from './amendment-store.ts'
 import type {
   EvidenceSource,
   QuestionWord,

@@ -24,7 +24,8 @@ const TONE_ORDER = ['danger', 'warning', 'success', 'neutral']
 
 function buildRow(citation: CheckedCitation, i18n: I18n) {
   const { verdict, change, editionDate, occurrenceCount: total } = citation
-  const translateOptional = (key: string) => i18n.t(key, { defaultValue: '' })
+  const translateOptional = (key: string): string =>
+    i18n.t(key, { defaultValue: '' })
   const changeLead = translateOptional(`assistant:check.change.${verdict}`)
   return {
     key: citation.key,

@@ -16,6 +16,8 @@ describe('parseCitationQuery', () => {
     ['sec. 16 (2) (aa) CGST', '/acts/cgst/16#2-aa'],
     ['Section No. 22', '/acts/cgst/22'],
     ['sec17(5)', '/acts/cgst/17#5'],
+    ['us 122', '/acts/cgst/122'],
+    ['rule 42/43', '/rules/cgst/42'],
     ['s16', '/acts/cgst/16'],
     ['section 128 A', '/acts/cgst/128a'],
     ['section 10 of GST Act', '/acts/cgst/10'],

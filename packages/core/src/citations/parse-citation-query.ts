@@ -22,6 +22,11 @@ const SERIES = String.raw`(?:central|integrated|union|comp|cess|[ci]t|utt?|[ci]g
 /** Typed shorthand that would be unsafe to read as a citation in running text. */
 const SHORTHAND_EXPANSIONS: ReadonlyArray<[RegExp, string]> = [
   [/(?<![\w/'’.-])(?:s|ss|sect|secn)[.\s-]{0,2}(?=\d)/gi, 'section '],
+  [/^us (?=\d{1,3}(?!\d))/i, 'section '],
+  [
+    /\b((?:rule|section|sec)s? \d{1,3}[a-z]?) ?\/ ?(?=\d{1,3}[a-z]?$)/i,
+    '$1 and ',
+  ],
   // Practitioners say "R1" for GSTR-1.
   [/(?<![\w/'’.(-])r(?!1\b)[.\s-]{0,2}(?=\d{1,3}(?![\d/]))/gi, 'rule '],
   [/\bsch(?:ed)?[.\s-]{0,2}(?=(?:i{1,3}|[123])\b)/gi, 'schedule '],
@@ -75,7 +80,7 @@ const EMBEDDED_CODE = new RegExp(
   'i',
 )
 const FILLER_WORDS =
-  /^(?:of|the|under|in|to|no|c?gst|cbic|cess|act|dated|[^a-z]*)$/i
+  /^(?:of|the|and|under|in|to|no|c?gst|cbic|cess|act|dated|[^a-z]*)$/i
 
 function cleanRemainder(text: string): string {
   const words = text.split(' ').filter(Boolean)

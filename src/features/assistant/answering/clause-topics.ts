@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache'
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
 import {
@@ -5,7 +6,6 @@ import {
   findTermOccurrences,
 } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
-import { LRUCache } from 'lru-cache'
 import topicsByStatute from './clause-topics.json' with { type: 'json' }
 import { measureCoverage } from './coverage.ts'
 import type { QuestionWord } from '@kardhara/core/assistant/evidence.ts'

@@ -1,6 +1,6 @@
+import { Decimal } from 'decimal.js'
 import { formatDate } from '@kardhara/core/format/dates.ts'
 import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
-import { Decimal } from 'decimal.js'
 import { sharesCode } from './rate-selection.ts'
 import { shortenQuotation } from './shortening.ts'
 import {

@@ -1,7 +1,7 @@
 import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
-import { measureCoverage } from './coverage.ts'
 import { namesHeading } from '#/features/rates/entry-ranking.ts'
+import { measureCoverage } from './coverage.ts'
 import type { RateEvidence } from '@kardhara/core/assistant/evidence.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 

@@ -3,9 +3,6 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useAssistant } from '@kardhara/client/assistant/use-assistant.ts'
 import { useClearHistory } from '@kardhara/client/assistant/use-clear-history.ts'
-import { Composer } from './composer.tsx'
-import { ExchangeView, UnansweredQuestion } from './exchange-view.tsx'
-import { SourcePanel } from './source-panel.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { PageHead } from '#/components/data/page-head.tsx'
 import { PageHeader } from '#/components/data/page.tsx'
@@ -15,6 +12,9 @@ import { Button } from '#/components/ui/button.tsx'
 import { ConfirmDialog } from '#/components/ui/dialog.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { useMediaQuery } from '#/components/ui/use-media-query.ts'
+import { SourcePanel } from './source-panel.tsx'
+import { ExchangeView, UnansweredQuestion } from './exchange-view.tsx'
+import { Composer } from './composer.tsx'
 import type { AnswerSource } from '@kardhara/client/assistant/use-answer.ts'
 
 function ClearButton() {
@@ -104,7 +104,7 @@ export function AssistantPage() {
           </ScreenStateView>
           {unanswered && <UnansweredQuestion {...unanswered} />}
         </div>
-        {assistant.isOffline && state.status !== 'offline' && (
+        {assistant.isOffline && state.status !== 'offline' && !unanswered && (
           <Notice
             role="status"
             icon={WifiOff}

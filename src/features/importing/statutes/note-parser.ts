@@ -1,9 +1,9 @@
 import { findCitations } from '@kardhara/core/citations/find-citations.ts'
 import { findDates } from '@kardhara/core/format/parse-dates.ts'
+import { describePath } from '@kardhara/core/citations/format-citation.ts'
 import { findAmendingAct } from './amending-acts.ts'
 import { splitFormerWording } from './former-wording.ts'
 import { tidySpacing } from './paragraph-breaks.ts'
-import { describePath } from '@kardhara/core/citations/format-citation.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type {
   AmendmentNote,

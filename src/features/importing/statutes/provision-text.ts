@@ -1,6 +1,7 @@
-import { parseClauses } from '@kardhara/core/library/parse-clauses.ts'
+import { OMISSION, parseClauses } from '@kardhara/core/library/parse-clauses.ts'
 import { extractMarkers } from './markers.ts'
 import { repairParagraphBreaks, tidySpacing } from './paragraph-breaks.ts'
+import { toLetters } from './raw-statute.ts'
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { ParsedBlock } from '@kardhara/core/library/parse-clauses.ts'
@@ -98,6 +99,33 @@ function parseMarkedText(markedText: string, keptBracketIds?: Set<string>) {
   return { heading: text.slice(0, bodyStart - 1), ranges, parsed, extents }
 }
 
+/** The portal sometimes goes on printing a clause that its own note says was omitted. */
+function removeOmittedWording(
+  extents: Array<BlockExtent>,
+  ranges: Array<MarkedRange>,
+  notes: Map<string, ParsedNote>,
+): void {
+  for (const [id, { fields }] of notes) {
+    if (fields.action !== 'omitted' || fields.isNotInForce) continue
+    const formerLetters = toLetters(fields.formerWording ?? '')
+    const removedTexts: Array<string> = []
+    for (const extent of extents) {
+      const { block, start } = extent
+      if (block.kind === 'table' || block.isOmitted || block.text === '')
+        continue
+      const isBracketed = ranges.some(
+        (range) => range.id === id && coversBlock(range, extent),
+      )
+      if (!isBracketed && toLetters(block.text) !== formerLetters) continue
+      if (!isBracketed) ranges.push({ id, start, end: start })
+      removedTexts.push(block.text)
+      block.text = OMISSION
+      block.isOmitted = true
+    }
+    fields.formerWording ??= tidySpacing(removedTexts.join('\n')) || null
+  }
+}
+
 function tidyBlock(block: Block): Block {
   return block.kind === 'table'
     ? { ...block, rows: block.rows.map((cells) => cells.map(tidySpacing)) }
@@ -140,6 +168,8 @@ export function readProvisionText(
       block.isNotInForce = true
     }
   }
+
+  removeOmittedWording(extents, ranges, notes)
 
   const blocks = extents.map(({ block }) => tidyBlock(block))
   return {

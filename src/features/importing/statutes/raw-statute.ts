@@ -35,6 +35,11 @@ export function findMarkerIds(text: string): Array<string> {
   )
 }
 
+/** Reduces wording to what does not depend on layout. */
+export function toLetters(text: string): string {
+  return text.toLowerCase().replace(/[^a-z0-9]/g, '')
+}
+
 export function formatTableRow(cells: ReadonlyArray<string>): string {
   return `| ${cells.join(' | ')} |`
 }

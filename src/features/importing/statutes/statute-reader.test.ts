@@ -1,5 +1,5 @@
-import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { describe, expect, it } from 'vitest'
+import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { readStatute } from './statute-reader.ts'
 import { detectTextLoss } from './text-loss.ts'
 
@@ -171,6 +171,29 @@ describe("the portal's text", () => {
     )
     expect(section.blocks[0].text).toBe('Appeal within three months.')
   })
+
+  it.each([
+    ['1 [Provided that it may be late.]', `1. Omitted ${FINANCE_2022}.`],
+    [
+      'Provided that it may be late.',
+      `1. Omitted "Provided that it may be late." ${FINANCE_2022}.`,
+    ],
+  ])(
+    'moves the omitted but still printed %s into its note',
+    (proviso, note) => {
+      expect(
+        readText('Section 5. Time.-', '(1) Pay in a month:', proviso, note)[0],
+      ).toMatchObject({
+        blocks: [{ label: '(1)' }, { text: '[***]', isOmitted: true }],
+        amendmentNotes: [
+          {
+            anchors: ['1-proviso-1'],
+            formerWording: 'Provided that it may be late.',
+          },
+        ],
+      })
+    },
+  )
 
   it('rebuilds a table that was flattened to lines', () => {
     const [section] = readText(

@@ -1,5 +1,6 @@
 import { formatBlock, formatBody } from '@kardhara/core/library/blocks.ts'
 import { OMISSION } from '@kardhara/core/library/parse-clauses.ts'
+import { toLetters } from './raw-statute.ts'
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
 import type { ProvisionDetail } from '@kardhara/core/library/resource-content.ts'
@@ -14,8 +15,6 @@ export interface ProvisionEdition {
 const FRAGMENT_LENGTH = 16
 const MIN_FRAGMENT_COUNT = 3
 const MIN_SURVIVING_SHARE = 0.4
-
-const toLetters = (text: string) => text.toLowerCase().replace(/[^a-z0-9]/g, '')
 
 function isMissing(block: Block, newerLetters: string): boolean {
   const fragments =

@@ -2,8 +2,13 @@ import { Pressable, ScrollView, View } from 'react-native-css/components'
 import { cn } from './class-names.ts'
 import { Icon } from './icon.tsx'
 import { Text } from './text.tsx'
+import { useScrollToSelected } from './use-scroll-to-selected.ts'
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactNode } from 'react'
+import type { ReactNode, Ref } from 'react'
+import type {
+  LayoutChangeEvent,
+  ScrollView as NativeScrollView,
+} from 'react-native'
 
 export interface Option<TValue> {
   value: TValue
@@ -19,6 +24,7 @@ interface ChipProps {
   trailingIcon?: LucideIcon
   role?: 'button' | 'tab' | 'link'
   'aria-label'?: string
+  onLayout?: (event: LayoutChangeEvent) => void
 }
 
 export function Chip({
@@ -29,6 +35,7 @@ export function Chip({
   trailingIcon,
   role = 'button',
   'aria-label': accessibleName,
+  onLayout,
 }: ChipProps) {
   return (
     <Pressable
@@ -37,6 +44,7 @@ export function Chip({
       accessibilityState={{ selected: isSelected }}
       aria-pressed={role === 'button' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
+      onLayout={onLayout}
       onPress={() => onPress()}
       className="min-h-11 justify-center active:opacity-60"
     >
@@ -72,14 +80,16 @@ export function Chip({
 interface ChipRowProps {
   role?: 'group' | 'tablist'
   label?: string
+  scrollRef?: Ref<NativeScrollView>
   children: ReactNode
 }
 
 /** A row that scrolls sideways into the screen's gutters. */
-export function ChipRow({ role, label, children }: ChipRowProps) {
+export function ChipRow({ role, label, scrollRef, children }: ChipRowProps) {
   return (
     <View className="-mx-4">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -109,8 +119,13 @@ export function Chips<TValue>({
   onChange,
   itemRole = 'button',
 }: ChipsProps<TValue>) {
+  const { scrollRef, recordLayout } = useScrollToSelected(value)
   return (
-    <ChipRow role={itemRole === 'tab' ? 'tablist' : 'group'} label={label}>
+    <ChipRow
+      role={itemRole === 'tab' ? 'tablist' : 'group'}
+      label={label}
+      scrollRef={scrollRef}
+    >
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -118,6 +133,7 @@ export function Chips<TValue>({
           label={option.label}
           count={option.count}
           isSelected={option.value === value}
+          onLayout={(event) => recordLayout(option.value, event)}
           onPress={() => onChange(option.value)}
         />
       ))}

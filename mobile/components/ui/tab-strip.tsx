@@ -1,14 +1,10 @@
-import { useRef } from 'react'
 import { ScrollView } from 'react-native'
 import { Pressable, View } from 'react-native-css/components'
 import { cn } from './class-names.ts'
 import { Text } from './text.tsx'
+import { useScrollToSelected } from './use-scroll-to-selected.ts'
 import type { ReactNode } from 'react'
-import type { LayoutChangeEvent } from 'react-native'
 import type { Option } from './chips.tsx'
-
-/** Leaves part of the previous tab in view, as a hint that the strip scrolls. */
-const SELECTED_TAB_INSET = 72
 
 interface TabStripProps<TValue> {
   label: string
@@ -27,14 +23,7 @@ export function TabStrip<TValue extends string>({
   onChange,
   trailing,
 }: TabStripProps<TValue>) {
-  const scrollRef = useRef<ScrollView>(null)
-
-  function revealTab({ nativeEvent }: LayoutChangeEvent) {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - SELECTED_TAB_INSET),
-      animated: false,
-    })
-  }
+  const { scrollRef, recordLayout } = useScrollToSelected(value)
 
   return (
     <View className="flex-row items-center border-b border-line bg-canvas pr-1.5">
@@ -42,6 +31,7 @@ export function TabStrip<TValue extends string>({
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
       >
         <View role="tablist" aria-label={label} className="flex-row px-1">
           {options.map((option) => {
@@ -51,7 +41,7 @@ export function TabStrip<TValue extends string>({
                 key={option.value}
                 role="tab"
                 aria-selected={isSelected}
-                onLayout={isSelected ? revealTab : undefined}
+                onLayout={(event) => recordLayout(option.value, event)}
                 onPress={() => onChange(option.value)}
                 className={cn(
                   'min-h-11 justify-center border-b-2 px-3 active:opacity-60',

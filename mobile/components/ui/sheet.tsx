@@ -1,13 +1,18 @@
 import X from 'lucide-react-native/icons/x'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal } from 'react-native'
+import { Modal, useWindowDimensions } from 'react-native'
 import {
   KeyboardAvoidingView,
   Pressable,
   ScrollView,
   View,
 } from 'react-native-css/components'
-import Animated, { SlideInDown } from 'react-native-reanimated'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from './icon-button.tsx'
 import { Text } from './text.tsx'
@@ -24,7 +29,25 @@ interface SheetProps {
   children: ReactNode
 }
 
-const SLIDE_IN = SlideInDown.duration(220)
+const SLIDE_DURATION_MS = 220
+
+/** Not an `entering` animation, which restores the initial layout even if content or the keyboard has changed it. */
+function SlideInView({ children }: { children: ReactNode }) {
+  const offset = useSharedValue(useWindowDimensions().height)
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }))
+
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: SLIDE_DURATION_MS }))
+  }, [offset])
+
+  return (
+    <Animated.View style={[{ flexShrink: 1 }, animatedStyle]}>
+      {children}
+    </Animated.View>
+  )
+}
 
 export function Sheet({
   isOpen,
@@ -42,6 +65,7 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       visible={isOpen}
       onRequestClose={onClose}
       role={role}
@@ -58,7 +82,7 @@ export function Sheet({
           className="grow"
           style={{ minHeight: insets.top + 32 }}
         />
-        <Animated.View entering={SLIDE_IN} style={{ flexShrink: 1 }}>
+        <SlideInView>
           <View
             onAccessibilityEscape={onClose}
             className="w-full max-w-160 shrink self-center rounded-t-sheet bg-card"
@@ -83,7 +107,7 @@ export function Sheet({
             </ScrollView>
             {footer ? <View className="gap-2 px-4 pb-4">{footer}</View> : null}
           </View>
-        </Animated.View>
+        </SlideInView>
         <ToastHost />
       </KeyboardAvoidingView>
     </Modal>

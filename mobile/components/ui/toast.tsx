@@ -7,6 +7,7 @@ import { AccessibilityInfo } from 'react-native'
 import { Pressable, View } from 'react-native-css/components'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Text } from './text.tsx'
+import { useKeyboardHeight } from './use-keyboard-height.ts'
 
 interface Toast {
   message: string
@@ -46,6 +47,7 @@ export function ToastHost() {
   const toast = useStoreState(toastStore)
   const isLatestHost = useIsLatestHost()
   const insets = useSafeAreaInsets()
+  const keyboardHeight = useKeyboardHeight()
 
   useEffect(() => {
     if (!toast) return
@@ -63,7 +65,7 @@ export function ToastHost() {
       role="status"
       className="absolute right-4 left-4 min-h-12 flex-row items-center rounded-card bg-ink"
       style={{
-        bottom: insets.bottom + BOTTOM_OFFSET,
+        bottom: insets.bottom + keyboardHeight + BOTTOM_OFFSET,
         pointerEvents: action ? 'auto' : 'none',
       }}
     >

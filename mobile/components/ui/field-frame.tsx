@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native-css/components'
 import { cn } from './class-names.ts'
 import { Icon } from './icon.tsx'
 import { Text } from './text.tsx'
+import { useAnnouncement } from './use-announcement.ts'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 
@@ -34,6 +35,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & { children: ReactNode }) {
   const { t } = useTranslation('shell')
+  useAnnouncement(error)
   return (
     <View className={cn('gap-1.5', className)}>
       {!isLabelHidden && <Text className="font-medium text-sm">{label}</Text>}

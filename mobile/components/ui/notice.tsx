@@ -4,6 +4,7 @@ import { View } from 'react-native-css/components'
 import { TONE_FILL_CLASSES, TONE_TEXT_CLASSES, cn } from './class-names.ts'
 import { Icon } from './icon.tsx'
 import { Text } from './text.tsx'
+import { useAnnouncement } from './use-announcement.ts'
 import type { Tone } from '@kardhara/tokens/colors.ts'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
@@ -31,6 +32,7 @@ export function Notice({
   action,
   children,
 }: NoticeProps) {
+  useAnnouncement(role === 'alert' ? (message ?? title) : undefined)
   const defaultIcon =
     tone === 'warning' || tone === 'danger' ? TriangleAlert : Info
   return (

@@ -78,6 +78,8 @@ function Paragraph({
       <View className="flex-1">
         <Text
           role={kind === 'heading' ? 'heading' : undefined}
+          // A pressable `Text` without a role is announced as one link, which hides the citations in it.
+          accessibilityRole="text"
           suppressHighlighting
           onLongPress={() => onSelect({ row })}
           className={fontClassName}

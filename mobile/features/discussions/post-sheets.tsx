@@ -8,9 +8,11 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native-css/components'
 import { ConfirmationSheet } from '@/components/data/confirmation-sheet.tsx'
 import { ListRow } from '@/components/data/list-row.tsx'
+import { Button } from '@/components/ui/button.tsx'
 import { Chip } from '@/components/ui/chips.tsx'
 import { ConfirmSheet } from '@/components/ui/confirm-sheet.tsx'
 import { FormError } from '@/components/ui/form-error.tsx'
+import { Notice } from '@/components/ui/notice.tsx'
 import { Sheet } from '@/components/ui/sheet.tsx'
 import { ReplyForm } from './reply-form.tsx'
 import type { PostActions } from '@kardhara/client/discussions/use-post-actions.ts'
@@ -93,6 +95,36 @@ function ReportSheet({ post, onClose }: PostSheetProps) {
   )
 }
 
+/** Not a second sheet, because iOS leaves an empty modal over the app when one closes while it presents another. */
+function DiscardPrompt({
+  onDiscard,
+  onCancel,
+}: {
+  onDiscard: () => void
+  onCancel: () => void
+}) {
+  const { t } = useTranslation(['discussions', 'common'])
+  return (
+    <View role="alertdialog" aria-label={t('leave.title')} className="gap-2">
+      <Notice role="alert" tone="warning" title={t('leave.title')} />
+      <View className="flex-row gap-2">
+        <Button
+          variant="secondary"
+          className="flex-1"
+          label={t('common:actions.cancel')}
+          onPress={onCancel}
+        />
+        <Button
+          variant="danger"
+          className="flex-1"
+          label={t('leave.confirm')}
+          onPress={onDiscard}
+        />
+      </View>
+    </View>
+  )
+}
+
 export function PostSheets({
   dialog,
   closeDialog,
@@ -105,16 +137,31 @@ export function PostSheets({
   if (dialog.name === 'report')
     return <ReportSheet post={dialog.post} onClose={closeDialog} />
 
+  function discardEdit() {
+    confirmation.cancel()
+    closeDialog()
+  }
+
   return (
-    <Sheet isOpen title={t('form.editReply')} onClose={cancelEdit}>
+    <Sheet
+      isOpen
+      title={t('form.editReply')}
+      onClose={cancelEdit}
+      footer={
+        confirmation.action && (
+          <DiscardPrompt
+            onDiscard={discardEdit}
+            onCancel={confirmation.cancel}
+          />
+        )
+      }
+    >
       <ReplyForm
         discussionId={dialog.post.discussionId}
         reply={dialog.post}
         onSaved={closeDialog}
         onUnsentTextChange={setHasUnsentEdit}
       />
-      {/* iOS presents a second modal only from inside the first. */}
-      <ConfirmationSheet {...confirmation} />
     </Sheet>
   )
 }

@@ -61,11 +61,13 @@ function listReadings(
   return results.filter((other) => getNumberKey(other) === getNumberKey(result))
 }
 
-async function lookUpCitation(
+/** Reads the published resources among `candidates`, as results that open at the clause. */
+export async function lookUpResources(
   database: Database,
-  { candidates }: CitationQuery,
+  candidates: ReadonlyArray<CitationCandidate>,
   within: SuggestInput['within'],
 ): Promise<Array<SearchResult>> {
+  if (candidates.length === 0) return []
   const rows = await listCitedResources(
     database,
     candidates.map(({ path }) => path),
@@ -99,7 +101,11 @@ export async function resolveCitation(
 ): Promise<ResolvedCitation> {
   const citation = parseTypedCitation(input)
   if (!citation) return { readings: [], citations: [], isCitationOnly: false }
-  const held = await lookUpCitation(database, citation, input.within)
+  const held = await lookUpResources(
+    database,
+    citation.candidates,
+    input.within,
+  )
   const isCode = citation.kind === 'code'
   // A bare number that is no code is an amount or a year. A missing document may still be cited by others.
   const citations =

@@ -31,6 +31,8 @@ export interface QueryAnalysis {
 
 /** Matched terms are recorded in the bits of one integer. */
 const MAX_TERM_COUNT = 31
+/** Bounds the work of a query of common words in a large library. */
+const MAX_POSTING_COUNT = 250_000
 
 const TERM_WEIGHTS = {
   citation: 1.5,
@@ -112,17 +114,25 @@ export function analyzeQuery(
     })
   }
 
+  const knownTerms = [...weightsByTerm]
+    .filter(([term]) => isKnown(term))
+    .map(([term, weight]) => ({ term, weight, idf: getIdf(term) }))
+    .sort((left, right) => right.weight * right.idf - left.weight * left.idf)
+  const scoredTerms: Array<QueryTerm> = []
+  let postingCount = 0
+  for (const queryTerm of knownTerms.slice(0, MAX_TERM_COUNT)) {
+    postingCount += countPassages(frequencies, queryTerm.term, types)
+    if (postingCount > MAX_POSTING_COUNT && scoredTerms.length > 0) break
+    scoredTerms.push(queryTerm)
+  }
+
   const units = [...unitsByStem.values()]
   return {
     units,
     unknownWords: units
       .filter(({ terms }) => !terms.some(isKnown))
       .map(({ text }) => text),
-    terms: [...weightsByTerm]
-      .filter(([term]) => isKnown(term))
-      .map(([term, weight]) => ({ term, weight, idf: getIdf(term) }))
-      .sort((left, right) => right.weight * right.idf - left.weight * left.idf)
-      .slice(0, MAX_TERM_COUNT),
+    terms: scoredTerms,
   }
 }
 

@@ -151,6 +151,14 @@ describe('ranking', () => {
     expect((await findPaths('paneer'))[0]).toBe('/rates/paneer')
   })
 
+  it('puts the governing section first for a bare subject', async () => {
+    const { findPaths } = await createLibrary([
+      CREDIT_SECTION,
+      buildFaq('itc', { title: 'ITC', text: 'ITC' }),
+    ])
+    expect(await findPaths('ITC')).toEqual([CREDIT_SECTION.path, '/faqs/itc'])
+  })
+
   it('keeps many cases from burying the one FAQ', async () => {
     const cases = Array.from({ length: 30 }, (_, index) =>
       buildCase(`case-${index}`, { text: 'Detention of a truck.' }),

@@ -3,8 +3,10 @@ import { CONCEPTS } from '@kardhara/core/search/concepts.ts'
 import {
   chooseStatutes,
   listCitationChoices,
+  lookUpResources,
   resolveCitation,
 } from './citation-lookup-service.ts'
+import { findGoverningLaw } from './governing-law.ts'
 import { findQuotedPhrases } from './quoted-phrases.ts'
 import { diversifyMatches } from './ranking.ts'
 import { retrieveResources } from './retrieval-service.ts'
@@ -72,7 +74,31 @@ async function presentMatches(
   })
 }
 
-/** Returns one page of results: the resources that the query cites by number, then those that it matches. */
+async function listGoverningResults(
+  database: Database,
+  { query, type, within }: SearchInput,
+  terms: ReadonlyArray<QueryTerm>,
+): Promise<Array<SearchResult>> {
+  const results = await lookUpResources(
+    database,
+    findGoverningLaw(query),
+    within,
+  )
+  return results
+    .filter((result) => !type || result.type === type)
+    .filter(
+      ({ displayStatus }) =>
+        displayStatus === 'in_force' || displayStatus === 'amended',
+    )
+    .map((result) => ({
+      ...result,
+      snippetHighlights: findHighlights(result.snippet, terms),
+      titleHighlights: findHighlights(result.title, terms),
+      isCited: false,
+    }))
+}
+
+/** Returns one page of results: what the query cites or what governs its subject, then what it matches. */
 export async function searchLibrary(
   dependencies: SearchDependencies,
   input: SearchInput,
@@ -89,23 +115,31 @@ export async function searchLibrary(
     isCitationOnly,
   })
   const cited = isCitationOnly ? readings : chooseStatutes(readings, matches)
-  const uncited = diversifyMatches(
+  const leading = [
+    ...cited,
+    ...(await listGoverningResults(
+      dependencies.database,
+      input,
+      analysis.terms,
+    )),
+  ]
+  const ranked = diversifyMatches(
     matches.filter(
-      ({ resource }) => !cited.some(({ id }) => id === resource.id),
+      ({ resource }) => !leading.some(({ id }) => id === resource.id),
     ),
   )
 
   const start = (input.page - 1) * pageSize
   const end = start + pageSize
-  const citedCount = cited.length
-  const pageMatches = uncited.slice(
-    Math.max(start - citedCount, 0),
-    Math.max(end - citedCount, 0),
+  const leadingCount = leading.length
+  const pageMatches = ranked.slice(
+    Math.max(start - leadingCount, 0),
+    Math.max(end - leadingCount, 0),
   )
-  const totalCount = citedCount + uncited.length
+  const totalCount = leadingCount + ranked.length
   return {
     results: [
-      ...cited.slice(start, end),
+      ...leading.slice(start, end),
       ...(await presentMatches(
         dependencies.database,
         pageMatches,
@@ -115,7 +149,7 @@ export async function searchLibrary(
     ],
     totalCount,
     nextPage: end < totalCount ? input.page + 1 : null,
-    correctedQuery: uncited.length > 0 ? analysis.correctedQuery : null,
+    correctedQuery: ranked.length > 0 ? analysis.correctedQuery : null,
     citationChoices: listCitationChoices(cited),
   }
 }

@@ -1,4 +1,5 @@
 import { parseDate } from '@kardhara/core/format/parse-dates.ts'
+import { findLastValidDate } from '../entry-expiry.ts'
 import { readCoverage, readRate } from './goods-cells.ts'
 import { createNoteSelector, readCondition } from './goods-conditions.ts'
 import { applyGoodsEdit, restateGoodsEntry } from './goods-edits.ts'
@@ -47,6 +48,7 @@ function listGoodsEntries(table: GoodsTable): Array<TableEntry> {
       validFrom: parseDate(
         BACKDATING.exec(row.cells.description ?? '')?.[1] ?? '',
       ),
+      validUntil: findLastValidDate(Object.values(row.cells).join(' ')),
       ...coverage,
       ...rate,
     }

@@ -54,6 +54,20 @@ describe('dates', () => {
     ).toBe('2024-06-20')
   })
 
+  it('ends an entry on the expiry date in its own words', async () => {
+    const { versions } = await replayNotifications(
+      composeRateTable({ number: 3 }, [
+        [
+          '1.',
+          '8703',
+          'Leased cars. Note:- Nothing contained in this entry shall apply on or after 1st day of July, 2025',
+          '3%',
+        ],
+      ]),
+    )
+    expect(versions).toMatchObject([{ effectiveTo: '2025-06-30' }])
+  })
+
   it('back-dates a clause that has its own start', async () => {
     const amendment = composeRateChange(
       '6%',

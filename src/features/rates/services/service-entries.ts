@@ -1,5 +1,5 @@
-import { shiftDate } from '@kardhara/core/format/dates.ts'
-import { findDates, parseDate } from '@kardhara/core/format/parse-dates.ts'
+import { findDates } from '@kardhara/core/format/parse-dates.ts'
+import { findLastValidDate } from '../entry-expiry.ts'
 import { getReverseChargeCoverage } from './reverse-charge-codes.ts'
 import { parseServiceCodes, parseServiceRate } from './service-cells.ts'
 import { listNoteSources, selectNotes } from './service-notes.ts'
@@ -9,22 +9,13 @@ import {
   formatPassage,
   isParagraphSerial,
 } from './service-table.ts'
-import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { TableEntry } from '../table-kind.ts'
 import type { NoteSource } from './service-notes.ts'
 import type { ServiceRow, ServiceTable } from './service-table.ts'
 
-const EXPIRY =
-  /nothing contained in this (?:serial number|entry) shall apply (on or )?after (.{0,45})/i
 const TEMPORARY_RATE =
   /during the period beginning.{0,200}clause \((\w+)\).{0,200}at the rate of ([\d.]+) ?per/i
 const NAMED_GROUP = /falling under group (99\d{3})/i
-
-function findLastValidDate(wording: string): IsoDate | undefined {
-  const [, onOrAfter, dateText = ''] = EXPIRY.exec(wording) ?? []
-  const date = parseDate(dateText)
-  return date && shiftDate(date, onOrAfter ? -1 : 0)
-}
 
 /** A proviso may give one clause of an item another rate for a period, which makes an entry of its own. */
 function listTemporaryEntries(

@@ -45,9 +45,10 @@ export function buildHistory(
       previous.filter((version) => !current.includes(version)),
       current.filter((version) => !previous.includes(version)),
     )
-    const sourcePaths = changes.flatMap(
-      ({ before, after }) => after?.sourcePath ?? before?.endedByPath ?? [],
-    )
+    const sourcePaths = [
+      ...changes.flatMap(({ before }) => before?.endedByPath ?? []),
+      ...changes.flatMap(({ after }) => after?.sourcePath ?? []),
+    ]
     if (changes.length > 0)
       events.unshift({
         date,

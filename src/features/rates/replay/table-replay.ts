@@ -47,9 +47,14 @@ export async function replayTable<TTable, TEdit>(
       const revisions = revisionsByKey.get(key) ?? []
       const entry = entriesByKey.get(key)
       if (isDeepStrictEqual(revisions.at(-1)?.entry, entry)) continue
-      const sourcePath =
-        findSourcePath(states, key, date) ?? lifetime.principalPath
-      revisionsByKey.set(key, [...revisions, { date, entry, sourcePath }])
+      const sourcePaths = listSourcePaths(states, key, date)
+      const revision = {
+        date,
+        entry,
+        sourcePath: sourcePaths.at(-1) ?? lifetime.principalPath,
+        firstSourcePath: sourcePaths[0] ?? lifetime.principalPath,
+      }
+      revisionsByKey.set(key, [...revisions, revision])
     }
     for (const [instruction, cause] of states.flatMap((state) => [
       ...state.failures,
@@ -112,17 +117,19 @@ function buildStates<TTable, TEdit>(
   return states
 }
 
-/** Of the notifications that changed the entry, the one that starts on `date` set its new version. */
-function findSourcePath<TTable, TEdit>(
+/** Of the notifications that changed the entry, those that start on `date` set its new version. */
+function listSourcePaths<TTable, TEdit>(
   states: Array<TableState<TTable, TEdit>>,
   key: string,
   date: IsoDate,
-): string | undefined {
+): Array<string> {
   const changers = states.filter(({ changedKeys }) => changedKeys.has(key))
-  const starter = changers.findLast(({ instructions }) =>
+  const starters = changers.filter(({ instructions }) =>
     instructions.some(({ effectiveFrom }) => effectiveFrom === date),
   )
-  return (starter ?? changers.at(-1))?.sourcePath
+  return (starters.length > 0 ? starters : changers.slice(-1)).map(
+    ({ sourcePath }) => sourcePath,
+  )
 }
 
 function describeFailure<TEdit>(

@@ -13,7 +13,10 @@ export interface TableLifetime extends Period {
 export interface EntryRevision {
   date: IsoDate
   entry: TableEntry | undefined
+  /** The last notification to change the entry on that day. */
   sourcePath: string
+  /** The first to do so, which ended the previous version. */
+  firstSourcePath: string
 }
 
 type Ending = Pick<ReplayedVersion, 'effectiveTo' | 'endedByPath'>
@@ -37,7 +40,7 @@ export function buildVersions(
 ): Array<ReplayedVersion> {
   const versions: Array<ReplayedVersion> = []
   let ending: Ending = lifetime
-  for (const [index, { date, entry, sourcePath }] of [
+  for (const [index, { date, entry, sourcePath, firstSourcePath }] of [
     ...revisions.entries(),
   ].reverse()) {
     const effectiveFrom = getStartDate(date, entry, revisions[index - 1]?.entry)
@@ -61,7 +64,7 @@ export function buildVersions(
     ending = selectEarliestEnding([
       {
         effectiveTo: shiftDate(effectiveFrom, -1),
-        endedByPath: entry ? null : sourcePath,
+        endedByPath: firstSourcePath,
       },
       ending,
     ])

@@ -23,7 +23,7 @@ import type {
   Treatment,
 } from '@kardhara/core/rates/rate-version.ts'
 import type { RateInstrument } from '#/features/rates/rate-instrument.ts'
-import type { UnappliedInstruction } from '#/features/rates/replay/replay-types.ts'
+import type { UnappliedChange } from '#/features/rates/replay/replay-types.ts'
 
 /** What each imported file does to the rates. It counts while a published notification has that file as its source. */
 export const rateInstruments = pgTable('rate_instruments', {
@@ -95,5 +95,5 @@ export const rateState = pgTable('rate_state', {
   checkedUpTo: date(),
   /** The hash of the last replay's versions, so that an unchanged result is not written again. */
   replayHash: text(),
-  unapplied: jsonb().$type<Array<UnappliedInstruction>>().notNull().default([]),
+  unapplied: jsonb().$type<Array<UnappliedChange>>().notNull().default([]),
 })

@@ -1,6 +1,7 @@
 import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
 import { acquireTransactionLock } from '#/db/database.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
+import { requestReplayForPaths } from '#/features/rates/replay-request-service.ts'
 import { isInAppealCycle } from './appeal-store.ts'
 import { normalizeContent } from './content-normalization.ts'
 import { upsertResources } from './content-store.ts'
@@ -69,12 +70,14 @@ export async function writeResources(
   await rebuildRelatedResources(database, ids)
   await renewLibraryVersion(database)
   await enqueueJob(database, 'search.index', {}, { jobKey: 'search.index' })
-  if (
-    storedResources.some(
-      ({ content }) =>
-        content.type === 'notification' && content.series?.endsWith('-rate'),
-    )
-  ) {
-    await enqueueJob(database, 'rates.replay', {}, { jobKey: 'rates.replay' })
-  }
+  await requestReplayForPaths(
+    database,
+    storedResources
+      .map(({ content }) => content)
+      .filter(
+        ({ type, series }) =>
+          type === 'notification' && series?.endsWith('-rate'),
+      )
+      .map(({ path }) => path),
+  )
 }

@@ -11,23 +11,30 @@ const isRateNotification = and(
   sql`${resources.path} ~ '^/notifications/(central-tax|compensation-cess)-rate/[0-9]+/[0-9]+(/corrigendum.*)?$'`,
 )
 
+/** Returns false if the file already had this very instrument. */
 export async function upsertInstrument(
   database: Database,
   sourceFileId: string,
   instrument: RateInstrument,
-): Promise<void> {
-  await database
+): Promise<boolean> {
+  const writtenRows = await database
     .insert(rateInstruments)
     .values({ sourceFileId, instrument })
     .onConflictDoUpdate({
       target: rateInstruments.sourceFileId,
       set: { instrument },
+      setWhere: sql`${rateInstruments.instrument} <> excluded.instrument`,
     })
+    .returning({ sourceFileId: rateInstruments.sourceFileId })
+  return writtenRows.length > 0
 }
 
-/** Lists the instrument of each notification's current file, with the fields that an editor can correct. */
-export function listCurrentInstruments(database: Database) {
-  return database
+/** Lists the instrument of each notification's current file, or only those at `paths`, with an editor's corrections to its dates. */
+export async function listCurrentInstruments(
+  database: Database,
+  paths?: Array<string>,
+) {
+  const rows = await database
     .select({
       instrument: rateInstruments.instrument,
       status: resources.status,
@@ -41,6 +48,20 @@ export function listCurrentInstruments(database: Database) {
       resources,
       eq(resources.sourceFileId, rateInstruments.sourceFileId),
     )
+    .where(paths && inArray(resources.path, paths))
+  return rows.map(({ instrument, status, path, ...dates }) => {
+    const issuedOn = dates.issuedOn ?? instrument.issuedOn
+    return {
+      status,
+      instrument: {
+        ...instrument,
+        path,
+        issuedOn,
+        effectiveFrom: dates.effectiveFrom ?? issuedOn,
+        validUntil: dates.effectiveTo ?? instrument.validUntil,
+      },
+    }
+  })
 }
 
 /** Lists the instruments of files that wait to replace a published record. */
@@ -62,7 +83,10 @@ export async function listPendingInstruments(
 }
 
 /** Lists the rate notifications that have no instrument, such as those known only from CBIC's index. */
-export function listUnreadNotifications(database: Database) {
+export function listUnreadNotifications(
+  database: Database,
+  paths?: Array<string>,
+) {
   return database
     .select({
       path: resources.path,
@@ -86,7 +110,13 @@ export function listUnreadNotifications(database: Database) {
         inArray(links.relation, ['amends', 'supersedes', 'rescinds']),
       ),
     )
-    .where(and(isRateNotification, isNull(rateInstruments.sourceFileId)))
+    .where(
+      and(
+        isRateNotification,
+        isNull(rateInstruments.sourceFileId),
+        paths && inArray(resources.path, paths),
+      ),
+    )
     .groupBy(resources.id)
 }
 
@@ -102,11 +132,9 @@ export async function replaceSettlement(
   await database.insert(rateSettlements).values(settlement)
 }
 
-export async function deleteSettlement(
-  database: Database,
-  key: InstructionKey,
-): Promise<void> {
-  await database
+/** Returns the notification and start date of the deleted settlement, if there was one. */
+export function deleteSettlement(database: Database, key: InstructionKey) {
+  return database
     .delete(rateSettlements)
     .where(
       and(
@@ -115,4 +143,8 @@ export async function deleteSettlement(
         eq(rateSettlements.clause, key.clause),
       ),
     )
+    .returning({
+      path: rateSettlements.sourcePath,
+      effectiveFrom: rateSettlements.effectiveFrom,
+    })
 }

@@ -9,7 +9,7 @@ import type {
   RateVersion,
 } from '@kardhara/core/rates/rate-version.ts'
 import type { RateSnapshot } from './rate-snapshot-service.ts'
-import type { UnappliedInstruction } from './replay/replay-types.ts'
+import type { UnappliedChange } from './replay/replay-types.ts'
 
 const GRACE_DAY_COUNT = 7
 
@@ -21,7 +21,7 @@ export interface AnswerSubject {
 }
 
 export function mayChangeAnswer(
-  { kind, scope, targetPath }: UnappliedInstruction,
+  { kind, scope, targetPath }: UnappliedChange,
   subject: AnswerSubject,
 ): boolean {
   // An instruction of unknown scope may insert an entry for any code.
@@ -43,7 +43,7 @@ export function mayChangeAnswer(
 export function assessReliability(
   { checkedUpTo, unapplied }: RateSnapshot,
   on: IsoDate,
-  isRelevant: (instruction: UnappliedInstruction) => boolean,
+  isRelevant: (instruction: UnappliedChange) => boolean,
 ): RateReliability {
   const relevant = unapplied.filter(
     (each) => isInEffect(each, on) && isRelevant(each),

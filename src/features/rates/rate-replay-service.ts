@@ -15,7 +15,6 @@ import {
   listUnreadNotifications,
   upsertInstrument,
 } from './instrument-store.ts'
-import { isCorrigendumPath } from './notification-labels.ts'
 import { OUTSIDE_GST_VERSIONS } from './outside-gst.ts'
 import { getRateSnapshot } from './rate-snapshot-service.ts'
 import {
@@ -27,58 +26,32 @@ import {
 } from './rate-store.ts'
 import { findCheckedDate } from './replay/checked-date.ts'
 import { replayInstruments } from './replay/rate-replay.ts'
+import { requestReplay, toPendingChange } from './replay-request-service.ts'
+import { selectUnreadNotifications } from './unread-notifications.ts'
 import { findClash } from './version-overlap.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { Database } from '#/db/database.ts'
 import type { LibraryDependencies } from '#/features/library/resource-write-service.ts'
 import type { RateInstrument } from './rate-instrument.ts'
 import type { NewVersion } from './rate-store.ts'
-import type {
-  ReplayInput,
-  ReplayedVersion,
-  UnreadNotification,
-} from './replay/replay-types.ts'
+import type { ReplayInput, ReplayedVersion } from './replay/replay-types.ts'
 
 /** Stores what a file does to the rates. It takes effect at the next `replayRates`. */
-export function saveRateInstrument(
+export async function saveRateInstrument(
   transaction: Database,
   instrument: RateInstrument,
   sourceFileId: string,
 ): Promise<void> {
-  return upsertInstrument(transaction, sourceFileId, instrument)
+  if (await upsertInstrument(transaction, sourceFileId, instrument))
+    await requestReplay(transaction, [toPendingChange(instrument)])
 }
 
 export async function loadReplayInput(
   database: Database,
 ): Promise<ReplayInput> {
-  const current = (await listCurrentInstruments(database)).map(
-    ({ instrument, status, path, ...dates }) => {
-      const issuedOn = dates.issuedOn ?? instrument.issuedOn
-      return {
-        status,
-        instrument: {
-          ...instrument,
-          path,
-          issuedOn,
-          effectiveFrom: dates.effectiveFrom ?? issuedOn,
-          validUntil: dates.effectiveTo ?? instrument.validUntil,
-        },
-      }
-    },
-  )
-  const unreadNotifications = (await listUnreadNotifications(database)).flatMap(
-    (row): Array<UnreadNotification> => {
-      const { path, targetPaths, isReferenceOnly } = row
-      const issuedOn = row.effectiveFrom ?? row.issuedOn
-      if (!issuedOn || (!isReferenceOnly && targetPaths.length === 0)) return []
-      if (!isReferenceOnly && row.status === 'draft')
-        return [{ path, issuedOn, targetPaths, reason: 'draft' }]
-      const reason =
-        isReferenceOnly && isCorrigendumPath(path)
-          ? 'listed_corrigendum'
-          : 'not_held'
-      return [{ path, issuedOn, targetPaths, reason }]
-    },
+  const current = await listCurrentInstruments(database)
+  const unreadNotifications = selectUnreadNotifications(
+    await listUnreadNotifications(database),
   )
   return {
     published: current

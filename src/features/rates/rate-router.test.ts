@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest'
+import { saveReading } from '#/features/importing/import-service.ts'
 import { indexPendingResources } from '#/features/search/index-service.ts'
 import {
   CESS_SERIES,
@@ -10,6 +11,7 @@ import {
   composeSuccessor,
   getRatePath,
   importRateNotifications,
+  readRateNotification,
 } from '../../../test/support/goods-notifications.ts'
 import { publishResources } from '../../../test/support/resource-builders.ts'
 import { createTestBackend } from '../../../test/support/test-backend.ts'
@@ -83,6 +85,27 @@ describe('lookup by code', () => {
   ])('answers %s with every entry that applies', async (code, expected) => {
     expect(await lookUpRates(code)).toEqual(expected)
   })
+
+  it.each([
+    ['split into new items', '2202 99 21, 2202 99 29', ['12']],
+    ['moved to another subheading', '2202 10 20', []],
+  ])(
+    'answers a tariff item whose entry was %s',
+    async (_change, codeText, expected) => {
+      await importRateNotifications(backend.dependencies, [
+        composeRateTable({ number: 3 }, [
+          ['1.', '2202 99 20', 'Fruit drinks', '6%'],
+        ]),
+        composeAmendment(
+          [
+            `(a) against S. No. 1, for the entry in column (2), the entry “${codeText}” shall be substituted.`,
+          ],
+          { amends: 3 },
+        ),
+      ])
+      expect(await lookUpRates('22029920')).toEqual(expected)
+    },
+  )
 
   it('never offers the residual entry as the answer', async () => {
     expect(await rates.lookup({ code: '9701' })).toMatchObject({
@@ -227,6 +250,37 @@ describe('reliability', () => {
     })
   })
 
+  it('lists a published amendment as unapplied until the replay has run', async () => {
+    const input = { code: '8703', on: '2024-07-01' }
+    await saveReading(
+      backend.dependencies,
+      { name: 'amendment.pdf', bytes: Buffer.from('amendment') },
+      await readRateNotification(CAR_OMISSION),
+      { publish: true },
+    )
+    expect((await rates.lookup(input)).unapplied).toEqual([getRatePath(5)])
+
+    await backend.runJobs()
+    expect(await rates.lookup(input)).toMatchObject({
+      entries: [],
+      unapplied: [],
+    })
+  })
+
+  it.each([
+    ['2024-06-30', []],
+    ['2024-07-01', [getRatePath(5)]],
+  ])(
+    'before the replay, lists an unpublished amendment only from its start: %s',
+    async (on, unapplied) => {
+      await importRateNotifications(backend.dependencies, [CAR_OMISSION])
+      await unpublishByPath(backend, getRatePath(5))
+      expect((await rates.lookup({ code: '8703', on })).unapplied).toEqual(
+        unapplied,
+      )
+    },
+  )
+
   it('restores the earlier rates when an amendment is unpublished', async () => {
     await importRateNotifications(backend.dependencies, [CAR_OMISSION])
     await unpublishByPath(backend, getRatePath(5))
@@ -264,6 +318,34 @@ describe('history and tables', () => {
       totalCount,
       changeDates: ['2024-02-01', '2024-07-01'],
     })
+  })
+
+  it('cites the amendment that moves an entry to another code', async () => {
+    const amendment = composeAmendment([
+      '(a) in Schedule II – 9%, against S. No. 3, for the entry in column (2), the entry “8702” shall be substituted.',
+    ])
+    await importRateNotifications(backend.dependencies, [amendment])
+    const [latest] = await rates.history({ code: '8703' })
+    expect(latest.sources).toMatchObject([{ path: getRatePath(5) }])
+  })
+
+  it('cites both amendments that change one entry on one day', async () => {
+    const composeRewording = (number, description) =>
+      composeAmendment(
+        [
+          `(a) in Schedule II – 9%, against S. No. 3, for the entry in column (3), the entry “${description}” shall be substituted.`,
+        ],
+        { number },
+      )
+    await importRateNotifications(backend.dependencies, [
+      composeRewording(5, 'Saloon cars'),
+      composeRewording(6, 'Saloon and estate cars'),
+    ])
+    const [latest] = await rates.history({ code: '8703' })
+    expect(latest.sources).toMatchObject([
+      { path: getRatePath(5) },
+      { path: getRatePath(6) },
+    ])
   })
 
   it('marks the page of an omitted entry as ended', async () => {

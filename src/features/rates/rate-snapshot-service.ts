@@ -4,13 +4,14 @@ import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { compareEntries } from './entry-order.ts'
 import { buildEntryPath } from './entry-paths.ts'
+import { addFormerCodes } from './former-codes.ts'
 import { createReference } from './notification-labels.ts'
 import { findRateState, findVersionToken, listVersions } from './rate-store.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 import type { Database } from '#/db/database.ts'
 import type { StoredVersion } from './rate-store.ts'
-import type { UnappliedInstruction } from './replay/replay-types.ts'
+import type { UnappliedChange } from './replay/replay-types.ts'
 
 export interface SnapshotVersion extends RateVersion {
   endedByPath: string | null
@@ -26,7 +27,7 @@ export interface RateSnapshot {
   /** Versions under each chapter that they name. Those that reach any chapter are also under `ANY_CHAPTER`. */
   versionsByChapter: VersionIndex
   versionsByEntryPath: VersionIndex
-  unapplied: Array<UnappliedInstruction & { isPublished: boolean }>
+  unapplied: Array<UnappliedChange & { isPublished: boolean }>
 }
 
 export const ANY_CHAPTER = 'any'
@@ -78,7 +79,7 @@ async function loadSnapshot(database: Database): Promise<RateSnapshot> {
   )
   const sources = await findSummariesByPaths(database, [...sourcePaths])
   const publishedPaths = new Set(sources.map(({ path }) => path))
-  const versions = storedVersions
+  const sortedVersions = storedVersions
     .filter(
       ({ origin, sourcePath }) =>
         origin !== 'editor' || publishedPaths.has(sourcePath),
@@ -88,6 +89,7 @@ async function loadSnapshot(database: Database): Promise<RateSnapshot> {
       (a, b) =>
         compareEntries(a, b) || a.effectiveFrom.localeCompare(b.effectiveFrom),
     )
+  const versions = addFormerCodes(sortedVersions)
   return {
     checkedUpTo,
     versions,

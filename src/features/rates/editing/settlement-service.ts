@@ -3,7 +3,6 @@ import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { MAX_RESTATEMENT_COUNT } from '@kardhara/core/rates/rate-editor-inputs.ts'
 import { createRateEditorError } from '@kardhara/core/rates/rate-errors.ts'
 import { isInEffect } from '@kardhara/core/rates/rate-version.ts'
-import { enqueueJob } from '#/db/job-queue.ts'
 import { runLibraryTransaction } from '#/features/library/resource-write-service.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { announceUpdate } from '#/features/library/update-service.ts'
@@ -16,6 +15,7 @@ import {
 import { createReference } from '../notification-labels.ts'
 import { loadReplayInput } from '../rate-replay-service.ts'
 import { getRateSnapshot } from '../rate-snapshot-service.ts'
+import { requestReplay } from '../replay-request-service.ts'
 import { replayInstruments } from '../replay/rate-replay.ts'
 import { isSameInstruction } from '../replay/replay-types.ts'
 import type {
@@ -63,16 +63,18 @@ export async function listInstructionReviews(
   database: Database,
 ): Promise<Array<InstructionReview>> {
   const settlements = await listSettlements(database)
-  const waiting = (await getRateSnapshot(database)).unapplied.filter(
-    (instruction) =>
-      instruction.reason !== 'draft' &&
-      // The snapshot lags a new settlement until the replay job has run.
-      settlements.every(
-        (settlement) =>
-          !isSameInstruction(settlement, instruction) ||
-          settlement.id === instruction.settlementId,
-      ),
-  )
+  const waiting = (await getRateSnapshot(database)).unapplied
+    .filter((change) => change.reason !== 'awaiting_replay')
+    .filter(
+      (instruction) =>
+        instruction.reason !== 'draft' &&
+        // The snapshot lags a new settlement until the replay job has run.
+        settlements.every(
+          (settlement) =>
+            !isSameInstruction(settlement, instruction) ||
+            settlement.id === instruction.settlementId,
+        ),
+    )
   const settled = settlements.filter(
     (settlement) =>
       !waiting.some((each) => isSameInstruction(each, settlement)),
@@ -122,7 +124,7 @@ export function settleInstruction(
   fields: SettlementFields,
 ): Promise<void> {
   return runLibraryTransaction(dependencies, async ({ database }) => {
-    const { text } = await getInstructionReview(database, key)
+    const { text, effectiveFrom } = await getInstructionReview(database, key)
     const restatements = fields.restatements.map(toRestatement)
     await replaceSettlement(database, {
       ...key,
@@ -142,7 +144,13 @@ export function settleInstruction(
     if (cause)
       throw createRateEditorError('restatementMismatch', cause, { cause })
 
-    await enqueueReplay(database)
+    await requestReplay(
+      database,
+      [effectiveFrom, fields.effectiveFrom].map((date) => ({
+        path: key.sourcePath,
+        effectiveFrom: date,
+      })),
+    )
     const [principal] = await findSummariesByPaths(database, [key.targetPath])
     if (principal && restatements.length > 0) {
       await announceUpdate(database, {
@@ -158,13 +166,8 @@ export function reopenInstruction(
   key: InstructionKey,
 ): Promise<void> {
   return runLibraryTransaction(dependencies, async ({ database }) => {
-    await deleteSettlement(database, key)
-    await enqueueReplay(database)
+    await requestReplay(database, await deleteSettlement(database, key))
   })
-}
-
-function enqueueReplay(database: Database): Promise<void> {
-  return enqueueJob(database, 'rates.replay', {}, { jobKey: 'rates.replay' })
 }
 
 function toRestatement({

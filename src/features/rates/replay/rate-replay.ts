@@ -6,6 +6,7 @@ import { scheduleInstructions } from './instruction-schedule.ts'
 import { UNKNOWN_SCOPE } from './replay-types.ts'
 import { replayTable } from './table-replay.ts'
 import { selectEarliestEnding } from './version-periods.ts'
+import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type { RateInstrument } from '../rate-instrument.ts'
 import type {
   ReplayInput,
@@ -149,8 +150,7 @@ async function describeDraftTable(
   const codes = [...new Set(versions.flatMap((version) => version.codes))]
   return [
     {
-      ...describeNotification({ ...draft, reason: 'draft' }),
-      effectiveFrom: draft.effectiveFrom,
+      ...describeNotification(draft.path, draft.effectiveFrom, 'draft'),
       effectiveTo: draft.validUntil,
       kind: versions[0]?.kind ?? null,
       scope:
@@ -178,14 +178,17 @@ function listUntargetedNotifications({
     .filter(({ issuedOn }) =>
       published.some((each) => each.table && each.issuedOn <= issuedOn),
     )
-    .map(describeNotification)
+    .map(({ path, issuedOn, reason }) =>
+      describeNotification(path, issuedOn, reason),
+    )
 }
 
-function describeNotification({
-  path,
-  issuedOn,
-  reason,
-}: Omit<UnreadNotification, 'targetPaths'>): UnappliedInstruction {
+/** Describes a whole notification that may change any rate from `effectiveFrom`. */
+export function describeNotification<TReason extends string>(
+  path: string,
+  effectiveFrom: IsoDate,
+  reason: TReason,
+): UnappliedInstruction<TReason> {
   return {
     sourcePath: path,
     targetPath: path,
@@ -195,7 +198,7 @@ function describeNotification({
     cause: null,
     kind: null,
     scope: UNKNOWN_SCOPE,
-    effectiveFrom: issuedOn,
+    effectiveFrom,
     effectiveTo: null,
   }
 }

@@ -60,14 +60,15 @@ export interface ScheduledInstruction<TEdit>
 export interface ReplayedVersion extends RateEntry, Period {
   principalPath: string
   sourcePath: string
-  /** The notification that omitted the entry or ended its table. */
+  /** The notification that amended or omitted the entry, or ended its table. */
   endedByPath: string | null
 }
 
 /** Its period is the one in which answers may be wrong. */
-export interface UnappliedInstruction extends InstructionKey, Period {
+export interface UnappliedInstruction<TReason = UnappliedReason>
+  extends InstructionKey, Period {
   text: string
-  reason: UnappliedReason
+  reason: TReason
   cause: string | null
   /** Set when it is an editor's settlement that no longer applies. */
   settlementId?: string
@@ -75,6 +76,10 @@ export interface UnappliedInstruction extends InstructionKey, Period {
   kind: CodeKind | null
   scope: InstructionScope
 }
+
+/** What the last replay left unapplied, or a notification written since that replay. */
+export type UnappliedChange =
+  UnappliedInstruction | UnappliedInstruction<'awaiting_replay'>
 
 export interface ReplayResult {
   versions: Array<ReplayedVersion>

@@ -122,6 +122,7 @@ export const resourceImports = pgTable(
       .references(() => sourceFiles.id),
     /** Set while a change to a published resource waits for an editor. */
     pendingContent: jsonb().$type<ResourceContent>(),
+    isDiscarded: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
   (table) => [

@@ -15,17 +15,24 @@ import { findPathsByIds } from './editorial-store.ts'
 import { findVisibleChange, markPublished } from './publication.ts'
 import type { PushMode } from '@kardhara/core/editorial/editorial-inputs.ts'
 import type { Database } from '#/db/database.ts'
+import type { ImportRecord } from '#/features/library/import-record-store.ts'
 import type { ResourceChange } from '#/features/library/update-summary.ts'
 import type { EditorDependencies } from './change-service.ts'
+
+interface Batch {
+  items: Array<{ id: string; revision: number }>
+  push: PushMode
+  /** Leaves the imports of other files waiting. */
+  sourceFileId?: string
+}
 
 /** A larger batch, such as an FAQ book, is one line in Updates. */
 const MAX_LISTED_UPDATE_COUNT = 50
 
 async function applyPendingImports(
   dependencies: EditorDependencies,
-  ids: Array<string>,
+  pendingImports: Array<ImportRecord>,
 ) {
-  const pendingImports = await listPendingImports(dependencies.database, ids)
   for (const sourceFileId of new Set(
     pendingImports.map((record) => record.sourceFileId),
   )) {
@@ -57,17 +64,17 @@ async function announceChanges(
 /** Publishes drafts and applies the imports that wait on published resources, all or none. */
 export function publishBatch(
   dependencies: EditorDependencies,
-  {
-    items,
-    push,
-  }: { items: Array<{ id: string; revision: number }>; push: PushMode },
+  { items, push, sourceFileId }: Batch,
 ): Promise<{ publishedCount: number }> {
   return runLibraryTransaction(dependencies, async (transaction) => {
     const { database, clock } = transaction
     const selectedIds = items.map((item) => item.id)
-    const pendingIds = (await listPendingImports(database, selectedIds)).map(
-      (record) => record.resourceId,
+    const pendingImports = await listPendingImports(
+      database,
+      selectedIds,
+      sourceFileId,
     )
+    const pendingIds = pendingImports.map((record) => record.resourceId)
     const paths = await findPathsByIds(database, [
       ...selectedIds,
       ...pendingIds,
@@ -93,7 +100,7 @@ export function publishBatch(
         .flatMap((id) => beforeById.get(id) ?? [])
         .map((resource) => markPublished(resource, clock.now())),
     )
-    await applyPendingImports(transaction, selectedIds)
+    await applyPendingImports(transaction, pendingImports)
 
     const changes = (await loadEditables(database, paths)).map((after) => ({
       before: beforeById.get(after.id) ?? after,

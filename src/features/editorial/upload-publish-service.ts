@@ -1,6 +1,8 @@
 import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
+import { AppError } from '@kardhara/core/errors/app-error.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
 import {
+  findUpload,
   listPublishableResources,
   updateUploadState,
 } from '#/features/importing/upload-store.ts'
@@ -35,19 +37,30 @@ export function requestUploadPublication(
   })
 }
 
-export function publishUpload(
+export async function publishUpload(
   dependencies: EditorDependencies,
   { id, push }: UploadPublication,
 ): Promise<void> {
-  return runLibraryTransaction(dependencies, async (transaction) => {
-    const isRequested = await updateUploadState(transaction.database, id, {
-      from: 'publishing',
-      to: 'imported',
-    })
-    if (isRequested)
-      await publishBatch(transaction, {
-        items: await listPublishableResources(transaction.database, id),
-        push,
+  const upload = await findUpload(dependencies.database, id)
+  if (!upload?.report) return
+  const { sourceFileId, report } = upload
+  try {
+    await runLibraryTransaction(dependencies, async (transaction) => {
+      const isRequested = await updateUploadState(transaction.database, id, {
+        from: 'publishing',
+        to: 'imported',
       })
-  })
+      if (!isRequested) return
+      const items = await listPublishableResources(transaction.database, id)
+      await publishBatch(transaction, { items, push, sourceFileId })
+    })
+  } catch (error) {
+    // A retry cannot cure a refusal, such as that of an incomplete edition.
+    if (!(error instanceof AppError)) throw error
+    await updateUploadState(dependencies.database, id, {
+      from: 'publishing',
+      to: 'refused',
+      report: { ...report, outcome: 'refused', reason: error.message },
+    })
+  }
 }

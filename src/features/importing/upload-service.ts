@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
+import { deleteDiscardedImports } from '#/features/library/import-record-store.ts'
 import { importFile } from './import-service.ts'
 import { readSourceFileInSubprocess } from './isolated-reader.ts'
 import { findSourceFile, upsertSourceFile } from './source-file-store.ts'
@@ -86,6 +87,7 @@ export async function processUpload(
   if (!file) return
 
   const isDryRun = upload.state === 'reading'
+  if (!isDryRun) await deleteDiscardedImports(database, file.id)
   const reading = isDryRun
     ? await readSourceFileInSubprocess(file.bytes)
     : await importFile(dependencies, file, { publish: false })

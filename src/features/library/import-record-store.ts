@@ -1,4 +1,4 @@
-import { and, isNotNull, isNull, or, sql } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm'
 import { buildUpsertSet, matchAny, splitIntoBatches } from '#/db/batches.ts'
 import { resourceImports } from '#/db/schema/library.ts'
 import type { Database } from '#/db/database.ts'
@@ -50,15 +50,23 @@ function matchPendingImports(resourceIds: Array<string>) {
   )
 }
 
-/** Oldest first. */
+/** Oldest first. `sourceFileId` limits them to one file. */
 export function listPendingImports(
   database: Database,
   resourceIds: Array<string>,
+  sourceFileId?: string,
 ) {
   return database
     .select()
     .from(resourceImports)
-    .where(matchPendingImports(resourceIds))
+    .where(
+      and(
+        matchPendingImports(resourceIds),
+        sourceFileId
+          ? eq(resourceImports.sourceFileId, sourceFileId)
+          : undefined,
+      ),
+    )
     .orderBy(resourceImports.createdAt)
 }
 
@@ -68,6 +76,21 @@ export async function discardPendingImports(
 ) {
   await database
     .update(resourceImports)
-    .set({ pendingContent: null })
+    .set({ pendingContent: null, isDiscarded: true })
     .where(matchPendingImports([resourceId]))
+}
+
+/** Lets the next import of a file offer again what an editor discarded from it. */
+export async function deleteDiscardedImports(
+  database: Database,
+  sourceFileId: string,
+) {
+  await database
+    .delete(resourceImports)
+    .where(
+      and(
+        eq(resourceImports.sourceFileId, sourceFileId),
+        eq(resourceImports.isDiscarded, true),
+      ),
+    )
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "resource_imports" ADD COLUMN "is_discarded" boolean DEFAULT false NOT NULL;

@@ -27,12 +27,30 @@ export function useAccountActions() {
     platform.showToast(message)
   }
 
+  function endServerSession() {
+    return trpcClient.account.signOut.mutate().catch((error: unknown) => {
+      if (!isSessionError(error)) throw error
+    })
+  }
+
+  function requestDiscardingSignOut(changeCount: number) {
+    confirmation.request({
+      title: t('unsyncedSignOut.title'),
+      message: t('unsyncedSignOut.message', { count: changeCount }),
+      confirmLabel: t('localSignOut.confirmLabel'),
+      async run() {
+        // A session that cannot be ended now expires by itself.
+        await endServerSession().catch(() => undefined)
+        await forgetAccount(t('signedOut'))
+      },
+    })
+  }
+
   const signOutMutation = useMutation({
     async mutationFn() {
-      await getBookmarkService(client).syncBookmarks()
-      await trpcClient.account.signOut.mutate().catch((error: unknown) => {
-        if (!isSessionError(error)) throw error
-      })
+      const unsyncedCount = await getBookmarkService(client).flushChanges()
+      if (unsyncedCount > 0) return requestDiscardingSignOut(unsyncedCount)
+      await endServerSession()
       await forgetAccount(t('signedOut'))
     },
     onError: () =>

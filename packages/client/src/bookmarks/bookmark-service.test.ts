@@ -244,3 +244,20 @@ describe('any order of additions, removals, syncs and restarts on two devices', 
     )
   })
 })
+
+test.each([
+  ['online', 0],
+  ['offline', 1],
+])(
+  'flushing an offline change while %s leaves %i unsynced',
+  async (state, expectedCount) => {
+    const device = await signIn(createTestDevice(backend))
+    device.connection.state = 'offline'
+    await device.bookmarks.setBookmarked(faqs[0], true)
+    await device.bookmarks.syncBookmarks()
+
+    device.connection.state = state
+
+    expect(await device.bookmarks.flushChanges()).toBe(expectedCount)
+  },
+)

@@ -105,6 +105,14 @@ export const getBookmarkService = defineClientService((client) => {
     if (ownerId) void syncBookmarks()
   }
 
+  /** Syncs, and returns how many of the member's changes the server still lacks. */
+  async function flushChanges(): Promise<number> {
+    await syncBookmarks()
+    const ownerId = await getOwnerId()
+    const bookmarks = ownerId ? await updateList(ownerId) : []
+    return bookmarks.filter((bookmark) => bookmark.isPending).length
+  }
+
   function listResources(): Array<ResourceSummary> {
     return (activeBookmarks.getState() ?? []).flatMap(
       (bookmark) => bookmark.resource ?? [],
@@ -117,6 +125,7 @@ export const getBookmarkService = defineClientService((client) => {
     syncBookmarks,
     refreshBookmarks,
     setBookmarked,
+    flushChanges,
     listResources,
   }
 })

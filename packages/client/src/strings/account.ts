@@ -38,8 +38,15 @@ export const accountStrings = {
   localSignOut: {
     title: 'Sign out without a connection?',
     message:
-      "Kardhara can't be reached. Bookmark changes that haven't synced yet will be lost.",
+      "Kardhara can't be reached. Your bookmarks are safe in your account, and will be removed from this device.",
     confirmLabel: 'Sign out anyway',
+  },
+  unsyncedSignOut: {
+    title: 'Sign out and lose bookmark changes?',
+    message_one:
+      "1 bookmark change hasn't reached your account. To keep it, stay signed in and try again later.",
+    message_other:
+      "{{count}} bookmark changes haven't reached your account. To keep them, stay signed in and try again later.",
   },
   deleteAccount: 'Delete account',
   deleteHint:

@@ -91,7 +91,7 @@ test("a resource's page lists its discussions", async ({ page, backend }) => {
   ).toBeVisible()
 })
 
-test('a guest who votes signs in and returns to the poll', async ({
+test('a guest who votes signs in and returns to the poll with the vote cast', async ({
   page,
   backend,
 }) => {
@@ -102,7 +102,7 @@ test('a guest who votes signs in and returns to the poll', async ({
   await completeSignIn(page, backend, author.email)
 
   await expect(page).toHaveURL(thread.path)
-  await expect(page.getByRole('radio', { name: 'Reverse' })).toBeVisible()
+  await expect(page.getByRole('radio', { name: 'Reverse' })).toBeChecked()
 })
 
 test('a failed vote rolls back', async ({ page, backend }) => {

@@ -4,12 +4,14 @@ import {
   getVotePercent,
 } from '@kardhara/core/discussions/poll-tally.ts'
 import { useMutation } from '@tanstack/react-query'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { buildSignInPath } from '../account/sign-in-path.ts'
 import { useSession } from '../account/use-session.ts'
 import { useErrorTranslator } from '../api/use-error-translator.ts'
 import { useAppClient } from '../app-context.ts'
 import { joinLabels } from '../library/resource-labels.ts'
+import { getDeferredVoteStore } from './deferred-vote.ts'
 import { buildDiscussionPath } from './discussion-paths.ts'
 import type { Poll } from '@kardhara/core/discussions/discussion.ts'
 
@@ -21,7 +23,9 @@ export function usePoll(
 ) {
   const { t } = useTranslation('discussions')
   const translateError = useErrorTranslator()
-  const { trpc, queryClient } = useAppClient()
+  const client = useAppClient()
+  const { trpc, queryClient } = client
+  const { deferVote, takeVote } = getDeferredVoteStore(client)
   const { member } = useSession()
   const queryKey = trpc.discussions.get.queryKey({ discussionId })
 
@@ -30,11 +34,13 @@ export function usePoll(
       // Votes in one scope are sent in order, so the last tap is the one that counts.
       scope: { id: `vote:${discussionId}` },
       async onSuccess(poll) {
+        const wasFetching = queryClient.isFetching({ queryKey }) > 0
         await queryClient.cancelQueries({ queryKey })
         queryClient.setQueryData(
           queryKey,
           (discussion) => discussion && { ...discussion, poll },
         )
+        if (wasFetching) void queryClient.invalidateQueries({ queryKey })
       },
       onError: () => void queryClient.invalidateQueries({ queryKey }),
     }),
@@ -43,9 +49,17 @@ export function usePoll(
     ? applyVote(savedPoll, mutation.variables.optionId)
     : savedPoll
 
+  const { mutate: sendVote } = mutation
+  const isSignInComplete = Boolean(member?.displayName)
+  useEffect(() => {
+    const deferredVote = isSignInComplete && takeVote(discussionId)
+    if (deferredVote) sendVote(deferredVote)
+  }, [isSignInComplete, discussionId, takeVote, sendVote])
+
   function castVote(optionId: string) {
-    if (member) mutation.mutate({ discussionId, optionId })
-    else openPath(buildSignInPath(buildDiscussionPath(discussionId)))
+    if (member) return sendVote({ discussionId, optionId })
+    deferVote({ discussionId, optionId })
+    openPath(buildSignInPath(buildDiscussionPath(discussionId)))
   }
 
   return {

@@ -1,12 +1,9 @@
 import { buildClauseAnchor } from '@kardhara/core/citations/paths.ts'
-import {
-  createEmptyResourceForm,
-  isProvisionType,
-} from '@kardhara/core/editorial/resource-form.ts'
+import { createEmptyResourceForm } from '@kardhara/core/editorial/resource-form.ts'
 import { createSlug } from '@kardhara/core/format/slug.ts'
-import { formatBlock, formatBody } from '@kardhara/core/library/blocks.ts'
-import { parseBody } from '@kardhara/core/library/parse-body.ts'
+import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
+import { applyBodyEdit } from './body-edit.ts'
 import type {
   EditableStatus,
   ResourceForm,
@@ -68,22 +65,6 @@ export function convertContentToForm(
       outcome: decision.outcome ?? '',
     })),
   }
-}
-
-/** Plain text cannot say that a block is a heading or not yet in force, so untouched blocks keep what the importer read. */
-function parseEditedBody(
-  { body, type }: ResourceForm,
-  storedBlocks: Array<Block>,
-): Array<Block> {
-  if (body === formatBody(storedBlocks)) return storedBlocks
-  const getBlockKey = (block: Block) =>
-    `${isProvisionType(type) ? block.anchor : ''} ${formatBlock(block)}`
-  const storedByKey = new Map(
-    storedBlocks.map((block) => [getBlockKey(block), block]),
-  )
-  return parseBody(body, type).map(
-    (block) => storedByKey.get(getBlockKey(block)) ?? block,
-  )
 }
 
 function convertNotes(
@@ -193,7 +174,11 @@ export function convertFormToContent(
   form: ResourceForm,
   stored?: ResourceContent,
 ): ResourceContent {
-  const storedNotes = stored?.amendmentNotes ?? []
+  const { blocks, amendmentNotes: storedNotes } = applyBodyEdit(
+    stored ?? { blocks: [], amendmentNotes: [] },
+    form.body,
+    form.type,
+  )
   const amendmentNotes = convertNotes(form, storedNotes)
   return {
     ...stored,
@@ -201,11 +186,7 @@ export function convertFormToContent(
     type: form.type,
     number: form.number || null,
     title: form.title,
-    blocks: clearCommencedBlocks(
-      parseEditedBody(form, stored?.blocks ?? []),
-      amendmentNotes,
-      storedNotes,
-    ),
+    blocks: clearCommencedBlocks(blocks, amendmentNotes, storedNotes),
     issuedOn: form.issuedOn || null,
     issuer: (form.type === 'case_law' ? form.forum : form.issuer) || null,
     series: form.series || undefined,

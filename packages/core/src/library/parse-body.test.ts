@@ -158,3 +158,9 @@ describe('findClauseBlockIndex', () => {
     expect(findClauseBlockIndex(blocks, anchor)).toBe(expected)
   })
 })
+
+it('keeps the full stop after a bracketed label out of the text', () => {
+  expect(parseBody('(a). Pay monthly.', 'circular')).toMatchObject([
+    { label: '(a).', text: 'Pay monthly.' },
+  ])
+})

@@ -5,6 +5,7 @@ import type { ParsedBlock } from './parse-clauses.ts'
 import type { ResourceType } from './resource.ts'
 
 const DECIMAL_LABEL = /^\d{1,2}(?:\.\d{1,2}){1,3}\.?(?= [A-Z(“"])/
+const DOTTED_BRACKET_LABEL = /^\([a-z\d]{1,5}\)\.(?= )/i
 const UNNUMBERED_CLAUSE = /^(?:Provided|Explanation|Illustration)/
 const SENTENCE_END = /(?:[.:;,—–-]|\b(?:and|or))$/
 
@@ -33,9 +34,10 @@ function unwrapLines(text: string): string {
 }
 
 function parseParagraph(line: string, offset: number): Array<ParsedBlock> {
-  const decimal = DECIMAL_LABEL.exec(line)?.[0]
-  const leading = decimal
-    ? { label: decimal, length: decimal.length + 1 }
+  const dottedLabel = (DECIMAL_LABEL.exec(line) ??
+    DOTTED_BRACKET_LABEL.exec(line))?.[0]
+  const leading = dottedLabel
+    ? { label: dottedLabel, length: dottedLabel.length + 1 }
     : readLeadingLabel(line)
   if (!leading) return [{ block: { kind: 'paragraph', text: line }, offset }]
   const { label, length } = leading

@@ -1,6 +1,6 @@
 import { formatDate } from '@kardhara/core/format/dates.ts'
-import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { detectTextLoss } from '#/features/importing/statutes/text-loss.ts'
+import { mergeEditedProvision } from './edited-provision-merge.ts'
 import { mergeImport } from './import-merge.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 import type {
@@ -20,12 +20,6 @@ export function isProvisionContent(
   content: ResourceContent,
 ): content is ProvisionContent {
   return content.provision !== undefined
-}
-
-function extractLetters(content: ResourceContent): string {
-  return formatBody(content.blocks)
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '')
 }
 
 /** Older wording never stands in: a provision that the statute's newest edition lacks has no text. */
@@ -62,11 +56,12 @@ export function applyNewestEdition(
   editions: Array<ProvisionEdition>,
   statuteDate: IsoDate,
 ): StoredResource {
-  const [newest, previous] = editions.toSorted((first, second) =>
+  const sortedEditions = editions.toSorted((first, second) =>
     second.content.provision.editionDate.localeCompare(
       first.content.provision.editionDate,
     ),
   )
+  const [newest, previous] = sortedEditions
   if (!newest) return stored
   const content = buildCurrentContent(
     newest.content,
@@ -80,44 +75,16 @@ export function applyNewestEdition(
   }
 
   const editedFields = stored.overrides?.fields ?? []
-  const editedProvision = stored.content.provision
-  if (!editedProvision || editedFields.length === 0)
+  const editedDate = stored.content.provision?.editionDate
+  if (!editedDate || editedFields.length === 0)
     return mergeImport(stored, incoming)
-  if (!editedFields.includes('blocks')) {
-    const merged = mergeImport(stored, incoming)
-    if (editedProvision.editionDate >= statuteDate) return merged
-    // The date and the flags describe the text, so they follow it even where an editor had set them.
-    const { chapterLabel, chapterTitle } =
-      merged.content.provision ?? content.provision
-    return {
-      ...merged,
-      content: {
-        ...merged.content,
-        provision: { ...content.provision, chapterLabel, chapterTitle },
-      },
-    }
-  }
-  if (editedProvision.editionDate >= statuteDate) return stored
+  if (editedDate >= statuteDate)
+    return editedFields.includes('blocks')
+      ? stored
+      : mergeImport(stored, incoming)
 
-  // An editor's text survives, but takes the new date only if the official wording has not changed under it.
-  const editedEdition = editions.find(
-    (edition) =>
-      edition.content.provision.editionDate === editedProvision.editionDate,
+  const baseEdition = sortedEditions.find(
+    (edition) => edition.content.provision.editionDate <= editedDate,
   )
-  if (
-    editedEdition &&
-    extractLetters(editedEdition.content) === extractLetters(content)
-  ) {
-    return {
-      ...stored,
-      content: {
-        ...stored.content,
-        provision: { ...editedProvision, editionDate: statuteDate },
-      },
-    }
-  }
-  return {
-    ...stored,
-    reviewReason: `The edition of ${formatDate(statuteDate)} changes wording that an editor has edited.`,
-  }
+  return mergeEditedProvision(stored, baseEdition?.content, incoming)
 }

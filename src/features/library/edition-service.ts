@@ -1,5 +1,4 @@
 import { createEditorialError } from '@kardhara/core/editorial/editorial-errors.ts'
-import { findStoredByPaths } from './content-store.ts'
 import { applyNewestEdition, isProvisionContent } from './edition-selection.ts'
 import { listStatuteEditions, upsertEditions } from './edition-store.ts'
 import { refreshStatuses } from './status-service.ts'
@@ -35,7 +34,7 @@ function assertEditionComplete(
 
 /**
  * Returns every provision of a statute as it stands once `newEditions` are added.
- * `storedByPath` holds the provisions that `newEditions` belong to.
+ * `storedByPath` holds all of the statute's provisions.
  */
 export async function mergeStatuteEditions(
   database: Database,
@@ -61,27 +60,22 @@ export async function mergeStatuteEditions(
   if (newEditions.some((edition) => edition.editionDate === statuteDate))
     assertEditionComplete(editionsByPath, statuteDate)
 
-  const otherPaths = [...editionsByPath.keys()].filter(
-    (path) => !storedByPath.has(path),
-  )
-  const othersByPath = await findStoredByPaths(database, otherPaths)
   return [...editionsByPath].flatMap(([path, editionsByDate]) => {
-    const stored = storedByPath.get(path) ?? othersByPath.get(path)
+    const stored = storedByPath.get(path)
     return stored
       ? [applyNewestEdition(stored, [...editionsByDate.values()], statuteDate)]
       : []
   })
 }
 
+/** `provisionIds` are the provisions that `editions` may have outdated. */
 export async function saveEditions(
   dependencies: LibraryDependencies,
   editions: Array<Edition>,
+  provisionIds: Array<string>,
 ): Promise<void> {
   if (editions.length === 0) return
   await upsertEditions(dependencies.database, editions)
-  await refreshStatuses(
-    dependencies,
-    editions.map((edition) => edition.resourceId),
-  )
+  await refreshStatuses(dependencies, provisionIds)
   await renewLibraryVersion(dependencies.database)
 }

@@ -1,5 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm'
-import { buildUpsertSet, splitIntoBatches } from '#/db/batches.ts'
+import { buildUpsertSet, matchAny, splitIntoBatches } from '#/db/batches.ts'
 import { editions, resources } from '#/db/schema/library.ts'
 import { isPublished } from './summary-store.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -19,6 +19,18 @@ export async function listStatuteEditions(
     .where(eq(resources.parentPath, statutePath))
     .orderBy(desc(editions.editionDate))
   return rows.map((row) => row.edition)
+}
+
+/** Includes drafts. */
+export async function listProvisionPaths(
+  database: Database,
+  statutePaths: ReadonlyArray<string>,
+): Promise<Array<string>> {
+  const rows = await database
+    .select({ path: resources.path })
+    .from(resources)
+    .where(matchAny(resources.parentPath, statutePaths))
+  return rows.map((row) => row.path)
 }
 
 export async function findPublishedEdition(

@@ -2,6 +2,7 @@ import { STATUTE_PATHS } from '@kardhara/core/library/statutes.ts'
 import { normalizeContent } from './content-normalization.ts'
 import { deleteResourceRows, findStoredByPaths } from './content-store.ts'
 import { mergeStatuteEditions, saveEditions } from './edition-service.ts'
+import { listProvisionPaths } from './edition-store.ts'
 import { isReferenceToHeldText, mergeImport } from './import-merge.ts'
 import {
   findSettledImportHashes,
@@ -129,10 +130,17 @@ export function saveResources(
   options: SaveOptions,
 ): Promise<Array<SavedResource>> {
   return runLibraryTransaction(dependencies, async ({ database, clock }) => {
-    const storedByPath = await findStoredByPaths(
+    // An edition also affects the provisions that it lacks.
+    const provisionPaths = await listProvisionPaths(
       database,
-      contents.map((content) => content.path),
+      STATUTE_PATHS.filter((statutePath) =>
+        contents.some((content) => content.parentPath === statutePath),
+      ),
     )
+    const storedByPath = await findStoredByPaths(database, [
+      ...contents.map((content) => content.path),
+      ...provisionPaths,
+    ])
     const settledHashes = await findSettledImportHashes(
       database,
       [...storedByPath.values()].map((stored) => stored.id),
@@ -178,7 +186,11 @@ export function saveResources(
       (planned) => isChanged(storedByPath.get(planned.content.path), planned),
     )
     await writeResources({ database, clock }, changedResources)
-    await saveEditions({ database, clock }, plan.editions)
+    await saveEditions(
+      { database, clock },
+      plan.editions,
+      [...plan.resourcesByPath.values()].map(({ id }) => id),
+    )
     const records = [...plan.recordsByHash.values()]
     await upsertImportRecords(database, records)
 

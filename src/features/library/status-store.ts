@@ -33,6 +33,13 @@ const appealOutcome = sql<AppealOutcome | null>`(
       where further.lower_path = higher.path and further.outcome = 'reversed' and highest.published_at is not null)
   order by higher.issued_on desc nulls last limit 1)`
 
+// The subquery is uncorrelated, so it runs once for all rows.
+const newestEditionDate = sql<IsoDate | null>`(
+  select jsonb_object_agg(parent_path, edition_date) from (
+    select provision.parent_path, max(edition.edition_date) as edition_date
+    from editions edition join resources provision on provision.id = edition.resource_id
+    where provision.parent_path is not null group by 1) statutes) ->> resources.parent_path`
+
 export function listStatusFacts(database: Database, ids: Array<string>) {
   return database
     .select({
@@ -46,7 +53,7 @@ export function listStatusFacts(database: Database, ids: Array<string>) {
       effectiveFrom: resources.effectiveFrom,
       effectiveTo: resources.effectiveTo,
       provision: resources.provision,
-      newestEditionDate: sql<IsoDate | null>`(select max(edition_date) from editions where resource_id = resources.id)`,
+      newestEditionDate,
       statusCauses: statusCausesJson,
       appealOutcome,
     })

@@ -8,9 +8,10 @@ export function findPostgresError(
   return error instanceof Error ? findPostgresError(error.cause) : undefined
 }
 
-// SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown failures. 55000 is a database closed to connections.
+// SQLSTATE classes 08, 53 and 57 are connection, resource and shutdown failures.
+// 55000 is a database closed to connections, and 55P03 a lock timeout.
 const UNAVAILABLE_CODE =
-  /^(08|53|57)...$|^(55000|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/
+  /^(08|53|57)...$|^(55000|55P03|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/
 // node-postgres gives these failures no code.
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/

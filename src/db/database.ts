@@ -73,6 +73,8 @@ export async function runAndRollBack<TResult>(
 ): Promise<TResult> {
   try {
     return await database.transaction(async (transaction) => {
+      // Repeated calls would otherwise fill the pool while a long import holds a lock.
+      await transaction.execute(sql`set local lock_timeout = '4s'`)
       throw new RollbackSignal(await action(transaction))
     })
   } catch (error) {

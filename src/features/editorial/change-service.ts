@@ -3,7 +3,7 @@ import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { findStoredByPaths } from '#/features/library/content-store.ts'
 import { listChangedFields } from '#/features/library/editor-overrides.ts'
 import { hashValue, isSameValue } from '#/features/library/stored-resource.ts'
-import { findLatestContentHashes, insertChanges } from './change-store.ts'
+import { findLatestSnapshots, insertChanges } from './change-store.ts'
 import { findPathsByIds, listStatusCauses } from './editorial-store.ts'
 import type { ChangeAction } from '@kardhara/core/editorial/editorial-replies.ts'
 import type { ResourceForm } from '@kardhara/core/editorial/resource-form.ts'
@@ -64,7 +64,7 @@ export async function logChanges(
   action: ChangeAction,
   changes: Array<{ before?: EditableResource; after: EditableResource }>,
 ): Promise<void> {
-  const latestHashes = await findLatestContentHashes(
+  const latestSnapshots = await findLatestSnapshots(
     database,
     changes.map(({ after }) => after.id),
   )
@@ -88,11 +88,11 @@ export async function logChanges(
       : []
     if (before && !isSameValue(before.statusCauses, after.statusCauses))
       changedFields.push('status')
-    if (
-      before &&
-      changedFields.length > 0 &&
-      latestHashes.get(before.id) !== before.contentHash
-    ) {
+    const latestSnapshot = latestSnapshots.get(after.id)
+    const isBeforeLogged =
+      latestSnapshot?.contentHash === before?.contentHash &&
+      isSameValue(latestSnapshot?.statusCauses, before?.statusCauses)
+    if (before && changedFields.length > 0 && !isBeforeLogged) {
       rows.push({
         ...buildSnapshot(before),
         action: 'imported',

@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm'
+import { and, desc, eq, gte } from 'drizzle-orm'
 import { insertRows, matchAny } from '#/db/batches.ts'
 import { users } from '#/db/schema/account.ts'
 import { resourceChanges } from '#/db/schema/editorial.ts'
@@ -10,7 +10,7 @@ export function insertChanges(database: Database, rows: Array<ChangeRow>) {
   return insertRows(database, resourceChanges, rows)
 }
 
-export async function findLatestContentHashes(
+export async function findLatestSnapshots(
   database: Database,
   resourceIds: Array<string>,
 ) {
@@ -18,11 +18,12 @@ export async function findLatestContentHashes(
     .selectDistinctOn([resourceChanges.resourceId], {
       resourceId: resourceChanges.resourceId,
       contentHash: resourceChanges.contentHash,
+      statusCauses: resourceChanges.statusCauses,
     })
     .from(resourceChanges)
     .where(matchAny(resourceChanges.resourceId, resourceIds))
     .orderBy(resourceChanges.resourceId, desc(resourceChanges.id))
-  return new Map(rows.map((row) => [row.resourceId, row.contentHash]))
+  return new Map(rows.map((row) => [row.resourceId, row]))
 }
 
 /** Newest first. */
@@ -57,4 +58,25 @@ export async function findChange(
       ),
     )
   return change
+}
+
+/** Returns the status causes after `firstChangeId` and after each later change, newest first. */
+export function listStatusHistory(
+  database: Database,
+  resourceId: string,
+  firstChangeId: number,
+) {
+  return database
+    .select({
+      statusCauses: resourceChanges.statusCauses,
+      changedFields: resourceChanges.changedFields,
+    })
+    .from(resourceChanges)
+    .where(
+      and(
+        eq(resourceChanges.resourceId, resourceId),
+        gte(resourceChanges.id, firstChangeId),
+      ),
+    )
+    .orderBy(desc(resourceChanges.id))
 }

@@ -19,7 +19,10 @@ import { findChange } from './change-store.ts'
 import { convertFormToContent } from './form-conversion.ts'
 import { prepareNewResource } from './new-resource-service.ts'
 import { findVisibleChange, markPublished } from './publication.ts'
-import { replaceStatusCauses } from './status-cause-service.ts'
+import {
+  replaceStatusCauses,
+  revertStatusCauses,
+} from './status-cause-service.ts'
 import type { SaveInput } from '@kardhara/core/editorial/editorial-inputs.ts'
 import type { ChangeAction } from '@kardhara/core/editorial/editorial-replies.ts'
 import type { Update } from '#/features/library/update-service.ts'
@@ -157,7 +160,7 @@ export function restoreChange(
       )
     return commitEdit(transaction, 'restored', before, {
       ...recordEditorChange(before, change.content),
-      statusCauses: change.statusCauses,
+      statusCauses: await revertStatusCauses(transaction, before, changeId),
     })
   })
 }

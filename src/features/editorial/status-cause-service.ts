@@ -3,6 +3,7 @@ import { STATUS_RELATIONS } from '@kardhara/core/editorial/resource-form.ts'
 import { recordEditorChange } from '#/features/library/editor-overrides.ts'
 import { writeResources } from '#/features/library/resource-write-service.ts'
 import { loadEditable, loadEditables, logChanges } from './change-service.ts'
+import { listStatusHistory } from './change-store.ts'
 import type { EditableResource, EditorDependencies } from './change-service.ts'
 
 type StatusCauses = EditableResource['statusCauses']
@@ -18,6 +19,25 @@ function subtractCauses(
           relation === cause.relation && path === cause.path,
       ),
   )
+}
+
+/** Undoes the status changes that editors made on `resource` after `changeId`. A superseding document that arrived since then stays. */
+export async function revertStatusCauses(
+  { database }: EditorDependencies,
+  resource: EditableResource,
+  changeId: number,
+): Promise<StatusCauses> {
+  const history = await listStatusHistory(database, resource.id, changeId)
+  let causes = resource.statusCauses
+  for (const [index, { statusCauses, changedFields }] of history.entries()) {
+    const previousCauses = history[index + 1]?.statusCauses
+    if (!previousCauses || !changedFields.includes('status')) continue
+    causes = [
+      ...subtractCauses(causes, subtractCauses(statusCauses, previousCauses)),
+      ...subtractCauses(previousCauses, statusCauses),
+    ]
+  }
+  return causes
 }
 
 /** A link belongs to its source, so setting "superseded by B" on a resource edits the links of B. */

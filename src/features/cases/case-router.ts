@@ -14,7 +14,9 @@ export function createCaseRouter(dependencies: Dependencies) {
     list: publicProcedure
       .input(caseListInput)
       .query(({ input }) =>
-        readCached(['list', input], () => listCases(dependencies, input)),
+        input.query
+          ? listCases(dependencies, input)
+          : readCached(['list', input], () => listCases(dependencies, input)),
       ),
     filters: publicProcedure.query(() =>
       readCached(['filters'], () =>

@@ -39,7 +39,8 @@ const unconsolidatedAmendmentsJson = sql<Array<ResourceSummary>>`(
   select coalesce(json_agg(${otherSummaryJson} order by other.issued_on desc), '[]')
   from links link join resources other on other.id = link.from_id
   where resources.type = 'rule' and link.to_path = ${RULES_NOTIFICATION_PATH} and link.relation = 'amends'
-    and other.status <> 'draft' and other.issued_on > (resources.provision ->> 'editionDate')::date)`
+    and other.status <> 'draft'
+    and greatest(link.effective_from, other.effective_from, other.issued_on) > (resources.provision ->> 'editionDate')::date)`
 
 const publishedTargetPaths = sql<Array<string>>`array(
   select other.path from resources other

@@ -103,25 +103,31 @@ describe('statuses', () => {
     expect((await readResource(content)).displayStatus).toBe(displayStatus)
   })
 
-  it('names a change to the Rules that the edition does not hold yet', async () => {
-    const rule = buildSection(37, {
-      path: '/rules/cgst/37',
-      type: 'rule',
-      parentPath: '/rules/cgst',
-    })
-    const links = [
-      {
-        relation: 'amends' as const,
-        path: '/notifications/central-tax/2017/3',
-      },
-    ]
-    const laterChange = buildNotification(5, { links, issuedOn: '2026-10-01' })
-    await publishContents(rule, buildNotification(4, { links }), laterChange)
+  it.each(['issuedOn', 'effectiveFrom'])(
+    'names a change to the Rules whose %s is after the edition',
+    async (dateField) => {
+      const rule = buildSection(37, {
+        path: '/rules/cgst/37',
+        type: 'rule',
+        parentPath: '/rules/cgst',
+      })
+      const links = [
+        {
+          relation: 'amends' as const,
+          path: '/notifications/central-tax/2017/3',
+        },
+      ]
+      const laterChange = buildNotification(5, {
+        links,
+        [dateField]: '2026-10-01',
+      })
+      await publishContents(rule, buildNotification(4, { links }), laterChange)
 
-    expect((await readResource(rule)).unconsolidatedAmendments).toMatchObject([
-      { path: laterChange.path },
-    ])
-  })
+      expect((await readResource(rule)).unconsolidatedAmendments).toMatchObject(
+        [{ path: laterChange.path }],
+      )
+    },
+  )
 })
 
 describe('reading', () => {
@@ -247,6 +253,22 @@ describe('lists', () => {
       .createCaller()
       .library.list({ type: 'notification', ...filter })
     expect(items.map((item) => item.number)).toEqual(expectedNumbers)
+  })
+
+  it('finds a new item in a list once it is indexed', async () => {
+    const input = { type: 'circular' as const, query: 'warranty' }
+    await saveResources(
+      backend.dependencies,
+      [buildCircular(1, { text: 'Parts replaced under a warranty.' })],
+      { publish: true },
+    )
+    await backend.createCaller().library.list(input)
+
+    await backend.runJobs()
+
+    expect((await backend.createCaller().library.list(input)).totalCount).toBe(
+      1,
+    )
   })
 
   it('calls a library of drafts empty', async () => {

@@ -72,11 +72,12 @@ export function createLibraryRouter(dependencies: Dependencies) {
           buildOutline(await listProvisions(database, input.path)),
         ),
       ),
-    list: publicProcedure
-      .input(listInput)
-      .query(({ input }) =>
-        readCached(['list', input], () => listResources(dependencies, input)),
-      ),
+    list: publicProcedure.input(listInput).query(({ input }) =>
+      // The search index catches up after the library's version has changed, so a search is not cached.
+      input.query
+        ? listResources(dependencies, input)
+        : readCached(['list', input], () => listResources(dependencies, input)),
+    ),
     filters: publicProcedure
       .input(listInput.pick({ type: true }))
       .query(({ input }) =>

@@ -20,6 +20,22 @@ function sendMutation(url: string, name: string, body: string) {
 }
 
 describe('bad input', () => {
+  it('refuses a date in the year 0', async () => {
+    const { sendQuery } = await startTestHttpApp()
+    const input = { path: '/acts/cgst/1', editionDate: '0000-01-01' }
+
+    expect((await sendQuery('library.edition', input)).status).toBe(400)
+  })
+
+  it("refuses a guest's editor call before reading its body", async () => {
+    const { url } = await startTestHttpApp()
+    const response = await sendMutation(url, 'editorial.save', 'not JSON')
+
+    expect((await response.json()).error.data.appCode).toBe(
+      'common.signInRequired',
+    )
+  })
+
   it.each([
     [
       'an oversized body',

@@ -4,6 +4,7 @@ import express from 'express'
 import { pingDatabase } from '#/db/database.ts'
 import { createApiHandler } from './api-handler.ts'
 import { createDiscoveryRoutes } from './discovery-routes.ts'
+import { createEditorGuard } from './editor-guard.ts'
 import { createErrorHandler } from './error-handler.ts'
 import { createFileRoutes } from './file-routes.ts'
 import { createConcurrencyLimit, createRateLimit } from './request-limits.ts'
@@ -47,13 +48,14 @@ export function createHttpApp(backend: Backend, website: Website): Express {
   app.use(createRateLimit(backend.dependencies))
   app.post(
     '/api/trpc/editorial.:procedure',
+    createEditorGuard(backend),
     express.text({ type: '*/*', limit: MAX_EDITORIAL_BODY_SIZE }),
   )
-  app.use(
-    '/api/trpc',
-    express.text({ type: '*/*', limit: MAX_BODY_SIZE }),
-    createApiHandler(backend),
-  )
+  const handleApiRequest = createApiHandler(backend)
+  app
+    .route('/api/trpc/:procedure')
+    .get(handleApiRequest)
+    .post(express.text({ type: '*/*', limit: MAX_BODY_SIZE }), handleApiRequest)
   app.use(createFileRoutes(backend))
   app.use(createDiscoveryRoutes(backend.dependencies))
   app.get(WEBSITE_PATHS, createWebsiteHandler(backend, website))

@@ -4,7 +4,10 @@ import { RESOURCE_TYPES } from './resource.ts'
 import { STATUTE_PATHS } from './statutes.ts'
 import { TOPICS } from './topics.ts'
 
-export const isoDateSchema = z.iso.date()
+/** PostgreSQL has no year 0, which an ISO date allows. */
+export const isoDateSchema = z.iso
+  .date()
+  .refine((date) => date >= '1900-01-01', 'date must be in 1900 or later')
 export const pathSchema = z.string().trim().toLowerCase().min(2).max(300)
 export const pageSchema = z.number().int().min(1).max(10_000).default(1)
 export const resourceTypeSchema = z.enum(RESOURCE_TYPES)

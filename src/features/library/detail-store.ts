@@ -1,4 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm'
+import { matchAny } from '#/db/batches.ts'
 import { resources } from '#/db/schema/library.ts'
 import { amendmentNotesJson } from './content-store.ts'
 import { statusCausesJson } from './status-store.ts'
@@ -42,6 +43,16 @@ const unconsolidatedAmendmentsJson = sql<Array<ResourceSummary>>`(
     and other.status <> 'draft'
     and greatest(link.effective_from, other.effective_from, other.issued_on) > (resources.provision ->> 'editionDate')::date)`
 
+/** A page also changes with the resources that its banners name. */
+const pageUpdatedAt = sql`greatest(resources.updated_at, (
+  select max(other.updated_at) from links link join resources other on other.id = link.from_id
+  where link.to_path in (resources.path, case when resources.type = 'rule' then ${RULES_NOTIFICATION_PATH} end)
+    and link.relation in ('amends', 'supersedes', 'rescinds') and other.status <> 'draft'
+), (
+  select max(other.updated_at) from links link join resources other on other.path = link.to_path
+  where link.from_id = resources.id and other.provision is not null and other.status <> 'draft'
+))`.mapWith(resources.updatedAt)
+
 const publishedTargetPaths = sql<Array<string>>`array(
   select other.path from resources other
   where other.status <> 'draft' and other.path = any(
@@ -65,7 +76,7 @@ export function prepareDetailQuery(database: Database) {
       isMachineRead: resources.isMachineRead,
       provision: resources.provision,
       relatedCounts: resources.relatedCounts,
-      updatedAt: resources.updatedAt,
+      updatedAt: pageUpdatedAt,
       amendmentNotes: amendmentNotesJson,
       statusCauses: statusCausesJson,
       reliedProvisions: reliedProvisionsJson,
@@ -84,4 +95,16 @@ export function prepareDetailQuery(database: Database) {
     .prepare('resource_detail')
 
   return async (path: string) => (await query.execute({ path }))[0]
+}
+
+/** Adds `updatedAt`, by which a device tells whether its saved copy is current. */
+export async function findDatedSummariesByIds(
+  database: Database,
+  ids: ReadonlyArray<string>,
+) {
+  const rows = await database
+    .select({ ...summaryColumns, updatedAt: pageUpdatedAt })
+    .from(resources)
+    .where(and(isPublished, matchAny(resources.id, ids)))
+  return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }))
 }

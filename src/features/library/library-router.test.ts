@@ -64,6 +64,22 @@ describe('statuses', () => {
     })
   })
 
+  it('marks saved copies as outdated when a banner changes and the status does not', async () => {
+    await publishContents(original)
+    const savedCopy = await readResource(original)
+    backend.clock.advanceTime(60_000)
+
+    await publishContents(
+      buildSuccessor('rescinds', { effectiveFrom: '2099-01-01' }),
+    )
+
+    expect(
+      await backend.createCaller().library.summaries({ ids: [savedCopy.id] }),
+    ).toMatchObject([
+      { status: 'in_force', updatedAt: backend.clock.now().toISOString() },
+    ])
+  })
+
   it('ignores the links of a draft', async () => {
     await publishContents(original)
     await saveDrafts(buildSuccessor('supersedes'))

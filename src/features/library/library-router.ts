@@ -13,6 +13,7 @@ import {
   publicProcedure,
 } from '#/integrations/trpc/procedures.ts'
 import { createDetailReader, readEdition } from './detail-service.ts'
+import { findDatedSummariesByIds } from './detail-store.ts'
 import { createLibraryCache } from './library-cache-service.ts'
 import { listResources, readHome } from './list-service.ts'
 import { listFilterValues, listProvisions } from './list-store.ts'
@@ -22,7 +23,6 @@ import {
   buildPlainResource,
   buildPreview,
 } from './resource-views.ts'
-import { findDatedSummariesByIds } from './summary-store.ts'
 import { listUpdates } from './update-store.ts'
 import type { Dependencies } from '#/dependencies.ts'
 

@@ -42,15 +42,3 @@ export function findSummariesByPaths(
     .from(resources)
     .where(and(isPublished, matchAny(resources.path, paths)))
 }
-
-/** Adds `updatedAt`, by which a device tells whether its saved copy is current. */
-export async function findDatedSummariesByIds(
-  database: Database,
-  ids: ReadonlyArray<string>,
-) {
-  const rows = await database
-    .select({ ...summaryColumns, updatedAt: resources.updatedAt })
-    .from(resources)
-    .where(and(isPublished, matchAny(resources.id, ids)))
-  return rows.map((row) => ({ ...row, updatedAt: row.updatedAt.toISOString() }))
-}

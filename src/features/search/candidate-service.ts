@@ -10,7 +10,7 @@ import type { KeywordScores } from './keyword-scores.ts'
 import type { QuotedPhrase } from './quoted-phrases.ts'
 
 /** Each type keeps this many candidates, however well the other types match. */
-const MIN_RESOURCES_PER_TYPE = 10
+const MIN_RESOURCES_PER_TYPE = 7
 const NEAREST_PASSAGE_COUNT = 40
 const MAX_PHRASE_CHECK_COUNT = 3000
 const MAX_PHRASE_RESOURCE_COUNT = 200

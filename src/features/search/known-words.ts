@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
+import wordListPath from 'word-list'
 import { CONCEPT_ENTRIES } from '@kardhara/core/search/concepts.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
-import wordListPath from 'word-list'
 import { TOPICS } from './topics.ts'
 
 // Searched as one string, which takes a tenth of the memory of a set.

@@ -32,7 +32,7 @@ export interface QueryAnalysis {
 /** Matched terms are recorded in the bits of one integer. */
 const MAX_TERM_COUNT = 31
 /** Bounds the work of a query of common words in a large library. */
-const MAX_POSTING_COUNT = 250_000
+const MAX_POSTING_COUNT = 120_000
 
 const TERM_WEIGHTS = {
   citation: 1.5,

@@ -50,7 +50,7 @@ export interface Retrieval {
 
 const CANDIDATE_COUNT = 100
 /** Fewer, because each type adds its own best to these. */
-const MIXED_CANDIDATE_COUNT = 40
+const MIXED_CANDIDATE_COUNT = 30
 /** `within` is applied after selection, so every matching provision is a candidate. */
 const WITHIN_CANDIDATE_COUNT = 400
 
@@ -98,58 +98,63 @@ function dropIrrelevant(matches: Array<ResourceMatch>): Array<ResourceMatch> {
   )
 }
 
+async function searchKeywords(
+  database: Database,
+  { query, within, citations = [], isCitationOnly }: RetrievalRequest,
+  types: ReadonlyArray<ResourceType>,
+  { terms }: QueryAnalysis,
+) {
+  const postingRows = await listPostings(
+    database,
+    terms.map(({ term }) => term),
+    types,
+  )
+  const keywords = computeKeywordScores(terms, postingRows)
+  const phrases = findQuotedPhrases(query)
+  const candidateCount =
+    types.length > 2 ? MIXED_CANDIDATE_COUNT : CANDIDATE_COUNT
+  const passageIds =
+    phrases.length > 0
+      ? await selectPhrasePassages(database, keywords, types, phrases)
+      : selectKeywordPassages(
+          keywords,
+          types,
+          within ? WITHIN_CANDIDATE_COUNT : candidateCount,
+        )
+  return {
+    keywords,
+    keywordIds: isCitationOnly
+      ? keepCitingPassages(keywords, passageIds, citations)
+      : passageIds,
+  }
+}
+
 /** Ranks published resources for `query` by keywords and meaning. Typed citations are not looked up. */
 export async function retrieveResources(
   { database, embedder }: SearchDependencies,
   request: RetrievalRequest,
 ): Promise<Retrieval> {
-  const { within, citations = [], isCitationOnly = false } = request
+  const { query, within, isCitationOnly = false } = request
   const types = (request.types ?? RESOURCE_TYPES).filter(
     (type) => !within || type === findStatute(within)?.provisionType,
   )
-  const phrases = findQuotedPhrases(request.query)
-  const isExact = phrases.length > 0 || isCitationOnly
+  const isExact = isCitationOnly || findQuotedPhrases(query).length > 0
   const analysis = await readQuery(database, request, types, isExact)
   if (types.length === 0) return { analysis, matches: [] }
 
   const queryVector =
-    embedder?.embedText(analysis.correctedQuery ?? request.query) ?? null
-  const [postingRows, nearestIds] = await Promise.all([
-    listPostings(
-      database,
-      analysis.terms.map(({ term }) => term),
-      types,
-    ),
+    embedder?.embedText(analysis.correctedQuery ?? query) ?? null
+  const [{ keywords, keywordIds }, nearestIds] = await Promise.all([
+    searchKeywords(database, request, types, analysis),
     queryVector && !isExact
       ? selectNearestPassages(database, queryVector, types)
       : [],
   ])
-
-  const keywords = computeKeywordScores(analysis.terms, postingRows)
-  const candidateCount =
-    types.length > 2 ? MIXED_CANDIDATE_COUNT : CANDIDATE_COUNT
-  const resourceLimit = within ? WITHIN_CANDIDATE_COUNT : candidateCount
-  const keywordIds =
-    phrases.length > 0
-      ? await selectPhrasePassages(database, keywords, types, phrases)
-      : selectKeywordPassages(keywords, types, resourceLimit)
-  const passageIds = isCitationOnly
-    ? keepCitingPassages(keywords, keywordIds, citations)
-    : [...keywordIds, ...nearestIds]
-
   const candidates = await listCandidatePassages(database, {
-    passageIds,
+    passageIds: [...keywordIds, ...nearestIds],
     queryVector,
     within,
   })
-  const matches = buildMatches(
-    candidates,
-    keywords,
-    analysis.units,
-    request.query,
-  )
-  return {
-    analysis,
-    matches: isExact ? matches : dropIrrelevant(matches),
-  }
+  const matches = buildMatches(candidates, keywords, analysis.units, query)
+  return { analysis, matches: isExact ? matches : dropIrrelevant(matches) }
 }

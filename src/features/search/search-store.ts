@@ -1,6 +1,6 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import { matchAny } from '#/db/batches.ts'
-import { links, resources } from '#/db/schema/library.ts'
+import { resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
   searchPassages,
@@ -22,6 +22,8 @@ import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 import type { PostingRow } from './index-store.ts'
 
+// The statements of every search are prepared, because planning them takes as long as running them.
+
 export interface TermFrequency {
   term: string
   type: ResourceType
@@ -41,6 +43,8 @@ export function listTermFrequencies(
     .from(searchPostings)
     .where(matchAny(searchPostings.term, terms))
     .groupBy(searchPostings.term, searchPostings.type)
+    .prepare('search_term_frequencies')
+    .execute()
 }
 
 export function listPostings(
@@ -53,10 +57,12 @@ export function listPostings(
     .from(searchPostings)
     .where(
       and(
-        inArray(searchPostings.term, terms),
-        inArray(searchPostings.type, types),
+        matchAny(searchPostings.term, terms),
+        matchAny(searchPostings.type, types),
       ),
     )
+    .prepare('search_postings')
+    .execute()
 }
 
 /** `prefix` holds only the letters a to z. */
@@ -128,19 +134,11 @@ export function listCandidatePassages(
       and(
         matchAny(searchPassages.id, passageIds),
         isPublished,
-        within && eq(resources.parentPath, within),
+        sql`starts_with(${resources.path}, ${`${within ?? ''}/`})`,
       ),
     )
-}
-
-export function listOutgoingLinks(
-  database: Database,
-  resourceIds: Array<string>,
-) {
-  return database
-    .selectDistinct({ fromId: links.fromId, toPath: links.toPath })
-    .from(links)
-    .where(inArray(links.fromId, resourceIds))
+    .prepare('search_candidates')
+    .execute()
 }
 
 /** Leaves out the text of a resource edited since it was indexed, which is no longer its wording. */
@@ -158,10 +156,12 @@ export async function getPassageTexts(
     .innerJoin(resources, eq(resources.id, searchPassages.resourceId))
     .where(
       and(
-        inArray(searchPassages.id, passageIds),
+        matchAny(searchPassages.id, passageIds),
         eq(searchDocuments.contentHash, resources.contentHash),
       ),
     )
+    .prepare('search_passage_texts')
+    .execute()
   return new Map(rows.map(({ id, text }) => [id, text]))
 }
 

@@ -1,6 +1,6 @@
+import { distance } from 'fastest-levenshtein'
 import { isContentToken } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
-import { distance } from 'fastest-levenshtein'
 import { isEnglishWord, isGlossaryWord } from './known-words.ts'
 import { listTermFrequencies, listWords } from './search-store.ts'
 import { countPassages } from './term-statistics.ts'

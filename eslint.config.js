@@ -1,6 +1,7 @@
 import { tanstackConfig } from '@tanstack/eslint-config'
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript'
 import reactHooks from 'eslint-plugin-react-hooks'
+import tseslint from 'typescript-eslint'
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'mobile/test/**']
 
@@ -109,6 +110,7 @@ export default [
       ],
     },
   },
+  { files: ['**/*.js'], ...tseslint.configs.disableTypeChecked },
   {
     // Expo, Metro and Jest load their configuration with require().
     files: ['mobile/**/*.js', 'dev/phone/*.js'],

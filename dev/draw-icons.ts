@@ -1,7 +1,7 @@
 // Redraws the app and website icons from the mark: `npx tsx dev/draw-icons.ts`.
 import { writeFile } from 'node:fs/promises'
-import { MARK } from '@kardhara/tokens/mark.ts'
 import { createCanvas, loadImage } from '@napi-rs/canvas'
+import { MARK } from '@kardhara/tokens/mark.ts'
 
 interface IconOptions {
   pixelSize: number

@@ -1,5 +1,5 @@
-import { STATUTE_PATHS } from '@kardhara/core/library/statutes.ts'
 import express from 'express'
+import { STATUTE_PATHS } from '@kardhara/core/library/statutes.ts'
 import {
   countSitemaps,
   listSitemapEntries,

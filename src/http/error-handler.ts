@@ -1,5 +1,5 @@
-import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { getTRPCErrorFromUnknown, getTRPCErrorShape } from '@trpc/server'
+import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { mapTransportError } from '#/integrations/trpc/error-mapping.ts'
 import type { ErrorRequestHandler } from 'express'
 import type { Backend } from '#/create-backend.ts'

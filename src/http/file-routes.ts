@@ -1,6 +1,6 @@
-import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import express from 'express'
 import { z } from 'zod'
+import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { isEditorTicketValid } from '#/features/importing/file-access-service.ts'
 import {
   findSourceFile,
@@ -8,7 +8,9 @@ import {
 } from '#/features/importing/source-file-store.ts'
 import { MAX_FILE_BYTES } from '@kardhara/core/editorial/upload-limits.ts'
 import { receiveUpload } from '#/features/importing/upload-service.ts'
-import { createEditorGuard } from './editor-guard.ts'
+import { assertEditor, requireUser } from '#/integrations/trpc/procedures.ts'
+import { createRequestContext } from './request-context.ts'
+import type { Request } from 'express'
 import type { Backend } from '#/create-backend.ts'
 
 const uploadQuerySchema = z.object({
@@ -25,10 +27,20 @@ export function createFileRoutes(backend: Backend) {
   const { dependencies } = backend
   const { database } = dependencies
 
+  async function requireEditor(request: Request) {
+    const user = await requireUser(createRequestContext(backend, request))
+    assertEditor(user)
+    return user
+  }
+
   const router = express.Router()
   router.post(
     '/api/uploads',
-    createEditorGuard(backend),
+    // Checked before the body is read, so that a stranger cannot make the server buffer a file.
+    async (request, response, next) => {
+      response.locals.editorId = (await requireEditor(request)).id
+      next()
+    },
     express.raw({ type: () => true, limit: MAX_FILE_BYTES }),
     async (request, response) => {
       const { name } = uploadQuerySchema.parse(request.query)

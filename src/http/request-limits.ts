@@ -1,6 +1,5 @@
-import { finished } from 'node:stream'
-import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
+import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { getClientAddress } from './request-context.ts'
 import type { RequestHandler } from 'express'
 import type { Dependencies } from '#/dependencies.ts'
@@ -18,8 +17,7 @@ export function createConcurrencyLimit(
       )
     }
     activeRequestCount += 1
-    // Unlike a 'close' listener, this also fires if the client has already disconnected.
-    finished(response, () => (activeRequestCount -= 1))
+    response.once('close', () => (activeRequestCount -= 1))
     next()
   }
 }

@@ -40,7 +40,7 @@ async function startBackend(databaseName: string) {
   )
   const jobRunner = await startJobRunner(dependencies, backend.jobs)
 
-  async function stop() {
+  async function stopBackend() {
     await Promise.all([server.stop(), jobRunner.stop()])
     // Requests that the page left unfinished would log the closed pool.
     dependencies.logger.level = 'silent'
@@ -51,7 +51,7 @@ async function startBackend(databaseName: string) {
     database: dependencies.database,
     url: server.url,
     createCaller: createCallerFactory(backend),
-    stop,
+    stop: stopBackend,
   }
 }
 

@@ -59,9 +59,9 @@ export function CitationCheckScreen() {
   const check = useCitationCheck()
   const { state, characterCount } = check
 
-  function submit() {
+  function submitText() {
     Keyboard.dismiss()
-    check.submit()
+    check.submitText()
   }
 
   const header = (
@@ -103,9 +103,9 @@ export function CitationCheckScreen() {
       }
       footer={
         <Button
-          label={t('check.submit')}
+          label={t('check.submitText')}
           isPending={check.isChecking}
-          onPress={submit}
+          onPress={submitText}
         />
       }
     >

@@ -1,4 +1,3 @@
-import { EMBEDDING_DIMENSIONS } from '@kardhara/core/ports/embedder.ts'
 import { sql } from 'drizzle-orm'
 import {
   boolean,
@@ -11,6 +10,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core'
+import { EMBEDDING_DIMENSIONS } from '@kardhara/core/ports/embedder.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })

@@ -1,10 +1,10 @@
 import { createHmac, randomInt } from 'node:crypto'
+import { addMinutes } from 'date-fns'
 import { createAccountError } from '@kardhara/core/account/account-errors.ts'
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
 } from '@kardhara/core/account/account-inputs.ts'
-import { addMinutes } from 'date-fns'
 import { createActionLimiter } from '#/integrations/rate-limits/action-limiter.ts'
 import { startSession } from './session-service.ts'
 import {

@@ -1,5 +1,5 @@
-import { createAlertsError } from '@kardhara/core/alerts/alerts-errors.ts'
 import pMap from 'p-map'
+import { createAlertsError } from '@kardhara/core/alerts/alerts-errors.ts'
 import {
   deleteDeadTokens,
   deleteSubscription,

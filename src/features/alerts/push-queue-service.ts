@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
-import { TOPICS } from '@kardhara/core/library/topics.ts'
 import { addDays, addSeconds } from 'date-fns'
 import { z } from 'zod'
+import { TOPICS } from '@kardhara/core/library/topics.ts'
 import { splitIntoBatches } from '#/db/batches.ts'
 import { enqueueJob } from '#/db/job-queue.ts'
 import { findSummariesByIds } from '#/features/library/summary-store.ts'

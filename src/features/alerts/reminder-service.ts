@@ -1,3 +1,4 @@
+import { addHours } from 'date-fns'
 import { formatDeadlineName } from '@kardhara/core/deadlines/deadline.ts'
 import {
   formatDate,
@@ -5,7 +6,6 @@ import {
   getIndianMidnight,
   shiftDate,
 } from '@kardhara/core/format/dates.ts'
-import { addHours } from 'date-fns'
 import { listDeadlinesDueOn } from '#/features/deadlines/deadline-service.ts'
 import { enqueuePush } from './push-queue-service.ts'
 import { claimReminderDay } from './reminder-store.ts'

@@ -54,7 +54,7 @@ export function resolveFollowUp(
 
   const addition = question.replace(ELLIPSIS, '').replaceAll('?', '').trim()
   if (QUESTION_WORD.test(addition)) {
-    // The new question word decides what kind of answer is wanted, so it goes first.
+    // The new question word decides what kind of answer is expected, so it goes first.
     return PRONOUN.test(addition)
       ? `${addition}? ${previousQuestion.replace(/^\w+(?: (?:long|much|many))? /, '')}`.slice(
           0,

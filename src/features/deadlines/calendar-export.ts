@@ -1,6 +1,6 @@
+import createCalendar, { ICalEventTransparency } from 'ical-generator'
 import { formatDeadlineName } from '@kardhara/core/deadlines/deadline.ts'
 import { formatDate, shiftDate } from '@kardhara/core/format/dates.ts'
-import createCalendar, { ICalEventTransparency } from 'ical-generator'
 import type { Deadline } from '@kardhara/core/deadlines/deadline.ts'
 
 function describeDeadline(deadline: Deadline): string {

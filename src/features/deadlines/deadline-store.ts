@@ -1,5 +1,5 @@
-import { getGeneralDueDate } from '@kardhara/core/deadlines/deadline.ts'
 import { and, desc, eq, gte, isNotNull, lte } from 'drizzle-orm'
+import { getGeneralDueDate } from '@kardhara/core/deadlines/deadline.ts'
 import { insertRows } from '#/db/batches.ts'
 import { users } from '#/db/schema/account.ts'
 import { deadlineChanges, deadlines } from '#/db/schema/deadlines.ts'

@@ -1,5 +1,5 @@
-import { publishUploadInput } from '@kardhara/core/editorial/editorial-inputs.ts'
 import { z } from 'zod'
+import { publishUploadInput } from '@kardhara/core/editorial/editorial-inputs.ts'
 import { PUBLISH_UPLOAD_JOB, publishUpload } from './upload-publish-service.ts'
 import type { Dependencies } from '#/dependencies.ts'
 import type { JobDefinitions } from '#/integrations/jobs/job-definitions.ts'

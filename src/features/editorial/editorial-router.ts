@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import {
   idInput,
   publishBatchInput,
@@ -8,7 +9,6 @@ import {
   versionedIdInput,
 } from '@kardhara/core/editorial/editorial-inputs.ts'
 import { pathSchema } from '@kardhara/core/library/library-inputs.ts'
-import { z } from 'zod'
 import { acceptUpload } from '#/features/importing/upload-service.ts'
 import { deleteUpload, listUploads } from '#/features/importing/upload-store.ts'
 import { findSummariesByPaths } from '#/features/library/summary-store.ts'

@@ -1,6 +1,6 @@
+import { and, desc, eq, gte, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import { STATUS_RELATIONS } from '@kardhara/core/editorial/resource-form.ts'
 import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
-import { and, desc, eq, gte, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import { matchAny } from '#/db/batches.ts'
 import { buildPage, getPageOffset } from '#/db/paging.ts'
 import { answerReports } from '#/db/schema/assistant.ts'

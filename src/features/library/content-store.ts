@@ -1,6 +1,6 @@
+import { sql } from 'drizzle-orm'
 import { splitAnchor } from '@kardhara/core/citations/paths.ts'
 import { formatBody } from '@kardhara/core/library/blocks.ts'
-import { sql } from 'drizzle-orm'
 import {
   buildUpsertSet,
   insertRows,

@@ -1,4 +1,3 @@
-import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import {
   and,
   between,
@@ -9,6 +8,7 @@ import {
   or,
   sql,
 } from 'drizzle-orm'
+import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { matchAny } from '#/db/batches.ts'
 import { getPageOffset } from '#/db/paging.ts'
 import { caseDetails, resources } from '#/db/schema/library.ts'

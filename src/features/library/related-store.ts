@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { and, eq, sql } from 'drizzle-orm'
+import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { matchAny } from '#/db/batches.ts'
 import { buildPage, getPageOffset } from '#/db/paging.ts'
 import { relatedResources, resources } from '#/db/schema/library.ts'

@@ -1,5 +1,5 @@
-import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { and, desc, eq, sql } from 'drizzle-orm'
+import { PAGE_SIZE } from '@kardhara/core/library/resource.ts'
 import { buildPage, getPageOffset } from '#/db/paging.ts'
 import { resources, updates } from '#/db/schema/library.ts'
 import { summaryColumns } from './summary-store.ts'

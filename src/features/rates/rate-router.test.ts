@@ -160,6 +160,36 @@ describe('lookup by words', () => {
     await indexPendingResources(backend.dependencies)
     expect((await rates.search({ query })).entries[0].treatment).toBe(treatment)
   })
+
+  async function searchTable(query, rows) {
+    await importRateNotifications(backend.dependencies, [
+      composeRateTable({ number: 3 }, rows),
+    ])
+    await indexPendingResources(backend.dependencies)
+    return (await rates.search({ query })).entries.map(({ ratePct }) => ratePct)
+  }
+
+  it.each([
+    ['small motorcycle', '12'],
+    ['big motorcycle', '40'],
+  ])(
+    'leads "%s" with the entry on its side of a size limit',
+    async (query, ratePct) => {
+      const [first] = await searchTable(query, [
+        ['1.', '8711', 'Motorcycles of capacity exceeding 200 cc', '20%'],
+        ['2.', '8711', 'Motorcycles of capacity not exceeding 200 cc', '6%'],
+      ])
+      expect(first).toBe(ratePct)
+    },
+  )
+
+  it('shows the other rates of the heading, although their words do not match', async () => {
+    const ratePcts = await searchTable('neem', [
+      ['1.', '3808', 'Neem extract', '2.5%'],
+      ['2.', '3808', 'Chemical sprays', '9%'],
+    ])
+    expect(ratePcts).toEqual(['5', '18'])
+  })
 })
 
 describe('reliability', () => {

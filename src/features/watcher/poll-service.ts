@@ -1,5 +1,5 @@
-import { getIndianDate, shiftDate } from '@kardhara/core/format/dates.ts'
 import { addMinutes } from 'date-fns'
+import { getIndianDate, shiftDate } from '@kardhara/core/format/dates.ts'
 import { advanceCheckedDate } from '#/features/rates/rate-replay-service.ts'
 import { reportToEditors } from './editor-report-service.ts'
 import {

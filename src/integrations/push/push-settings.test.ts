@@ -1,5 +1,5 @@
-import { systemClock } from '@kardhara/core/ports/clock.ts'
 import { expect, test } from 'vitest'
+import { systemClock } from '@kardhara/core/ports/clock.ts'
 import { createPushTransports } from './create-push-transports.ts'
 import { pushSettingsSchema } from './push-settings.ts'
 

@@ -1,6 +1,6 @@
+import { initTRPC } from '@trpc/server'
 import { AppError } from '@kardhara/core/errors/app-error.ts'
 import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
-import { initTRPC } from '@trpc/server'
 import { mapTransportError } from './error-mapping.ts'
 import { assertStorableInput } from './input-guard.ts'
 import type { RequestContext } from './context.ts'

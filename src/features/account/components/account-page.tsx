@@ -4,8 +4,6 @@ import { buildSignInPath } from '@kardhara/client/account/sign-in-path.ts'
 import { useAccountActions } from '@kardhara/client/account/use-account-actions.ts'
 import { useDisplayNameForm } from '@kardhara/client/account/use-display-name-form.ts'
 import { useProfileState } from '@kardhara/client/account/use-profile.ts'
-import { LegalLinks } from './legal-links.tsx'
-import type { Profile } from '@kardhara/client/account/use-profile.ts'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Page, Section } from '#/components/data/page.tsx'
@@ -19,6 +17,8 @@ import { Form } from '#/components/ui/form.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { showToast } from '#/components/ui/toast.ts'
 import { MemberList } from '#/features/discussions/components/member-list.tsx'
+import { LegalLinks } from './legal-links.tsx'
+import type { Profile } from '@kardhara/client/account/use-profile.ts'
 
 function ProfileCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation('account')

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useLegalDocument } from '@kardhara/client/account/use-legal-document.ts'
-import { LegalLinks } from './legal-links.tsx'
-import type { LegalDocumentName } from '@kardhara/client/account/use-legal-document.ts'
 import { Page, Section } from '#/components/data/page.tsx'
 import { Card } from '#/components/ui/card.tsx'
+import { LegalLinks } from './legal-links.tsx'
+import type { LegalDocumentName } from '@kardhara/client/account/use-legal-document.ts'
 
 export function LegalPage({ name }: { name: LegalDocumentName }) {
   const { t } = useTranslation('legal')

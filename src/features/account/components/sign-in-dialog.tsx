@@ -1,6 +1,6 @@
 import { useSignIn } from '@kardhara/client/account/use-sign-in.ts'
-import { SignInSteps } from './sign-in-steps.tsx'
 import { Dialog } from '#/components/ui/dialog.tsx'
+import { SignInSteps } from './sign-in-steps.tsx'
 
 /** Signs in without leaving the page, so that a form beneath keeps its text. */
 export function SignInDialog({ onClose }: { onClose: () => void }) {

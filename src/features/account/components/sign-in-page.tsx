@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next'
 import { parseReturnPath } from '@kardhara/client/account/sign-in-path.ts'
 import { useSignIn } from '@kardhara/client/account/use-sign-in.ts'
-import { LegalLinks } from './legal-links.tsx'
-import { SignInSteps } from './sign-in-steps.tsx'
 import { PageHead } from '#/components/data/page-head.tsx'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { useOpenPath } from '#/components/data/use-open-path.ts'
 import { Card } from '#/components/ui/card.tsx'
 import { Wordmark } from '#/features/shell/components/wordmark.tsx'
+import { SignInSteps } from './sign-in-steps.tsx'
+import { LegalLinks } from './legal-links.tsx'
 
 export function SignInPage() {
   const { t } = useTranslation('account')

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import type { SignInModel } from '@kardhara/client/account/use-sign-in.ts'
 import { Button } from '#/components/ui/button.tsx'
 import { TextField } from '#/components/ui/field.tsx'
 import { Form, FormError } from '#/components/ui/form.tsx'
+import type { SignInModel } from '@kardhara/client/account/use-sign-in.ts'
 
 export function SignInSteps({ signIn }: { signIn: SignInModel }) {
   const { t } = useTranslation('account')

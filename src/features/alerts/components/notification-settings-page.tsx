@@ -5,7 +5,6 @@ import { buildSignInPath } from '@kardhara/client/account/sign-in-path.ts'
 import { useSession } from '@kardhara/client/account/use-session.ts'
 import { useNotificationSettings } from '@kardhara/client/alerts/use-notification-settings.ts'
 import { DESTINATION_PATHS } from '@kardhara/client/shell/destinations.ts'
-import type { NotificationSettings } from '@kardhara/client/alerts/use-notification-settings.ts'
 import { Page } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Button } from '#/components/ui/button.tsx'
@@ -13,6 +12,7 @@ import { Card } from '#/components/ui/card.tsx'
 import { Dialog } from '#/components/ui/dialog.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { Switch } from '#/components/ui/switch.tsx'
+import type { NotificationSettings } from '@kardhara/client/alerts/use-notification-settings.ts'
 
 function BrowserStepsButton({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation('alerts')

@@ -1,6 +1,6 @@
-import { useDeadlineEditor } from '@kardhara/client/deadlines/use-deadline-editor.ts'
 import { useParams } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
+import { useDeadlineEditor } from '@kardhara/client/deadlines/use-deadline-editor.ts'
 import { Page } from '#/components/data/page.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'

@@ -1,6 +1,6 @@
-import { useDeadlineForm } from '@kardhara/client/deadlines/use-deadline-form.ts'
 import { Navigate } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
+import { useDeadlineForm } from '@kardhara/client/deadlines/use-deadline-form.ts'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
 import { Button } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'

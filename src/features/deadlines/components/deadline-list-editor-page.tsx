@@ -1,9 +1,9 @@
+import { CalendarClock, Plus } from 'lucide-react'
+import { useTranslation } from 'react-i18next'
 import {
   NEW_DEADLINE_PATH,
   useDeadlineListEditor,
 } from '@kardhara/client/deadlines/use-deadline-list-editor.ts'
-import { CalendarClock, Plus } from 'lucide-react'
-import { useTranslation } from 'react-i18next'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'

@@ -1,6 +1,6 @@
-import { useDeadlineScreen } from '@kardhara/client/deadlines/use-deadline-screen.ts'
 import { CalendarClock, CalendarPlus } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { useDeadlineScreen } from '@kardhara/client/deadlines/use-deadline-screen.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Page, Section } from '#/components/data/page.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'

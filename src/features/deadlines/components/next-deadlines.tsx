@@ -1,6 +1,6 @@
-import { useNextDeadlines } from '@kardhara/client/deadlines/use-deadlines.ts'
 import { CalendarClock } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { useNextDeadlines } from '@kardhara/client/deadlines/use-deadlines.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Section } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'

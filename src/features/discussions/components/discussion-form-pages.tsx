@@ -1,11 +1,11 @@
 import { useParams } from '@tanstack/react-router'
 import { useTranslation } from 'react-i18next'
 import { useDiscussion } from '@kardhara/client/discussions/use-discussion.ts'
-import { DiscussionForm } from './discussion-form.tsx'
-import { MissingDiscussion } from './missing-discussion.tsx'
 import { Page } from '#/components/data/page.tsx'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
+import { MissingDiscussion } from './missing-discussion.tsx'
+import { DiscussionForm } from './discussion-form.tsx'
 
 export function NewDiscussionPage() {
   const { t } = useTranslation('discussions')

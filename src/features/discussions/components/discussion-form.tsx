@@ -7,13 +7,6 @@ import {
   BODY_LENGTH,
   TITLE_LENGTH,
 } from '@kardhara/core/discussions/discussion-inputs.ts'
-import { PollFields } from './poll-fields.tsx'
-import { PostingGate } from './posting-gate.tsx'
-import { TermsField } from './terms-field.tsx'
-import type {
-  DiscussionFormModel,
-  DiscussionFormOptions,
-} from '@kardhara/client/discussions/use-discussion-form.ts'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
 import { ResourcePicker } from '#/components/data/resource-picker.tsx'
 import { ResourceRow } from '#/components/data/resource-row.tsx'
@@ -22,6 +15,13 @@ import { Button, IconButton } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { TextField, TextareaField } from '#/components/ui/field.tsx'
 import { Form, FormError } from '#/components/ui/form.tsx'
+import { TermsField } from './terms-field.tsx'
+import { PostingGate } from './posting-gate.tsx'
+import { PollFields } from './poll-fields.tsx'
+import type {
+  DiscussionFormModel,
+  DiscussionFormOptions,
+} from '@kardhara/client/discussions/use-discussion-form.ts'
 
 function LinkedResourceField({
   model: { hasResource, resource, setResource },

@@ -2,15 +2,15 @@ import { ChartBar, MessageSquare } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { buildDiscussionPath } from '@kardhara/client/discussions/discussion-paths.ts'
 import { usePostLabels } from '@kardhara/client/discussions/use-post-labels.ts'
-import type { ReactNode } from 'react'
-import type { DiscussionListModel } from '@kardhara/client/discussions/use-discussion-list.ts'
-import type { DiscussionSummary } from '@kardhara/core/discussions/discussion.ts'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { ShowMore } from '#/components/data/show-more.tsx'
 import { Badge } from '#/components/ui/badge.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { cn } from '#/components/ui/class-names.ts'
+import type { DiscussionSummary } from '@kardhara/core/discussions/discussion.ts'
+import type { DiscussionListModel } from '@kardhara/client/discussions/use-discussion-list.ts'
+import type { ReactNode } from 'react'
 
 function DiscussionRow({ discussion }: { discussion: DiscussionSummary }) {
   const { t } = useTranslation('discussions')

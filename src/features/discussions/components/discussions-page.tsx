@@ -1,10 +1,10 @@
 import { MessagesSquare, Plus } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useDiscussionList } from '@kardhara/client/discussions/use-discussion-list.ts'
-import { DiscussionList } from './discussion-list.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Page } from '#/components/data/page.tsx'
 import { ButtonLink } from '#/components/ui/button.tsx'
+import { DiscussionList } from './discussion-list.tsx'
 
 export function DiscussionsPage() {
   const { t } = useTranslation('discussions')

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { useMemberList } from '@kardhara/client/discussions/use-moderation-lists.ts'
-import type { MemberListName } from '@kardhara/client/discussions/use-moderation-lists.ts'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { Avatar } from '#/components/ui/avatar.tsx'
 import { Button } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
 import { Skeleton } from '#/components/ui/skeleton.tsx'
+import type { MemberListName } from '@kardhara/client/discussions/use-moderation-lists.ts'
 
 export function MemberList({ list }: { list: MemberListName }) {
   const { t } = useTranslation('discussions')

@@ -1,9 +1,9 @@
 import { Circle, CircleCheck } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { usePoll } from '@kardhara/client/discussions/use-poll.ts'
-import type { Poll } from '@kardhara/core/discussions/discussion.ts'
 import { useOpenPath } from '#/components/data/use-open-path.ts'
 import { FormError } from '#/components/ui/form.tsx'
+import type { Poll } from '@kardhara/core/discussions/discussion.ts'
 
 export function PollCard({
   discussionId,

@@ -1,9 +1,9 @@
 import { ChartBar, Lock, Plus, X } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
-import type { DiscussionFormModel } from '@kardhara/client/discussions/use-discussion-form.ts'
 import { Button, IconButton } from '#/components/ui/button.tsx'
 import { TextField } from '#/components/ui/field.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
+import type { DiscussionFormModel } from '@kardhara/client/discussions/use-discussion-form.ts'
 
 export function PollFields({ model }: { model: DiscussionFormModel }) {
   const { t } = useTranslation('discussions')

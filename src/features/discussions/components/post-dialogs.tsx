@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { useReportForm } from '@kardhara/client/discussions/use-report-form.ts'
-import { ReplyForm } from './reply-form.tsx'
-import type { PostActions } from '@kardhara/client/discussions/use-post-actions.ts'
-import type { Post } from '@kardhara/core/discussions/discussion.ts'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { Chips } from '#/components/ui/chips.tsx'
 import { ConfirmDialog, Dialog } from '#/components/ui/dialog.tsx'
 import { FormError } from '#/components/ui/form.tsx'
+import { ReplyForm } from './reply-form.tsx'
+import type { Post } from '@kardhara/core/discussions/discussion.ts'
+import type { PostActions } from '@kardhara/client/discussions/use-post-actions.ts'
 
 function ReportDialog({ post, onClose }: { post: Post; onClose: () => void }) {
   const { t } = useTranslation('discussions')

@@ -1,11 +1,11 @@
 import { Ban, Flag, Pencil, Trash2, UserRoundX } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { usePostLabels } from '@kardhara/client/discussions/use-post-labels.ts'
-import type { PostAction } from '@kardhara/client/discussions/use-post-actions.ts'
-import type { Post } from '@kardhara/core/discussions/discussion.ts'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { Avatar } from '#/components/ui/avatar.tsx'
 import { Menu } from '#/components/ui/menu.tsx'
+import type { Post } from '@kardhara/core/discussions/discussion.ts'
+import type { PostAction } from '@kardhara/client/discussions/use-post-actions.ts'
 
 const ACTION_ICONS = {
   edit: Pencil,

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { usePostingAccess } from '@kardhara/client/discussions/use-posting-access.ts'
-import type { ReactNode } from 'react'
 import { Button } from '#/components/ui/button.tsx'
 import { Notice } from '#/components/ui/notice.tsx'
 import { SignInDialog } from '#/features/account/components/sign-in-dialog.tsx'
+import type { ReactNode } from 'react'
 
 function SignInPrompt() {
   const { t } = useTranslation(['discussions', 'common'])

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { useReplyForm } from '@kardhara/client/discussions/use-reply-form.ts'
 import { buildCounter } from '@kardhara/core/account/member-text.ts'
 import { BODY_LENGTH } from '@kardhara/core/discussions/discussion-inputs.ts'
-import { PostingGate } from './posting-gate.tsx'
-import { TermsField } from './terms-field.tsx'
-import type { ReplyFormOptions } from '@kardhara/client/discussions/use-reply-form.ts'
 import { LeaveGuard } from '#/components/data/leave-guard.tsx'
 import { Button } from '#/components/ui/button.tsx'
 import { TextareaField } from '#/components/ui/field.tsx'
 import { Form } from '#/components/ui/form.tsx'
+import { TermsField } from './terms-field.tsx'
+import { PostingGate } from './posting-gate.tsx'
+import type { ReplyFormOptions } from '@kardhara/client/discussions/use-reply-form.ts'
 
 export function ReplyForm(options: ReplyFormOptions) {
   const { t } = useTranslation('discussions')

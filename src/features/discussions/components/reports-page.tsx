@@ -2,8 +2,6 @@ import { ShieldCheck } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { buildDiscussionPath } from '@kardhara/client/discussions/discussion-paths.ts'
 import { useReportedPosts } from '@kardhara/client/discussions/use-moderation-lists.ts'
-import { MemberList } from './member-list.tsx'
-import type { ReportedPostView } from '@kardhara/client/discussions/use-moderation-lists.ts'
 import { ConfirmationDialog } from '#/components/data/confirmation-dialog.tsx'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Section } from '#/components/data/page.tsx'
@@ -15,6 +13,8 @@ import { Card } from '#/components/ui/card.tsx'
 import { cn } from '#/components/ui/class-names.ts'
 import { AnswerReports } from '#/features/assistant/components/answer-reports.tsx'
 import { EditorFrame } from '#/features/editorial/components/editor-frame.tsx'
+import { MemberList } from './member-list.tsx'
+import type { ReportedPostView } from '@kardhara/client/discussions/use-moderation-lists.ts'
 
 function ReportRow({ post, byline, reasonLabels, actions }: ReportedPostView) {
   const { t } = useTranslation('discussions')

@@ -1,10 +1,10 @@
 import { Plus } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
 import { useDiscussionList } from '@kardhara/client/discussions/use-discussion-list.ts'
-import { DiscussionList } from './discussion-list.tsx'
-import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import { ButtonLink } from '#/components/ui/button.tsx'
 import { Card } from '#/components/ui/card.tsx'
+import { DiscussionList } from './discussion-list.tsx'
+import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 
 export function ResourceDiscussions({
   resource,

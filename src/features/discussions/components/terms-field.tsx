@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { usePostingAccess } from '@kardhara/client/discussions/use-posting-access.ts'
 import { useFieldError } from '@kardhara/client/forms/use-field-error.ts'
-import type { AnyFieldApi } from '@tanstack/react-form'
 import { ExternalLink } from '#/components/data/path-link.tsx'
+import type { AnyFieldApi } from '@tanstack/react-form'
 
 /** Drawn only until the member has accepted the terms. */
 export function TermsField({ field }: { field: AnyFieldApi }) {

@@ -1,12 +1,12 @@
+import { useLocation } from '@tanstack/react-router'
+import { Lock } from 'lucide-react'
+import { useTranslation } from 'react-i18next'
 import { buildSignInPath } from '@kardhara/client/account/sign-in-path.ts'
 import { useSession } from '@kardhara/client/account/use-session.ts'
 import {
   EDITOR_SECTION_PATHS,
   useEditorSections,
 } from '@kardhara/client/editorial/use-editor-sections.ts'
-import { useLocation } from '@tanstack/react-router'
-import { Lock } from 'lucide-react'
-import { useTranslation } from 'react-i18next'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { Page } from '#/components/data/page.tsx'
 import { PathLink } from '#/components/data/path-link.tsx'

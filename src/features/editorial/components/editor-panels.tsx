@@ -1,6 +1,6 @@
-import { useEditorPanels } from '@kardhara/client/editorial/use-editor-panels.ts'
 import { Eye, History } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { useEditorPanels } from '@kardhara/client/editorial/use-editor-panels.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ExternalLink } from '#/components/data/path-link.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
@@ -80,11 +80,7 @@ export function EditorPanels({
         </Card>
       )}
       {tabs.value === 'rates' && view && (
-        <RateChangePreview
-          path={view.form.path}
-          revision={view.revision}
-          revision={view.revision}
-        />
+        <RateChangePreview path={view.form.path} revision={view.revision} />
       )}
       {tabs.value === 'history' && <ChangeHistory history={history} />}
     </Tabs>

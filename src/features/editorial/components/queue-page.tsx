@@ -1,15 +1,15 @@
-import {
-  EDITABLE_TYPES,
-  buildNewResourcePath,
-} from '@kardhara/client/editorial/editor-paths.ts'
+import { useNavigate } from '@tanstack/react-router'
+import { FilePen, Plus } from 'lucide-react'
+import { useTranslation } from 'react-i18next'
 import {
   parseQueueView,
   useBatchPublishing,
   useEditorQueue,
 } from '@kardhara/client/editorial/use-editor-queue.ts'
-import { useNavigate } from '@tanstack/react-router'
-import { FilePen, Plus } from 'lucide-react'
-import { useTranslation } from 'react-i18next'
+import {
+  EDITABLE_TYPES,
+  buildNewResourcePath,
+} from '@kardhara/client/editorial/editor-paths.ts'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { useQueryParams } from '#/components/data/query-params.ts'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'

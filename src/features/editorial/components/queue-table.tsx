@@ -1,7 +1,7 @@
+import { useTranslation } from 'react-i18next'
 import { buildEditorPath } from '@kardhara/client/editorial/editor-paths.ts'
 import { formatTimestamp } from '@kardhara/core/format/dates.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
-import { useTranslation } from 'react-i18next'
 import { PathLink } from '#/components/data/path-link.tsx'
 import { StatusBadge } from '#/components/data/resource-badges.tsx'
 import { Badge } from '#/components/ui/badge.tsx'

@@ -1,11 +1,11 @@
+import { FileUp } from 'lucide-react'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { formatTimestamp } from '@kardhara/core/format/dates.ts'
 import {
   useUploadCard,
   useUploads,
 } from '@kardhara/client/editorial/use-uploads.ts'
-import { formatTimestamp } from '@kardhara/core/format/dates.ts'
-import { FileUp } from 'lucide-react'
-import { useRef } from 'react'
-import { useTranslation } from 'react-i18next'
 import { EmptyState } from '#/components/data/empty-state.tsx'
 import { ScreenStateView } from '#/components/data/screen-state-view.tsx'
 import { Badge } from '#/components/ui/badge.tsx'

@@ -1,6 +1,6 @@
-import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { grayscale } from 'pdf-lib'
 import { describe, expect, it } from 'vitest'
+import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { readFromText } from '../../../../test/support/document-reading.ts'
 import {
   buildCircularText,

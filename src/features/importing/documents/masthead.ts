@@ -1,5 +1,5 @@
-import { findDates } from '@kardhara/core/format/parse-dates.ts'
 import { closest, distance } from 'fastest-levenshtein'
+import { findDates } from '@kardhara/core/format/parse-dates.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
 
 export const REVENUE_DEPARTMENT = 'Ministry of Finance (Department of Revenue)'

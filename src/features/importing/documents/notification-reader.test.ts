@@ -1,5 +1,5 @@
-import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { describe, expect, it } from 'vitest'
+import { formatBody } from '@kardhara/core/library/blocks.ts'
 import {
   CGST_ACT,
   buildNotificationText,

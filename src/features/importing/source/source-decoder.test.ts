@@ -1,7 +1,7 @@
 import { createCanvas } from '@napi-rs/canvas'
-import { MAX_FILE_BYTES } from '@kardhara/core/editorial/upload-limits.ts'
 import { PDFDocument } from 'pdf-lib'
 import { expect, it } from 'vitest'
+import { MAX_FILE_BYTES } from '@kardhara/core/editorial/upload-limits.ts'
 import {
   buildNotificationText,
   createTextPdf,

@@ -1,9 +1,9 @@
+import { fileTypeFromBuffer } from 'file-type'
+import readWorkbook from 'read-excel-file/node'
 import {
   MAX_FILE_BYTES,
   MAX_FILE_MEGABYTES,
 } from '@kardhara/core/editorial/upload-limits.ts'
-import { fileTypeFromBuffer } from 'file-type'
-import readWorkbook from 'read-excel-file/node'
 import { FileRefusedError } from '../imported-resource.ts'
 import { recognizeScannedPages } from './page-ocr.ts'
 import { decodePdf } from './pdf-decoder.ts'

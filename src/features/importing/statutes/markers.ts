@@ -25,7 +25,7 @@ export function extractMarkers(
   const openBrackets: Array<MarkedRange | 'literal'> = []
   const parts: Array<string> = []
   let length = 0
-  function append(part: string) {
+  function appendText(part: string) {
     // A bracket is sometimes all that separates two words: "[in the State]of".
     const needsSpace =
       /\w$/.test(parts.at(-1)?.slice(-1) ?? '') && /^\w/.test(part)
@@ -40,15 +40,15 @@ export function extractMarkers(
       ranges.push(range)
       if (!token.includes('[')) continue
       openBrackets.push(range)
-      if (keptBracketIds.has(id)) append('[')
+      if (keptBracketIds.has(id)) appendText('[')
     } else if (token === ']') {
       const open = openBrackets.pop()
       if (open === 'literal' || (open && keptBracketIds.has(open.id)))
-        append(']')
+        appendText(']')
       if (open && open !== 'literal') open.end = length
     } else {
       if (token === '[') openBrackets.push('literal')
-      append(
+      appendText(
         parts.at(-1) === OMISSION && /^\w/.test(token) ? ` ${token}` : token,
       )
     }

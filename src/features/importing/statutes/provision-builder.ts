@@ -42,7 +42,11 @@ function toSentenceCase(heading: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1).toLowerCase()
 }
 
-function identify(raw: RawProvision, statute: Statute, text: ProvisionText) {
+function identifyProvision(
+  raw: RawProvision,
+  statute: Statute,
+  text: ProvisionText,
+) {
   if (raw.kind === 'chapter_explanation') {
     return {
       path: `${statute.path}/chapter-${raw.number.toLowerCase()}-explanation`,
@@ -117,7 +121,7 @@ export function buildProvision(
   return {
     amendingActs: [...notes.values()].flatMap((note) => note.amendingAct ?? []),
     resource: {
-      ...identify(raw, statute, text),
+      ...identifyProvision(raw, statute, text),
       type: statute.provisionType,
       blocks: text.blocks,
       issuedOn: null,

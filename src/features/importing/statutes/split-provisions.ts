@@ -29,7 +29,11 @@ export function splitProvisions(
   let lastNumber = '0'
   let hasText = false
 
-  function start(kind: RawProvision['kind'], number: string, heading = '') {
+  function startProvision(
+    kind: RawProvision['kind'],
+    number: string,
+    heading = '',
+  ) {
     const provision: RawProvision = {
       kind,
       number,
@@ -53,15 +57,15 @@ export function splitProvisions(
 
     if (heading && (isLater || !hasText)) {
       lastNumber = heading.number
-      current = start('provision', heading.number, heading.heading)
+      current = startProvision('provision', heading.number, heading.heading)
       if (heading.text) current.paragraphs.push(heading.text)
     } else if (nextChapter) {
       chapter = nextChapter
       current = undefined
     } else if (scheduleNumeral !== undefined && hasText) {
-      current = start('schedule', scheduleNumeral)
+      current = startProvision('schedule', scheduleNumeral)
     } else if (CHAPTER_EXPLANATION.test(line)) {
-      current = start('chapter_explanation', chapter.numeral)
+      current = startProvision('chapter_explanation', chapter.numeral)
       current.paragraphs.push(line)
     } else if (!current) {
       if (chapter.numeral && !chapter.title) chapter.title = line

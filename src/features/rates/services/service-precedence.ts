@@ -97,6 +97,15 @@ function isCatchAll({
     : CATCH_ALL.test(description)
 }
 
+/** True for an entry written for a whole code of its heading, unlike an exemption for one scheme. */
+export function isCommonService(entry: RateEntry): boolean {
+  return Object.entries(KEYWORDS_BY_CODE).some(
+    ([code, keywords]) =>
+      namesCode(entry, code) &&
+      keywords.some((keyword) => entry.description.includes(keyword)),
+  )
+}
+
 /**
  * Returns how far, from 0 to 1, `entry` should lead the list for a service `code`.
  * Every entry names a whole heading, so by word fit alone a narrow exemption

@@ -1,6 +1,6 @@
-import { useWatcherStatus } from '@kardhara/client/watcher/use-watcher-status.ts'
 import { Radar } from 'lucide-react'
 import { useTranslation } from 'react-i18next'
+import { useWatcherStatus } from '@kardhara/client/watcher/use-watcher-status.ts'
 import { ExternalLink } from '#/components/data/path-link.tsx'
 import { Button } from '#/components/ui/button.tsx'
 import { ConfirmDialog } from '#/components/ui/dialog.tsx'

@@ -1,5 +1,5 @@
-import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { expect, it } from 'vitest'
+import { formatBody } from '@kardhara/core/library/blocks.ts'
 import {
   listLinks,
   readAllFromText,

@@ -89,19 +89,19 @@ export function readTargets(
   levy: ServiceTable['levy'],
 ): Array<ServiceTarget> {
   let unread = location
-  function consume(pattern: RegExp): Array<RegExpExecArray> {
+  function consumeMatches(pattern: RegExp): Array<RegExpExecArray> {
     const matches = [...unread.matchAll(pattern)]
     unread = unread.replace(pattern, ' ')
     return matches
   }
 
-  consume(SERIAL_LIST)
-  consume(COLUMN_LIST)
-  consume(/in column \(1\) and the entries/g)
-  const paragraphNumber = consume(PARAGRAPH).at(-1)?.[1]
-  const columnNumber = consume(COLUMN).at(-1)?.[1]
-  const printedRate = consume(PRINTED_RATE).at(-1)?.[1]
-  const stepPaths = readStepPaths(consume(STEP))
+  consumeMatches(SERIAL_LIST)
+  consumeMatches(COLUMN_LIST)
+  consumeMatches(/in column \(1\) and the entries/g)
+  const paragraphNumber = consumeMatches(PARAGRAPH).at(-1)?.[1]
+  const columnNumber = consumeMatches(COLUMN).at(-1)?.[1]
+  const printedRate = consumeMatches(PRINTED_RATE).at(-1)?.[1]
+  const stepPaths = readStepPaths(consumeMatches(STEP))
   const column = columnNumber
     ? COLUMNS_BY_LEVY[levy][Number(columnNumber) - 1]
     : 'description'

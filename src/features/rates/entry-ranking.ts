@@ -5,7 +5,6 @@ import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 const WHOLE_HEADING = /^all (?:goods|services)\b/i
 const LEADING_WORDS = /(?<=^|[;\n])(?:\W*\w+){1,3}/g
 const PACKAGING = /pre-?packaged and labell?ed/gi
-const PHRASE_END = /[,;([]| (?:and|or|of|with|having) /
 const HEADING_BONUS = 0.25
 
 interface EntryTerms {
@@ -53,19 +52,14 @@ export function getLeadingTerms(version: RateVersion): ReadonlySet<string> {
   return getTerms(version).leading
 }
 
-/** True when the entry's first phrase says nothing beyond `terms`: "Butter and other fats" for butter, but not "Butter milk". */
-export function isAbout(
-  { description }: RateVersion,
-  terms: ReadonlySet<string>,
-): boolean {
-  const subject = description.replace(
-    /^(?:\(\w+\) ?)?(?:(?:articles?|supply|services) of )?/i,
-    '',
-  )
-  const subjectTerms = extractTerms(subject.split(PHRASE_END, 1)[0] ?? '')
-  return (
-    subjectTerms.length > 0 && subjectTerms.every((term) => terms.has(term))
-  )
+/** Returns how much of a heading's `title` the entry restates: near 1 for the heading's general entry, near 0 for one narrow product. */
+export function measureBreadth(version: RateVersion, title: string): number {
+  const titleTerms = new Set(extractTerms(title.replace(EXCLUSION, ' ')))
+  const { named, excluded } = getTerms(version)
+  const coveredCount = WHOLE_HEADING.test(version.description)
+    ? titleTerms.size - countShared(titleTerms, excluded)
+    : countShared(titleTerms, named)
+  return coveredCount / (titleTerms.size || 1)
 }
 
 export function leadsWith(

@@ -1,5 +1,7 @@
+import { buildCodePath } from '@kardhara/core/citations/paths.ts'
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
+import { findSummariesByPaths } from '#/features/library/summary-store.ts'
 import { retrieveResources } from '#/features/search/retrieval-service.ts'
 import {
   getLeadingTerms,
@@ -8,6 +10,7 @@ import {
   namesHeading,
 } from './entry-ranking.ts'
 import { selectNamedVersions } from './entry-selection.ts'
+import { listQueryWords } from './product-naming.ts'
 import { buildAnswer } from './rate-answer.ts'
 import { toCodeSummary } from './rate-lookup-service.ts'
 import { getRateSnapshot, listCodeVersions } from './rate-snapshot-service.ts'
@@ -19,14 +22,19 @@ import {
   scoreWording,
 } from './search-scoring.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
-import type { RateSearch } from '@kardhara/core/rates/rate-replies.ts'
+import type {
+  CodeSummary,
+  RateSearch,
+} from '@kardhara/core/rates/rate-replies.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
+import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
-import type { ResourceMatch } from '#/features/search/resource-matches.ts'
+import type { RateSnapshot } from './rate-snapshot-service.ts'
 
 const MAX_CODE_COUNT = 8
 const MAX_MATCH_COUNT = 8
 const MAX_COMPANION_COUNT = 6
+const MAX_OTHER_RATE_COUNT = 2
 /** Entries this far below the best are dropped. */
 const SCORE_WINDOW = 0.4
 
@@ -46,8 +54,8 @@ export async function searchRates(
       types: ['rate_entry', 'hsn_sac'],
     }),
   ])
-  const terms = new Set(extractTerms(analysis.correctedQuery ?? subject))
-  const phraseTerms = extractPhraseTerms(analysis.correctedQuery ?? subject)
+  const correctedSubject = analysis.correctedQuery ?? subject
+  const terms = new Set(extractTerms(correctedSubject))
   const codeMatches = matches
     .filter(({ resource }) => resource.type === 'hsn_sac')
     .filter(
@@ -58,10 +66,23 @@ export async function searchRates(
     .slice(0, MAX_CODE_COUNT)
 
   const relevances = collectCandidates(snapshot, matches, codeMatches, on)
-  const topCode = codeMatches[0]?.resource.number ?? ''
+  const codes = codeMatches.map(({ resource }) => toCodeSummary(resource))
+  const wordingQuery = {
+    query,
+    terms,
+    phraseTerms: extractPhraseTerms(correctedSubject),
+    words: listQueryWords(correctedSubject),
+    codes,
+    headings: await findHeadings(dependencies.database, [...relevances.keys()]),
+  }
+  const scores = new Map(
+    [...relevances].map(([version, relevance]) => [
+      version,
+      relevance + scoreWording(version, wordingQuery),
+    ]),
+  )
   const getScore = (version: RateVersion) =>
-    (relevances.get(version) ?? 0) +
-    scoreWording(version, { query, terms, phraseTerms, topCode })
+    scores.get(version) ?? scoreWording(version, wordingQuery)
   const rank = (versions: Iterable<RateVersion>) =>
     [...versions].sort((a, b) => getScore(b) - getScore(a))
   const ranked = rank(relevances.keys())
@@ -72,7 +93,7 @@ export async function searchRates(
     )
     .slice(0, MAX_MATCH_COUNT)
 
-  const bestCode = best && selectCode(best, codeMatches)
+  const bestCode = best && selectCode(best, codes)
   const timeline = bestCode ? listCodeVersions(snapshot, bestCode) : []
   const companions =
     best && bestCode
@@ -85,6 +106,17 @@ export async function searchRates(
     (version) =>
       version.kind === 'hsn' && version.condition && !isConcession(version),
   )
+  // "Pesticides" must not show only the rate for bio-pesticides, however much better that entry's words fit.
+  const otherRateEntries = rank(
+    best && bestCode
+      ? listOtherRates(snapshot, best, bestCode.slice(0, 4), on)
+      : [],
+  )
+    .filter(
+      (version, index, all) =>
+        all.findIndex(({ ratePct }) => ratePct === version.ratePct) === index,
+    )
+    .slice(0, MAX_OTHER_RATE_COUNT)
   const otherCompanions = rank(
     companions.filter((version) => !matched.includes(version)),
   ).slice(0, MAX_COMPANION_COUNT)
@@ -92,18 +124,19 @@ export async function searchRates(
     ...new Set([
       ...(best ? [best] : []),
       ...alternatives,
+      ...otherRateEntries,
       ...matched,
       ...otherCompanions,
     ]),
   ]
   return {
-    codes: codeMatches.map(({ resource }) => toCodeSummary(resource)),
+    codes,
     ...buildAnswer(
       snapshot,
       on,
       {
         kinds: versions.map(({ kind }) => kind),
-        codes: versions.flatMap(({ codes }) => codes),
+        codes: versions.flatMap((version) => version.codes),
         versions,
       },
       timeline,
@@ -111,18 +144,50 @@ export async function searchRates(
   }
 }
 
-/** Returns the best matching code under `version`, or else its own first code. */
+async function findHeadings(
+  database: Database,
+  versions: Array<RateVersion>,
+): Promise<Array<CodeSummary>> {
+  const headings = new Set(
+    versions.flatMap(({ codes }) => codes.map((code) => code.slice(0, 4))),
+  )
+  const records = await findSummariesByPaths(
+    database,
+    [...headings].map(buildCodePath),
+  )
+  return records.map(toCodeSummary)
+}
+
+/** Returns the best of `matchedCodes` under `version`, or else its own first code. */
 function selectCode(
   { codes }: RateVersion,
-  codeMatches: Array<ResourceMatch>,
+  matchedCodes: Array<CodeSummary>,
 ): string | undefined {
-  const matchedCodes = codeMatches.map(
-    ({ resource }) => toCodeSummary(resource).code,
-  )
   return (
-    matchedCodes.find((code) =>
+    matchedCodes.find(({ code }) =>
       codes.some((named) => code.startsWith(named)),
-    ) ?? codes[0]
+    )?.code ?? codes[0]
+  )
+}
+
+/** Lists the entries of `heading` that have another rate than `best`. */
+function listOtherRates(
+  snapshot: RateSnapshot,
+  best: RateVersion,
+  heading: string,
+  on: IsoDate,
+): Array<RateVersion> {
+  if (heading.length < 4 || best.treatment === 'outside') return []
+  return selectNamedVersions(
+    listCodeVersions(snapshot, heading),
+    heading,
+    on,
+  ).filter(
+    (version) =>
+      version.levy === 'gst' &&
+      version.ratePct !== best.ratePct &&
+      version.codes.some((code) => code.startsWith(heading)) &&
+      !isConcession(version),
   )
 }
 

@@ -1,4 +1,6 @@
 import { formatDate } from '@kardhara/core/format/dates.ts'
+import { isStaleBlock } from '@kardhara/core/library/blocks.ts'
+import { markStaleWording } from '#/features/importing/statutes/stale-wording.ts'
 import { detectTextLoss } from '#/features/importing/statutes/text-loss.ts'
 import { mergeEditedProvision } from './edited-provision-merge.ts'
 import { mergeImport } from './import-merge.ts'
@@ -25,7 +27,7 @@ export function isProvisionContent(
 /** Older wording never stands in: a provision that the statute's newest edition lacks has no text. */
 function buildCurrentContent(
   newest: ProvisionContent,
-  previous: ProvisionContent | undefined,
+  olderEditions: Array<ProvisionContent>,
   statuteDate: IsoDate,
 ): ProvisionContent {
   const provision = { ...newest.provision, editionDate: statuteDate }
@@ -37,9 +39,10 @@ function buildCurrentContent(
       provision: { ...provision, textLoss: 'total' },
     }
   }
+  const [previous] = olderEditions
   if (previous && provision.textLoss === 'none')
     provision.textLoss = detectTextLoss(newest, previous)
-  return { ...newest, provision }
+  return { ...newest, ...markStaleWording(newest, olderEditions), provision }
 }
 
 function describeTextLoss({
@@ -48,6 +51,14 @@ function describeTextLoss({
 }: ProvisionDetail): string | null {
   if (textLoss === 'none') return null
   return `The edition of ${formatDate(editionDate)} lacks ${textLoss === 'total' ? 'all' : 'part'} of the text, with no note of omission.`
+}
+
+function describeStaleWording({
+  blocks,
+  provision,
+}: ProvisionContent): string | null {
+  if (!blocks.some(isStaleBlock)) return null
+  return `The edition of ${formatDate(provision.editionDate)} still prints wording that a note records as omitted or substituted.`
 }
 
 /** Makes the newest of a provision's `editions` its content. `statuteDate` is the date of the statute's newest edition. */
@@ -61,17 +72,20 @@ export function applyNewestEdition(
       first.content.provision.editionDate,
     ),
   )
-  const [newest, previous] = sortedEditions
+  const [newest, ...olderEditions] = sortedEditions
   if (!newest) return stored
   const content = buildCurrentContent(
     newest.content,
-    previous?.content,
+    olderEditions.map((edition) => edition.content),
     statuteDate,
   )
   const incoming = {
     content,
     sourceFileId: newest.sourceFileId,
-    reviewReason: describeTextLoss(content.provision),
+    reviewReason:
+      [describeTextLoss(content.provision), describeStaleWording(content)]
+        .filter(Boolean)
+        .join(' ') || null,
   }
 
   const editedFields = stored.overrides?.fields ?? []

@@ -116,6 +116,12 @@ test('one pending amendment is announced above the text', () => {
   ).toMatchObject([{ title: 'Part of this text is not yet in force' }])
 })
 
+test('a clause with stale wording is announced above the text', () => {
+  expect(
+    listNotices({ blocks: [{ kind: 'clause', hasStaleWording: true }] }),
+  ).toMatchObject([{ title: 'Part of this text is out of date' }])
+})
+
 test('a case links the clause that was amended after its decision', () => {
   const provision = {
     type: 'act_section',

@@ -110,6 +110,7 @@ test.each([
   [{ text: 'goods [or services]' }, true, 'partlyPending'],
   [{ text: '[***]', isOmitted: true }, true, 'changePending'],
   [{ text: '[***]', isOmitted: true }, false, 'omitted'],
+  [{ hasStaleWording: true }, false, 'stale'],
   [{}, false, undefined],
 ])(
   'a clause %j whose note has isNotInForce %s gets the caveat %s',

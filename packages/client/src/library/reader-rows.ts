@@ -1,4 +1,4 @@
-import { getBlockAnchor } from '@kardhara/core/library/blocks.ts'
+import { getBlockAnchor, isStaleBlock } from '@kardhara/core/library/blocks.ts'
 import { formatResourceHeading } from '@kardhara/core/library/resource-heading.ts'
 import type { AmendmentNote } from '@kardhara/core/library/amendment-notes.ts'
 import type { Block } from '@kardhara/core/library/blocks.ts'
@@ -132,6 +132,7 @@ export function formatPosition(
 /** Returns the name of the warning that is printed with `row`, if it needs one. */
 export function getRowCaveat({ block, notes }: ReaderRow) {
   if (block.kind !== 'table' && block.isNotInForce) return 'pending'
+  if (isStaleBlock(block)) return 'stale'
   if (notes.some((note) => note.isNotInForce)) {
     const hasBrackets =
       block.kind !== 'table' && !block.isOmitted && block.text.includes('[')

@@ -4,6 +4,7 @@ import {
   buildClauseAnchor,
 } from '@kardhara/core/citations/paths.ts'
 import { formatDate } from '@kardhara/core/format/dates.ts'
+import { isStaleBlock } from '@kardhara/core/library/blocks.ts'
 import { buildHistoryPath } from './resource-labels.ts'
 import type { ResourceDetail } from '@kardhara/core/library/resource-detail.ts'
 import type {
@@ -45,6 +46,14 @@ const buildLostTextNotice: NoticeBuilder = (resource, t) => {
     links: [...buildOfficialLinks(resource, t), ...editionLinks],
   }
 }
+
+const buildStaleWordingNotice: NoticeBuilder = (resource, t) =>
+  resource.blocks.some(isStaleBlock) && {
+    tone: 'warning',
+    title: t('notices.staleWording'),
+    body: t('notices.staleWordingBody'),
+    links: [],
+  }
 
 const buildNewerEditionNotice: NoticeBuilder = (resource, t) => {
   const [newestDate = ''] = resource.editionDates
@@ -134,6 +143,7 @@ export function buildTextNotices(
   return [
     buildOmittedNotice,
     buildLostTextNotice,
+    buildStaleWordingNotice,
     buildNewerEditionNotice,
     buildNotInForceNotice,
     buildLaterAmendmentNotice,

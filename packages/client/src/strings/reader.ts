@@ -44,6 +44,8 @@ export const readerStrings = {
       pending: 'Not yet in force',
       partlyPending: 'Words in square brackets are not yet in force',
       changePending: 'An amendment to this is not yet in force',
+      stale:
+        'Out of date: wording here has been omitted or replaced. See the note',
     },
     unnumbered: {
       proviso: 'proviso',
@@ -105,6 +107,9 @@ export const readerStrings = {
     earlierEditionDetail: 'which may be out of date',
     notInForce:
       'This has been enacted, but the day it starts has not come or is yet to be notified.',
+    staleWording: 'Part of this text is out of date',
+    staleWordingBody:
+      'The official text still prints wording that an amendment omitted or replaced. It is marked where it appears.',
     partlyNotInForce: 'Part of this text is not yet in force',
     partlyNotInForceBody:
       'The official text prints wording that has not started. It is marked where it appears.',

@@ -25,6 +25,8 @@ export interface ParagraphBlock {
   anchor?: string
   isOmitted?: boolean
   isNotInForce?: boolean
+  /** `text` still has wording that a note in force records as omitted or substituted. */
+  hasStaleWording?: boolean
   /** Computed on save; readers leave it out. */
   citations?: Array<CitationSpan>
 }
@@ -41,6 +43,10 @@ export type Block = ParagraphBlock | TableBlock
 /** Returns the URL fragment that opens a resource at this block. */
 export function getBlockAnchor(block: Block, blockIndex: number): string {
   return block.anchor ?? `p${blockIndex + 1}`
+}
+
+export function isStaleBlock(block: Block): boolean {
+  return block.kind !== 'table' && Boolean(block.hasStaleWording)
 }
 
 export function formatBlock(block: Block): string {

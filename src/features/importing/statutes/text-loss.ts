@@ -16,13 +16,18 @@ const FRAGMENT_LENGTH = 16
 const MIN_FRAGMENT_COUNT = 3
 const MIN_SURVIVING_SHARE = 0.4
 
-function isMissing(block: Block, newerLetters: string): boolean {
+export function getNoteKey(note: AmendmentNote): string {
+  return `${note.action} ${note.sourceLabel}`
+}
+
+/** Tests whether most of `block` is absent from the edition whose text is `editionLetters`. */
+export function isMissing(block: Block, editionLetters: string): boolean {
   const fragments =
     toLetters(formatBlock(block)).match(
       new RegExp(`.{${FRAGMENT_LENGTH}}`, 'g'),
     ) ?? []
   if (fragments.length < MIN_FRAGMENT_COUNT) return false
-  const surviving = fragments.filter((each) => newerLetters.includes(each))
+  const surviving = fragments.filter((each) => editionLetters.includes(each))
   return surviving.length / fragments.length < MIN_SURVIVING_SHARE
 }
 
@@ -62,8 +67,6 @@ export function detectTextLoss(
   if (newer.provision.isOmitted) return 'none'
   if (newer.provision.textLoss !== 'none') return newer.provision.textLoss
 
-  const getNoteKey = (note: AmendmentNote) =>
-    `${note.action} ${note.sourceLabel}`
   const olderNoteKeys = new Set(older.amendmentNotes.map(getNoteKey))
   const laterNotes = newer.amendmentNotes.filter(
     (note) =>

@@ -1,17 +1,24 @@
-import { and, eq } from 'drizzle-orm'
+import { and, inArray } from 'drizzle-orm'
 import { matchAny } from '#/db/batches.ts'
 import { links } from '#/db/schema/library.ts'
 import type { Database } from '#/db/database.ts'
 
-/** Lists the paths that each of `resourceIds` amends. */
-export function listAmendedPaths(
+/** Lists the paths that each of `resourceIds` amends or was issued under. */
+export function listParentLinks(
   database: Database,
   resourceIds: ReadonlyArray<string>,
 ) {
   return database
-    .select({ resourceId: links.fromId, path: links.toPath })
+    .select({
+      resourceId: links.fromId,
+      relation: links.relation,
+      path: links.toPath,
+    })
     .from(links)
     .where(
-      and(eq(links.relation, 'amends'), matchAny(links.fromId, resourceIds)),
+      and(
+        inArray(links.relation, ['amends', 'issued_under']),
+        matchAny(links.fromId, resourceIds),
+      ),
     )
 }

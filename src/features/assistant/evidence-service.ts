@@ -20,6 +20,7 @@ import type {
 } from '@kardhara/core/assistant/evidence.ts'
 import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
+import type { RateQuestion } from './rate-question.ts'
 
 type EvidenceDependencies = Pick<
   Dependencies,
@@ -28,11 +29,8 @@ type EvidenceDependencies = Pick<
 
 async function findRates(
   dependencies: EvidenceDependencies,
-  question: string,
-): Promise<RateEvidence | null> {
-  const rateQuestion = readRateQuestion(question)
-  if (!rateQuestion) return null
-  const { subject: query, code, on, asksWhoPays } = rateQuestion
+  { subject: query, code, on, asksWhoPays }: RateQuestion,
+): Promise<RateEvidence> {
   if (code) {
     const { nearestCode, ...answer } = await lookupRates(dependencies, {
       code,
@@ -101,12 +99,22 @@ export function createEvidenceGatherer(dependencies: EvidenceDependencies) {
       .replace(/\s+/g, ' ')
       .replaceAll('’', "'")
     const today = getIndianDate(dependencies.clock.now())
-    const [{ cited, citesMissingResource }, rates, allDeadlines] =
-      await Promise.all([
-        findCitedResources(dependencies.database, question),
-        findRates(dependencies, question),
-        asksDueDate(question) ? listDeadlines(dependencies) : [],
-      ])
+    const rateQuestion = readRateQuestion(question)
+    const rateQuestions = rateQuestion
+      ? [rateQuestion.subject, ...rateQuestion.products].map((subject) => ({
+          ...rateQuestion,
+          subject,
+        }))
+      : []
+    const [
+      { cited, citesMissingResource },
+      [rates = null, ...productRates],
+      allDeadlines,
+    ] = await Promise.all([
+      findCitedResources(dependencies.database, question),
+      Promise.all(rateQuestions.map((each) => findRates(dependencies, each))),
+      asksDueDate(question) ? listDeadlines(dependencies) : [],
+    ])
     const deadlines = filterByForm(allDeadlines, question)
     const deadlineSources = (deadlines[0]?.sourceLinks ?? []).flatMap(
       ({ path }) =>
@@ -117,6 +125,7 @@ export function createEvidenceGatherer(dependencies: EvidenceDependencies) {
       today,
       citesMissingResource,
       rates,
+      productRates,
       deadlines: selectOccurrences(deadlines, question, today),
       ...(await findSources(question, [...cited, ...deadlineSources])),
     }

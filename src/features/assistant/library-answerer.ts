@@ -1,3 +1,4 @@
+import { countDaysBetween } from '@kardhara/core/format/dates.ts'
 import { writeCaseAnswer } from './answering/case-answer.ts'
 import { isConfident, isOutsideGst } from './answering/confidence.ts'
 import { writeDeadlineAnswer } from './answering/deadline-answer.ts'
@@ -21,6 +22,27 @@ import type { RankedExcerpt } from './answering/excerpt-ranking.ts'
 /** The share of a rate question's subject that a source must name. Service entries are long, and match by chance. */
 const MIN_COVERAGE = { hsn: 0.4, sac: 0.6, quotation: 0.75 }
 const YES_OR_NO_QUESTION = /(?:^|[.,:] )(?:is|are|do|does|must|any)\b/i
+/** Rate changes are notified only a few months ahead. */
+const MAX_DAYS_AHEAD = 120
+
+/** Answers for "tea and sugar" product by product, or declines if either is not in the tables. */
+function answerEachProduct(
+  rates: RateEvidence,
+  { productRates, question }: Evidence,
+): Array<SourcedStatement> {
+  const selections = productRates.map((each) => selectEntries(each, question))
+  if (selections.some(({ coverage }) => coverage < MIN_COVERAGE.hsn)) return []
+  return writeRateAnswer(
+    {
+      ...rates,
+      cess: productRates.flatMap(({ cess }) => cess),
+      unappliedNotifications: productRates.flatMap(
+        (each) => each.unappliedNotifications,
+      ),
+    },
+    [...new Set(selections.flatMap(({ entries }) => entries.slice(0, 2)))],
+  )
+}
 
 /** A rate comes from the tables. Whether something is taxable at all may instead be settled in words. */
 function answerRateQuestion(
@@ -28,7 +50,16 @@ function answerRateQuestion(
   rates: RateEvidence,
   chosen: Array<RankedExcerpt>,
 ): Array<SourcedStatement> {
+  if (countDaysBetween(evidence.today, rates.on) > MAX_DAYS_AHEAD) return []
   const { entries, coverage } = selectEntries(rates, evidence.question)
+  const [best] = entries
+  // One entry names both words of "nuts and bolts".
+  const namesWholeSubject = rates.subjectWords.every(({ text }) =>
+    best?.description.toLowerCase().includes(text.toLowerCase()),
+  )
+  if (evidence.productRates.length > 0 && !namesWholeSubject)
+    return answerEachProduct(rates, evidence)
+
   const asksYesOrNo = YES_OR_NO_QUESTION.test(evidence.question)
   const quotable = chosen.filter(
     ({ source, features }) =>
@@ -37,7 +68,6 @@ function answerRateQuestion(
         !source.resource.provision ||
         features.hasExpectedFigure === 1),
   )
-  const [best] = entries
   const isSettledInWords =
     asksYesOrNo &&
     best?.kind === 'sac' &&

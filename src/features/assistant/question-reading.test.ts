@@ -12,6 +12,9 @@ it.each([
     'Was soap taxed before 22 September 2025?',
     { subject: 'soap', on: '2025-09-21' },
   ],
+  ['GST on ceiling fans', { subject: 'ceiling fans' }],
+  ['I run a bakery, what GST should I charge?', { subject: 'bakery' }],
+  ['GST on tea and sugar', { products: ['tea', 'sugar'] }],
   ['Rate for 8415 10 10', { code: '84151010' }],
 ])('reads the rate question "%s"', (question, expected) => {
   expect(readRateQuestion(question)).toMatchObject(expected)

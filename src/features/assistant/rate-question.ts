@@ -8,6 +8,8 @@ import type { DateMatch } from '@kardhara/core/format/parse-dates.ts'
 export interface RateQuestion {
   /** The goods or service, in the asker's words. */
   subject: string
+  /** The two products of a subject such as "tea and sugar". Empty for any other subject. */
+  products: Array<string>
   code: string | undefined
   on: IsoDate | undefined
   asksWhoPays: boolean
@@ -19,7 +21,7 @@ const ASKS_WHO_PAYS =
   /\bwho (?:pays|has to pay|should pay|must pay|is liable)|\b(?:rcm|reverse charge) (?:\w+ ){0,2}(?:on|for|to)\b|under (?:rcm|reverse charge)\W*$/i
 /** These have rates, limits or values of their own, which the Act and Rules set. */
 const LEGAL_SUBJECT =
-  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling|section|rule|circular|regist\w+|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit|itc|appeal|tax invoices?|e-?invoic\w+|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many|do|can|to)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of|depreciation|drawback|why|a supply|subsumed|portal)\b/i
+  /\b(?:interest|penalt(?:y|ies)|fined?|late fees?|composition|tds|tcs|pre-?deposit|refund\w*|maximum|highest|ceiling (?:rate|limit|o[fn]|for)|(?:rate|gst|tax) ceiling|section|rule|circular|regist(?:er(?:ed|ing)?|rations?)|returns?|threshold|turnover|valu(?:ation|ed)|taxable (?:value|person)|(?:value|place|time) of supply|(?:mixed|composite) suppl\w+|exchange|growth|credit(?! cards?)|itc|appeal|tax invoices?|e-?invoic\w+|exports?|e-?way|advances?|gifts?|employees?|guarantee|how (?:long|many|do|can|to)|what (?:part|value|portion|share|amount)|which form|when|up to what|percentage of|depreciation|drawback|why|a supply|subsumed|portal)\b/i
 
 const FILLER_WORDS: ReadonlySet<string> = new Set(
   `gst igst tax taxes taxed taxable rate rates slab percent percentage much applies apply applicable applied attract attracts
@@ -36,7 +38,11 @@ const MONTH_OR_YEAR =
   /\b(?:(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*,? |(?<=\b(?:in|during|before) ))(20[123]\d)\b/i
 const CODE =
   /(?<!(?:rs|₹|inr|above|below|over|under)\.? ?|[\d,])\b\d{4}(?:[ .]?\d\d){0,2}\b(?! ?(?:cc|mm|rupees|rs|per|a |\/))/i
-const PRICE = /(?:rs\.?|₹|inr) ?\d[\d,.]*(?: (?:a|per) \w+)?/gi
+const PRICE =
+  /(?:rs\.?|₹|inr) ?\d[\d,.]*(?: (?:a|per) \w+)?|\b\d[\d,]{2,12} (?:a|per) \w+/gi
+/** Introduces the asker's trade, and is no part of the product's name. */
+const ASKER_ROLE =
+  /\b(?:i|we) (?:run|own|have|make|manufacture|produce|provide|offer|operate|(?:deal|trade) in|(?:am|are) (?:an? )?(?:manufacturer|dealer|trader|wholesaler|retailer|distributor)s?)\b|\b(?:my|our) (?:clients?|customers?|company|firm|business)\b/gi
 
 function findAskedDate(question: string): DateMatch | undefined {
   const [exact] = findDates(question.replace(ISO_DATE, '$3-$2-$1'))
@@ -79,7 +85,9 @@ export function readRateQuestion(
   const isBefore = /\b(?:before|prior to) (?:the )?$/i.test(
     question.slice(0, asked?.start),
   )
-  const text = removeRateDate(question).replace(PRICE, ' ')
+  const text = removeRateDate(question)
+    .replace(PRICE, ' ')
+    .replace(ASKER_ROLE, ' ')
   const subject = tokenizeText(text)
     .filter(
       (token) =>
@@ -93,8 +101,11 @@ export function readRateQuestion(
     !/[a-z]/i.test(subject) || /\b(?:hsn|sac|code|heading)\b/i.test(text)
   const code = namesCode ? CODE.exec(text)?.[0].replace(/\D/g, '') : undefined
   if (!subject && !code) return undefined
+  const words = subject.split(' ')
   return {
     subject,
+    products:
+      words.length === 2 && text.includes(words.join(' and ')) ? words : [],
     code,
     asksWhoPays,
     on: asked && shiftDate(asked.date, isBefore ? -1 : 0),

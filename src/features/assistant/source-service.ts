@@ -6,7 +6,7 @@ import { findTopics } from '#/features/search/topics.ts'
 import { buildSearchQuery, isRomanisedHindi } from './search-query.ts'
 import { readPartyWords } from './case-question.ts'
 import { findPathsByClauseTopic } from './answering/clause-topics.ts'
-import { listAmendedPaths } from './amendment-store.ts'
+import { listParentLinks } from './amendment-store.ts'
 import type {
   EvidenceSource,
   QuestionWord,
@@ -119,7 +119,7 @@ export function createSourceFinder(dependencies: SearchDependencies) {
         loadResource,
       ),
     )
-    const amended = await listAmendedPaths(
+    const parentLinks = await listParentLinks(
       database,
       resources.map(({ id }) => id),
     )
@@ -128,9 +128,14 @@ export function createSourceFinder(dependencies: SearchDependencies) {
     for (const resource of resources) {
       const match = matches.find((each) => each.resource.id === resource.id)
       const citation = cited.find(({ path }) => path === resource.path) ?? null
-      const principalPaths = amended
-        .filter(({ resourceId }) => resourceId === resource.id)
-        .map(({ path }) => path)
+      const listLinkedPaths = (relation: 'amends' | 'issued_under') =>
+        parentLinks
+          .filter(
+            (link) =>
+              link.resourceId === resource.id && link.relation === relation,
+          )
+          .map(({ path }) => path)
+      const principalPaths = listLinkedPaths('amends')
       if (!citation && principalPaths.includes(RULES_NOTIFICATION_PATH))
         continue
       sources.push({
@@ -142,6 +147,10 @@ export function createSourceFinder(dependencies: SearchDependencies) {
         similarity: match?.similarity ?? 0,
         passages: match?.passages ?? [],
         topics: findTopics(resource.path),
+        enablingPaths:
+          resource.type === 'notification'
+            ? listLinkedPaths('issued_under')
+            : [],
         laterNotifications: await loadLaterNotifications(
           resource,
           principalPaths,

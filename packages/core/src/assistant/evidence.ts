@@ -24,6 +24,8 @@ export interface EvidenceSource {
   topics: Array<{ anchor: string | null; phrases: Array<string> }>
   /** Set when the question cites this resource by number. */
   citation: { anchor: string | null } | null
+  /** The provisions that a notification was issued under. */
+  enablingPaths: Array<string>
   /** The held notifications that later amended this one or its principal, newest first. */
   laterNotifications: Array<ResourceDetail>
 }
@@ -46,6 +48,8 @@ export interface Evidence {
   citesMissingResource: boolean
   /** Set when the question asks for the rate on some goods or service. */
   rates: RateEvidence | null
+  /** The rates of each product alone, when the question joins two with "and". */
+  productRates: Array<RateEvidence>
   /** The occurrences that the question asks about, earliest first. */
   deadlines: Array<Deadline>
 }

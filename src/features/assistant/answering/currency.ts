@@ -3,6 +3,7 @@ import { formatShortCitation } from '@kardhara/core/citations/format-citation.ts
 import { countDaysBetween, formatDate } from '@kardhara/core/format/dates.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { listExcerpts } from './excerpts.ts'
+import { findUnappliedNote } from './stale-wording.ts'
 import { createCaveat, referTo } from './statements.ts'
 import type { Evidence } from '@kardhara/core/assistant/evidence.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -24,7 +25,10 @@ const OLD_FAQ_AGE_DAYS = 3 * 365
 const RATE_RESET_DATE = '2025-09-03'
 const STATES_RATE =
   /\b(?:attract\w*|i?gst (?:rate|at|@|of)|rate of i?gst|taxable (?:at|@)|taxed at).{0,160}\d ?%|\d ?% i?gst/i
+const TAX_PERIOD = /\b(?:tax periods?|months? of|quarter)\b/i
 const SUBSTITUTION = /\bfor the (?:words?|figures?)\b.*\bshall be substituted/i
+const RATE_CEILING =
+  /\brate,? not exceeding .{3,30}per ?cent\W+as may be (?:notified|specified)/
 
 const isAmount = ({ kind }: Figure) => kind !== 'form' && kind !== 'officer'
 
@@ -115,6 +119,14 @@ export function isCurrentLaw(
   )
     return false
 
+  // A waiver or extension for a past tax period has run out, although nothing rescinds it.
+  if (
+    resource.type === 'notification' &&
+    candidate.features.isForOtherYear &&
+    TAX_PERIOD.test(candidate.excerpt.text)
+  )
+    return false
+
   const currentKeys = provisions.flatMap(({ excerpt }) =>
     excerpt.figures.map(({ key }) => key),
   )
@@ -199,13 +211,25 @@ export function findCaveat(
   const hasPendingWords = resource.amendmentNotes.some(
     (note) => note.isNotInForce && note.anchors.includes(excerpt.anchor),
   )
+  const [subSection] = excerpt.anchor.split('-')
+  const [unappliedNote] = resource.blocks
+    .filter(({ anchor }) => anchor?.split('-')[0] === subSection)
+    .flatMap((block) => findUnappliedNote(resource, block) ?? [])
 
+  if (unappliedNote)
+    return createCaveat(
+      `The official text of ${name} still prints wording that has been ${unappliedNote.action}. That wording is not quoted here.`,
+    )
   if (hasPendingWords && /[[\]]/.test(quotedText))
     return createCaveat('The words in square brackets are not yet in force.')
   if (amendment)
     return createCaveat(
       `${name} has since been amended.`,
       referTo(amendment.path),
+    )
+  if (RATE_CEILING.test(quotedText))
+    return createCaveat(
+      'This is the upper limit. A notification sets the rate that applies.',
     )
   if (resource.provision?.textLoss === 'partial')
     return createCaveat(`The library's text of ${name} is incomplete.`)

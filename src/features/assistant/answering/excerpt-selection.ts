@@ -13,12 +13,15 @@ import type { Figure } from './figures.ts'
 /** A further excerpt is quoted only if it scores within one of these margins of the first. */
 const SCORE_MARGINS = {
   adjusting: 7,
+  delegated: 10,
   agreeing: 5,
   other: 4,
   contradicting: 1.5,
 }
 const SETTLED_TOPIC_FIT = 0.4
 const MIN_NOTIFICATION_RELEVANCE = 0.8
+const MIN_DELEGATED_RELEVANCE = 0.6
+const DELEGATES_FIGURE = /\bas may be notified|\bby notification/
 const MAX_QUOTATION_COUNT = 4
 const CITATION_WORD =
   /^(?:\d\w*|\w{1,3}|section|rules?|schedule|clause|circular|notification|\w*gst|central|provides?|clarif(?:y|ies)|covers?|means?|requires?|states?)$/i
@@ -54,6 +57,19 @@ function addsNothing(
   )
 }
 
+/** Tests for a notification issued under the section of `first`, where that leaves its figure to one. */
+function setsDelegatedFigure(
+  first: RankedExcerpt,
+  { answers, source }: RankedExcerpt,
+): boolean {
+  return (
+    answers.length > 0 &&
+    source.relevance > MIN_DELEGATED_RELEVANCE &&
+    source.enablingPaths.includes(first.source.resource.path) &&
+    DELEGATES_FIGURE.test(first.excerpt.text)
+  )
+}
+
 /** An Act often sets only a base or a ceiling, and a notification or proviso the figure that applies. */
 function adjustsFigure(
   first: RankedExcerpt,
@@ -74,6 +90,7 @@ function getMargin(
   question: string,
 ): number {
   const { answers, excerpt } = candidate
+  if (setsDelegatedFigure(first, candidate)) return SCORE_MARGINS.delegated
   if (adjustsFigure(first, candidate)) return SCORE_MARGINS.adjusting
   if (answers.length === 0 || first.answers.length === 0)
     return SCORE_MARGINS.other
@@ -155,7 +172,10 @@ export function selectExcerpts(
   }
   const [leading, ...others] = chosen
   if (!leading) return []
-  const adjusting = others.filter((each) => adjustsFigure(leading, each))
+  const adjusting = others.filter(
+    (each) =>
+      setsDelegatedFigure(leading, each) || adjustsFigure(leading, each),
+  )
   const isDated = ({ source }: RankedExcerpt) =>
     Number(isOldFaq(source.resource, today))
   return [...new Set([leading, ...adjusting, ...others])].sort(

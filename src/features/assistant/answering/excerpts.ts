@@ -1,6 +1,7 @@
 import { getBlockAnchor } from '@kardhara/core/library/blocks.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { findFigures } from './figures.ts'
+import { cutOmittedWords } from './stale-wording.ts'
 import type {
   Block,
   ParagraphBlock,
@@ -35,13 +36,13 @@ const SENTENCE_BREAK = /(?<=[a-z)”"]{3}[.?]|\d{4}\.|GST\.|ITC\.) (?=[A-Z])|\n/
 const INTRODUCES_LIST = /[-–—,]\s?$|^.{0,60}$(?<![.;:])/
 const PREAMBLE = /^.{0,40}In (?:exercise|pursuance) of.*?, (?=hereby )/
 const FORMALITY =
-  /^\[?F\. ?No|^Note ?:|principal notification|trade notices|^Difficult(?:y|ies),? if any|Hindi version|^hereby makes the following|representations? ha(?:ve|s) been received|to ensure uniformity|^(?:doubts|references|representations) (?:have been|were) (?:raised|received)|^This notification shall come into force/i
+  /^\[?F\. ?No|^Note ?:|principal notification|trade notices|^Difficult(?:y|ies),? if any|Hindi version|^hereby makes the following|representations? ha(?:ve|s) been received|to ensure uniformity|^(?:doubts|references|representations) (?:have been|were) (?:raised|received)|^This notification shall come into force|^Clarifications? (?:regarding|on|in respect of) [^.]*[:.]?$/i
 
 const isParagraph = (block: Block): block is ParagraphBlock =>
   block.kind !== 'table'
 const getDepth = (block: ParagraphBlock) => block.depth ?? 0
 const isInForce = (block: ParagraphBlock) =>
-  !block.isOmitted && !block.isNotInForce
+  !block.isOmitted && !block.isNotInForce && !block.hasStaleWording
 const formatItem = ({ label, text }: ParagraphBlock) =>
   label ? `${label} ${text}` : text
 
@@ -204,13 +205,16 @@ function readBlock(
 
 const excerptsByResource = new WeakMap<ResourceDetail, Array<Excerpt>>()
 
-/** Lists what can be quoted from `resource`. Omitted and not-yet-in-force clauses are left out. */
+/** Lists what can be quoted from `resource`. Omitted, stale and not-yet-in-force clauses are left out. */
 export function listExcerpts(resource: ResourceDetail): Array<Excerpt> {
   const cached = excerptsByResource.get(resource)
   if (cached) return cached
 
-  const paragraphs = resource.blocks.filter(isParagraph)
-  const excerpts = resource.blocks.flatMap((block, blockIndex) =>
+  const blocks = resource.blocks.map((block) =>
+    cutOmittedWords(resource, block),
+  )
+  const paragraphs = blocks.filter(isParagraph)
+  const excerpts = blocks.flatMap((block, blockIndex) =>
     readBlock(resource, paragraphs, block, blockIndex).flatMap(
       (wording): Array<Excerpt> => {
         const quotable = `${wording.opening} ${wording.text}`

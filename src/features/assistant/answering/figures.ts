@@ -46,7 +46,10 @@ const QUESTION_PATTERNS: ReadonlyArray<[RegExp, Array<FigureKind>]> = [
     /\b(?:which|what) (?:\w+ )?form\b|\bform (?:number|no)\b|\bwhat is the form\b|\bwhich return\b/,
     ['form'],
   ],
-  [/\bwhich (?:document|date decides)|^why\b/, []],
+  [
+    /\bwhich (?:document|date decides)|^why\b|\b(?:exchange rate|rate of exchange)/,
+    [],
+  ],
   [
     /\bkitn[aei] (?:din|time|samay|saal|mahin|ghant)|\bkab tak/,
     ['duration', 'date'],
@@ -82,6 +85,11 @@ const QUESTION_PATTERNS: ReadonlyArray<[RegExp, Array<FigureKind>]> = [
   ],
   [
     /\bhow much|\bwhat\b.*\b(?:fees?|penalty|fined?|cost|cap|interest|(?:pre-?)?deposit|amount|maximum|minimum|most|highest)\b/,
+    ['money', 'percent'],
+  ],
+  // A question typed as a bare noun phrase.
+  [
+    /^(?:\w+ )?(?<!(?:is|can|does) )(?:(?:pre[- ]?)deposit|penalty|fees?) (?:for|on|to|if|when)\b/,
     ['money', 'percent'],
   ],
   [

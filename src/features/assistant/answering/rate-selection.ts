@@ -1,4 +1,5 @@
 import { namesCode } from '@kardhara/core/rates/code-coverage.ts'
+import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { namesHeading } from '#/features/rates/entry-ranking.ts'
 import { measureCoverage } from './coverage.ts'
@@ -14,12 +15,13 @@ export interface RateSelection {
 const CONTENDER_COUNT = 6
 const WEIGHTS = {
   rank: -0.1,
+  first: 0.25,
   ownFit: 0.6,
   naming: 0.6,
   opening: 0.25,
   topCode: 0.3,
-  goods: 0.45,
-  narrow: -0.5,
+  goods: 0.7,
+  narrow: -1.2,
 }
 const EXCLUSION =
   /[[(](?:other than|except|excluding)[^\])]*|\b(?:other than|excluding)\b[^;]*|\nExplanation[^]*/gi
@@ -28,20 +30,46 @@ const SERVICE_WORDS =
   /\b(?:services?|fares?|rides?|tickets?|rent\w*|hir(?:e|ing)|repairs?|fees?|charges|premium|job work|transport\w*)\b/i
 const WHOLE_HEADING = /^all goods\b/i
 const RESTRICTION =
-  /\b(?:(?:listed|specified) in (?:annexure|list)|wholly made of|^imitation)/i
-const ASKED_AMOUNT = /(?:rs\.?|₹|inr) ?(\d[\d,]*)|(\d[\d,]*) ?(?:cc|rupees)\b/i
+  /\b(?:(?:listed|specified) in (?:annexure|list)|wholly made of|^(?:handmade )?imitation)/i
+const ASKED_AMOUNT =
+  /(?:rs\.?|₹|inr) ?(\d[\d,]*)|(\d[\d,]*) ?(?:cc|rupees|per)\b/i
 const THRESHOLD =
   /\b(not exceeding|up ?to|less than or equal to|exceeding|above|more than) (?:rs\.? ?|₹ ?)?(\d[\d,]*)/i
+
+/** Many unrelated entries open with these. */
+const GENERIC_TERMS = new Set(
+  extractTerms('other; services; supply; way; provided'),
+)
+/** These end a subject without changing the product: "cement bags" are cement. */
+const PACKAGING_TERMS = new Set(
+  extractTerms(
+    'packet; pack; bag; bottle; box; tin; pouch; item; product; goods; unit; set; piece; sale; shop',
+  ),
+)
+/** One service heading holds many unrelated entries, so an alternative must name this share of the subject. */
+const MIN_SERVICE_FIT = 0.7
 
 const parseAmount = (digits = '') => Number(digits.replaceAll(',', ''))
 const getOwnTerms = ({ description }: RateVersion) =>
   extractTerms(description.replace(EXCLUSION, ' '))
 
 const getOpening = (entry: RateVersion) =>
-  getOwnTerms(entry).find((term) => term !== 'other')
+  getOwnTerms(entry).find((term) => !GENERIC_TERMS.has(term))
 
 export function sharesCode(entry: RateVersion, other: RateVersion): boolean {
   return other.codes.some((code) => namesCode(entry, code))
+}
+
+/** Tests whether the "other than" words of `entry` hold the first two of `terms`. */
+function excludesTerms(
+  { description }: RateVersion,
+  terms: Array<string>,
+): boolean {
+  const excluded = extractTerms(description.match(EXCLUSION)?.join('; ') ?? '')
+  const opening = terms.filter((term) => !isConceptTerm(term)).slice(0, 2)
+  return (
+    opening.length === 2 && opening.every((term) => excluded.includes(term))
+  )
 }
 
 /** Returns 1 if a price or engine size in `question` meets the entry's threshold, -1 if it misses it, and otherwise 0. */
@@ -60,18 +88,29 @@ function compareWithThreshold(
   return isAbove === /^(?:exceeding|above|more)/i.test(comparison) ? 1 : -1
 }
 
-/** Tests for a concession, or an entry for one sub-heading, whose own words are not the asker's. */
+/** Tests for a concession, a sub-heading or another entry's exception, whose own words are not the asker's. */
 function isNarrowerThanAsked(entry: RateVersion, rates: RateEvidence): boolean {
   const { description, codes, kind } = entry
   const ownFit = measureOwnFit(entry, rates)
-  if (RESTRICTION.test(description))
+  if (RESTRICTION.test(description.replace(EXCLUSION, ' ')))
     return ownFit < 1 || /\b(?:annexure|list)\b/i.test(description)
-  return (
-    kind === 'hsn' &&
-    ownFit === 0 &&
-    !WHOLE_HEADING.test(description) &&
-    codes.every((code) => code.length >= 6)
+  if (kind === 'sac')
+    return ownFit > 0 && ownFit < MIN_SERVICE_FIT && entry !== rates.entries[0]
+  // "All goods other than" what the heading is named for leaves only a remainder.
+  if (WHOLE_HEADING.test(description))
+    return rates.codes.some(
+      (code) =>
+        namesCode(entry, code.code) &&
+        excludesTerms(entry, extractTerms(code.description)),
+    )
+  const isException = rates.entries.some((other) =>
+    other.description
+      .toLowerCase()
+      .includes(`other than ${description.toLowerCase()}`),
   )
+  return isException
+    ? ownFit < 1
+    : ownFit === 0 && codes.every((code) => code.length >= 6)
 }
 
 function measureNaming(
@@ -102,6 +141,51 @@ function measureOwnFit(
   )
 }
 
+/** Tests for an entry that names only the modifier of a two-word subject: silver, for "silver anklets". */
+function namesOnlyModifier(entry: RateVersion, rates: RateEvidence): boolean {
+  const [, head, ...others] = rates.subjectWords
+  return (
+    entry.kind === 'hsn' &&
+    head !== undefined &&
+    others.length === 0 &&
+    !head.terms.some((term) => PACKAGING_TERMS.has(term)) &&
+    measureNaming(entry, { ...rates, subjectWords: [head] }) === 0
+  )
+}
+
+/** Tests whether `entry` covers the same supplies as `best` under another condition, or another variety of them. */
+function isAlternative(
+  entry: RateVersion,
+  best: RateVersion,
+  rates: RateEvidence,
+): boolean {
+  const fit = measureOwnFit(entry, rates)
+  const bestFit = measureOwnFit(best, rates)
+  const fitsAsWell = fit >= bestFit
+  const opensAlike = getOpening(entry) === getOpening(best)
+  if (!sharesCode(entry, best))
+    return namesVariety(best, rates) && namesVariety(entry, rates)
+  if (entry.kind === 'sac')
+    return fitsAsWell && (opensAlike || fit >= MIN_SERVICE_FIT)
+  if (opensAlike || (fitsAsWell && bestFit > 0)) return true
+  if (isNarrowerThanAsked(entry, rates)) return false
+  // Where only the code names the subject, it may lie on either side of an "other than".
+  const isUndecided = excludesTerms(best, getOwnTerms(entry))
+  return fitsAsWell && (fit > 0 || isUndecided)
+}
+
+/** Tests for goods that open with one qualifier and then the subject: "Refractory bricks", for "bricks". */
+function namesVariety(
+  { kind, description }: RateVersion,
+  { subjectWords }: RateEvidence,
+): boolean {
+  const [, noun = ''] = /^[\w-]+ (\w+)/.exec(description) ?? []
+  return (
+    kind === 'hsn' &&
+    measureCoverage(subjectWords, new Set(extractTerms(noun))) === 1
+  )
+}
+
 /** The rate search lists every entry that may apply. An answer must lead with one, so it weighs their wording again. */
 function pickBestEntry(
   contenders: Array<RateVersion>,
@@ -114,6 +198,7 @@ function pickBestEntry(
   const scores = contenders.map(
     (entry, rank) =>
       WEIGHTS.rank * rank +
+      WEIGHTS.first * Number(rank === 0) +
       WEIGHTS.narrow * Number(isNarrowerThanAsked(entry, rates)) +
       WEIGHTS.ownFit *
         (WHOLE_HEADING.test(entry.description) ? measureNaming : measureOwnFit)(
@@ -158,16 +243,14 @@ export function selectEntries(
   }
 
   const best = pickBestEntry(ranked.slice(0, CONTENDER_COUNT), rates, question)
-  if (!best) return { entries: [], coverage: 0 }
+  if (!best || namesOnlyModifier(best, rates))
+    return { entries: [], coverage: 0 }
 
-  const measureFit = (entry: RateVersion) => measureOwnFit(entry, rates)
   const alternatives = ranked.filter(
     (entry) =>
       best.treatment !== 'outside' &&
-      sharesCode(entry, best) &&
       (!SECOND_HAND.test(entry.description) || SECOND_HAND.test(question)) &&
-      (getOpening(entry) === getOpening(best) ||
-        (measureFit(entry) > 0 && measureFit(entry) >= measureFit(best))),
+      isAlternative(entry, best, rates),
   )
   const hasSameRate = (entry: RateVersion, other: RateVersion) =>
     entry.treatment === other.treatment && entry.ratePct === other.ratePct

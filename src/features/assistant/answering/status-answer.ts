@@ -1,6 +1,7 @@
 import { formatShortCitation } from '@kardhara/core/citations/format-citation.ts'
 import { findCitedBlockIndex } from '@kardhara/core/library/find-clause.ts'
 import { hasCurrentStatus } from './currency.ts'
+import { findUnappliedNote } from './stale-wording.ts'
 import { createCaveat, createValue, referTo } from './statements.ts'
 import type { EvidenceSource } from '@kardhara/core/assistant/evidence.ts'
 import type { DisplayStatus } from '@kardhara/core/library/resource.ts'
@@ -29,20 +30,25 @@ export function writeStatusAnswer({
   const clauseStatus = clause?.isNotInForce
     ? 'not_in_force'
     : clause?.isOmitted && 'omitted'
-  if (hasCurrentStatus(resource) && !clauseStatus)
+  const unappliedNote = clause && findUnappliedNote(resource, clause)
+  if (hasCurrentStatus(resource) && !clauseStatus && !unappliedNote)
     return citation?.anchor && !block ? [] : undefined
 
   const status = clauseStatus || resource.displayStatus
   const clauseRef = clause?.clauseRef ?? ''
-  const note = resource.amendmentNotes.find(
-    (each) =>
-      clauseRef.startsWith(each.clauseRef) &&
-      (status === 'omitted' ? each.action === 'omitted' : each.isNotInForce),
-  )
+  const note =
+    unappliedNote ??
+    resource.amendmentNotes.find(
+      (each) =>
+        clauseRef.startsWith(each.clauseRef) &&
+        (status === 'omitted' ? each.action === 'omitted' : each.isNotInForce),
+    )
   const cause = resource.statusCauses.find(
     ({ relation }) => relation !== 'amends',
   )?.resource
-  const lead = STATUS_LEADS[status] ?? 'No longer applies'
+  const lead = unappliedNote
+    ? 'Wording out of date'
+    : (STATUS_LEADS[status] ?? 'No longer applies')
   const text = `${formatShortCitation(resource, clauseRef)} (${resource.title.slice(0, 300)}). ${note?.text ?? ''}`
   return [
     createValue(

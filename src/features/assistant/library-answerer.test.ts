@@ -37,6 +37,27 @@ async function createLibrary(...contents) {
   return { backend, ask: (question) => assistant.ask({ question }) }
 }
 
+async function askRate(question, lowRateRows, standardRateRows) {
+  const { backend, ask } = await createLibrary()
+  await importRateNotifications(backend.dependencies, [
+    composeSchedules(lowRateRows, standardRateRows),
+  ])
+  await publishResources(backend.dependencies, [APPEALS])
+  const { statements } = await ask(question)
+  return statements.flatMap(({ lead }) => lead ?? [])
+}
+
+function buildStaleAppeals(note) {
+  const [first, ...others] = APPEALS.blocks
+  return {
+    ...APPEALS,
+    blocks: [{ ...first, hasStaleWording: true }, ...others],
+    amendmentNotes: [
+      buildAmendmentNote({ clauseRef: '(1)', anchors: ['1'], ...note }),
+    ],
+  }
+}
+
 it("gives the time to appeal in the section's own words", async () => {
   const { ask } = await createLibrary(APPEALS)
   expect((await ask(APPEAL_QUESTION)).text).toBe(
@@ -89,6 +110,29 @@ it("leads with the amendment that replaced a notification's figure", async () =>
   expect(text).not.toContain('hundred crore')
 })
 
+it('does not quote a clause whose substitution the official text lacks', async () => {
+  const { ask } = await createLibrary(
+    buildStaleAppeals({ action: 'substituted' }),
+  )
+  expect((await ask(APPEAL_QUESTION)).text).not.toContain('three months')
+})
+
+it('cuts omitted words that the official text still prints', async () => {
+  const { ask } = await createLibrary(
+    buildStaleAppeals({ action: 'omitted', formerWording: 'of receiving it' }),
+  )
+  expect((await ask(APPEAL_QUESTION)).text).toContain('within three months ….')
+})
+
+it('says that the wording of a cited clause is out of date', async () => {
+  const { ask } = await createLibrary(
+    buildStaleAppeals({ action: 'substituted' }),
+  )
+  expect((await ask('What does section 107(1) say?')).statements[0].lead).toBe(
+    'Wording out of date',
+  )
+})
+
 it('says that a cited section is omitted', async () => {
   const { ask } = await createLibrary(
     buildSection(
@@ -114,6 +158,8 @@ it.each([
   'What is the time limit to appeal under section 107Z?',
   'What is the time limit to appeal under section 107(9)?',
   'What is the time limit to appeal against an income tax order?',
+  'What is the time limit to appeal against a traffic order?',
+  'Will the next budget change the time limit to appeal against an order?',
   'Which pizza should I order?',
 ])('declines "%s"', async (question) => {
   const { ask } = await createLibrary(APPEALS, REFUND_CASE)
@@ -124,19 +170,33 @@ it.each([
 })
 
 it("leads with the rate whose threshold fits the asker's price", async () => {
-  const { backend, ask } = await createLibrary()
-  await importRateNotifications(backend.dependencies, [
-    composeSchedules(
-      [['1.', '61', 'Knitwear of sale value not exceeding Rs. 2500 per piece']],
-      [['1.', '61', 'Knitwear of sale value exceeding Rs. 2500 per piece']],
-    ),
-  ])
-  await publishResources(backend.dependencies, [APPEALS])
-  const { statements } = await ask('GST on knitwear costing Rs 3,000?')
-  expect(statements.flatMap(({ lead }) => lead ?? [])).toEqual([
-    '18% GST',
-    '5% GST',
-  ])
+  const leads = await askRate(
+    'GST on knitwear costing Rs 3,000?',
+    [['1.', '61', 'Knitwear of sale value not exceeding Rs. 2500 per piece']],
+    [['1.', '61', 'Knitwear of sale value exceeding Rs. 2500 per piece']],
+  )
+  expect(leads).toEqual(['18% GST', '5% GST'])
+})
+
+it.each([
+  [
+    'answers for each of two products',
+    'GST on tea and cement',
+    ['5% GST', '18% GST'],
+  ],
+  [
+    'declines an entry that names only the modifier',
+    'GST on cement mixers',
+    [],
+  ],
+  ['declines a day that is years ahead', 'GST on cement in 2035', []],
+])('%s', async (_title, question, expected) => {
+  const leads = await askRate(
+    question,
+    [['1.', '0902', 'Tea']],
+    [['1.', '2523', 'Cement']],
+  )
+  expect(leads).toEqual(expected)
 })
 
 it('takes a due date from Deadlines, also for a follow-up', async () => {

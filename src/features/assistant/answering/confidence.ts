@@ -6,6 +6,18 @@ import type { RankedExcerpt } from './excerpt-ranking.ts'
 /** Laws that the library mentions in passing and does not hold. */
 const OTHER_LAW =
   /\b(?:income[- ]tax|itr|capital gains?|advance tax|stamp duty|property tax|professional tax|(?:road|carbon|wealth|corporate|inheritance) tax|standard deduction|(?:customs?|import|excise|anti-dumping) duty|bcd|vat|sales tax|provident fund|e?pf|esic?|gratuity|companies act|roc|sebi|fema|rera|labour (?:law|code)|pan card|passport|visa|trademark)\b/i
+/** Fields that have their own fees, penalties, refunds, registrations and appeals. */
+const OTHER_FIELD =
+  /\b(?:(?:electricity|water|gas|phone|mobile|broadband|credit card) (?:bill|connection)|(?:school|college|exam|tuition) fees?|driving|traffic|fastag|(?:car|vehicle|bike|marriage|birth|property) registration|(?:train|flight|bus|movie) tickets?|(?:home|car|personal|education|gold) loan|fixed deposit|savings account|mutual funds?|insurance claim|cheque bounce|consumer (?:court|complaint|forum)|divorce|rti|fssai|udyam|voter|ration card|(?:register|incorporate|form) an? (?:partnership|company|llp|trust|society|ngo))\b/i
+const MENTIONS_TAX =
+  /\b(?:tax\w*|credit(?! card)|invoices?|suppl(?:y|ies)|valu\w+|exempt\w*)\b/i
+/** The library records what was decided, and cannot say what will be. */
+const ASKS_FORECAST =
+  /\b(?:next|upcoming|coming) (?:union |gst )?(?:budget|council)|\b(?:government|govt|council|cbic) (?:\w+ )?(?:planning|plan|going|likely|expected) to\b|\b(?:predict|forecast)\b/i
+/** "What is the X?", where X is a name of three or more words. */
+const ASKS_NAMED_THING =
+  /^(?:what is|what's|explain|who is eligible for|how (?:do i|to) (?:claim|get|apply for)) (?:the|an?) (?:(?!(?:of|for|on|in|to|under|if|when|and|between|that)\b)[\w-]+ ){2,5}(?:scheme|levy|rebate|ledger|card|surcharge|holiday|bonus|subsidy|allowance|programme)(?: (?:under|in) (?:the )?\w*gst(?: act| law)?)?\W*$/i
+const MIN_NAME_COVERAGE = 0.9
 const OTHER_COUNTRY = new RegExp(
   String.raw`\b(?:in|of) (?:the )?(?:uk|usa?|uae|eu|dubai|europe|${listForeignCountries().join('|')})\b|\b(?:australian?|canad(?:a|ian)|singapore|new zealand|malaysian?)(?:'s)? gst\b`,
   'i',
@@ -52,6 +64,10 @@ export function isOutsideGst({
 }: Evidence): boolean {
   return (
     (OTHER_LAW.test(question) && !GST_VOCABULARY.test(question)) ||
+    (OTHER_FIELD.test(question) &&
+      !GST_VOCABULARY.test(question) &&
+      !MENTIONS_TAX.test(question)) ||
+    ASKS_FORECAST.test(question) ||
     (OTHER_COUNTRY.test(question) && !CROSS_BORDER.test(question)) ||
     (deadlines.length === 0 &&
       words.some(({ text, isKnown }) => !isKnown && FORM_NAME.test(text)))
@@ -104,6 +120,12 @@ export function isConfident(
   >
   return chosen.some((candidate) => {
     const signals = measureConfidence(candidate, evidence)
+    // An invented scheme shares some of its words with a real one, but not all.
+    if (
+      ASKS_NAMED_THING.test(evidence.question) &&
+      signals.contextCoverage < MIN_NAME_COVERAGE
+    )
+      return false
     return (
       names.reduce(
         (total, name) => total + CONFIDENCE_WEIGHTS[name] * signals[name],

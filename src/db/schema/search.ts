@@ -50,7 +50,7 @@ export const searchPassages = pgTable(
   (table) => [index('search_passages_resource').on(table.resourceId)],
 )
 
-/** Apart from the passages, so that an exact scan reads only vectors. */
+/** Apart from the passages, so that a scan reads only vectors. */
 export const searchVectors = pgTable(
   'search_vectors',
   {
@@ -81,11 +81,20 @@ export const searchPostings = pgTable(
     segment: integer().notNull(),
     entries: bytea().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.term, table.type, table.segment] })],
+  (table) => [
+    primaryKey({ columns: [table.term, table.type, table.segment] }),
+    index('search_postings_segment').on(table.segment),
+  ],
 )
 
 /** The library's spellings, for correction and completion. A word counts only while its `term` has postings. */
 export const searchWords = pgTable('search_words', {
   word: byteOrderedText().primaryKey(),
   term: byteOrderedText().notNull(),
+})
+
+/** Every write to a segment renews its `version`, which tells each server to reload its copy in memory. */
+export const searchSegments = pgTable('search_segments', {
+  segment: integer().primaryKey(),
+  version: uuid().notNull().defaultRandom(),
 })

@@ -1,13 +1,16 @@
+import { setImmediate } from 'node:timers/promises'
 import { getCitationTerm } from './citation-terms.ts'
 import { PASSAGES_PER_MATCH } from './resource-matches.ts'
 import { filterPassagesByPatterns } from './search-store.ts'
 import { isTariffType } from './tariff.ts'
-import { listNearestPassageIds } from './vector-store.ts'
+import { scanVectorBlocks } from './vector-blocks.ts'
+import { listNearestCasePassageIds } from './vector-store.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { Database } from '#/db/database.ts'
 import type { KeywordScores } from './keyword-scores.ts'
 import type { QuotedPhrase } from './quoted-phrases.ts'
+import type { SearchIndex } from './segment-service.ts'
 
 /** Each type keeps this many candidates, however well the other types match. */
 const MIN_RESOURCES_PER_TYPE = 7
@@ -28,9 +31,31 @@ export function selectKeywordPassages(
   ].flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
 }
 
+/** Returns the ids of each type's nearest passages: by HNSW for case law, and by exact scan for the rest. */
+export async function listNearestPassageIds(
+  database: Database,
+  { vectorBlocks }: SearchIndex,
+  queryVector: Float32Array,
+  types: ReadonlyArray<ResourceType>,
+  limitPerType: number,
+): Promise<Array<number>> {
+  const passageIdsByType = await Promise.all(
+    types.map(async (type) => {
+      if (type === 'case_law')
+        return listNearestCasePassageIds(database, queryVector, limitPerType)
+      // Lets the pool send the HNSW query first, so that PostgreSQL works during the scans.
+      await setImmediate()
+      const blocks = vectorBlocks.filter((block) => block.type === type)
+      return scanVectorBlocks(blocks, queryVector, limitPerType)
+    }),
+  )
+  return passageIdsByType.flat()
+}
+
 /** The tariff holds most of the vectors that are scanned exactly, so among other types it is reached by keywords alone. */
 export function selectNearestPassages(
   database: Database,
+  index: SearchIndex,
   queryVector: Float32Array,
   types: ReadonlyArray<ResourceType>,
 ): Promise<Array<number>> {
@@ -39,6 +64,7 @@ export function selectNearestPassages(
     : types.filter((type) => !isTariffType(type))
   return listNearestPassageIds(
     database,
+    index,
     queryVector,
     scannedTypes,
     Math.ceil(NEAREST_PASSAGE_COUNT / scannedTypes.length),

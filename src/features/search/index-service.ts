@@ -12,7 +12,13 @@ import {
   listPendingResources,
   listRemovedResourceIds,
 } from './index-store.ts'
-import { appendPosting, forEachPosting, getSegment } from './postings.ts'
+import {
+  appendPosting,
+  forEachPosting,
+  getSegment,
+  listDocumentSegments,
+} from './postings.ts'
+import { renewSegmentVersions } from './segment-store.ts'
 import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
 
@@ -82,6 +88,7 @@ async function removeFromIndex(
     return bytes.length > 0 ? { ...row, entries: Buffer.from(bytes) } : []
   })
   await appendPostings(transaction, remainingRows)
+  await renewSegmentVersions(transaction, listDocumentSegments(documents))
 }
 
 /**
@@ -116,9 +123,11 @@ export async function indexPendingResources(
         resources.map(({ id }) => id),
       )
       const nextPassageId = await getNextPassageId(transaction)
-      await insertIndexRows(
+      const rows = await buildIndexRows(resources, embedder, nextPassageId)
+      await insertIndexRows(transaction, rows)
+      await renewSegmentVersions(
         transaction,
-        await buildIndexRows(resources, embedder, nextPassageId),
+        listDocumentSegments(rows.documents),
       )
     })
     indexedCount += resourceIds.length

@@ -1,4 +1,5 @@
 import { MAX_IMPACT, forEachPosting, getPassageIdRange } from './postings.ts'
+import { TopScores } from './top-scores.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { PostingRow } from './index-store.ts'
 import type { QueryTerm } from './query-analysis.ts'
@@ -17,7 +18,7 @@ export interface KeywordScores {
   ) => Array<Array<number>>
 }
 
-function saturate(impactSum: number): number {
+function saturateImpact(impactSum: number): number {
   return (MAX_IMPACT * impactSum) / (impactSum + MAX_IMPACT / 2)
 }
 
@@ -55,7 +56,8 @@ export function computeKeywordScores(
       if (resourceMask === 0) matchedResources.push(resource)
       // A resource's postings for one term are adjacent.
       if ((resourceMask & bit) === 0) impactSum = 0
-      const gain = saturate(impactSum + impact) - saturate(impactSum)
+      const gain =
+        saturateImpact(impactSum + impact) - saturateImpact(impactSum)
       resourceScores[resource] = (resourceScores[resource] ?? 0) + gain * factor
       impactSum += impact
       const score = (passageScores[passage] ?? 0) + impact * factor
@@ -85,23 +87,17 @@ export function computeKeywordScores(
     )
   }
 
-  /** Keeps a short sorted list, since sorting every match would take most of the query's time. */
   function listTopResources(types: ReadonlyArray<ResourceType>, limit: number) {
-    const top: Array<{ resource: number; score: number }> = []
+    const top = new TopScores(limit)
     for (const type of types) {
       for (const resource of resourcesByType.get(type) ?? []) {
         const score =
           (bestPassageScores[resource] ?? 0) +
           (resourceScores[resource] ?? 0) / 2
-        if (score <= (top[limit - 1]?.score ?? 0)) continue
-        top.splice(top.findLastIndex((entry) => entry.score >= score) + 1, 0, {
-          resource,
-          score,
-        })
-        if (top.length > limit) top.pop()
+        top.addScore(resource, score)
       }
     }
-    return top.map(({ resource }) => listMatchingPassages(resource))
+    return top.listIds().map(listMatchingPassages)
   }
 
   return {

@@ -10,10 +10,22 @@ export const MAX_IMPACT = 0xff
 /** Every passage has a posting for this term, so its frequency is the number of passages. */
 export const EVERY_PASSAGE_TERM = '*'
 
-const SEGMENT_SIZE = 4096
+export const SEGMENT_SIZE = 4096
 
-export function getSegment(firstPassageId: number): number {
-  return Math.floor(firstPassageId / SEGMENT_SIZE)
+export function getSegment(passageId: number): number {
+  return Math.floor(passageId / SEGMENT_SIZE)
+}
+
+/** Lists the segments that hold the postings or vectors of `documents`. */
+export function listDocumentSegments(
+  documents: ReadonlyArray<{ firstPassageId: number; passageCount: number }>,
+): Array<number> {
+  const segments = new Set<number>()
+  for (const { firstPassageId, passageCount } of documents) {
+    for (let ordinal = 0; ordinal < passageCount; ordinal += 1)
+      segments.add(getSegment(firstPassageId + ordinal))
+  }
+  return [...segments]
 }
 
 export function appendPosting(

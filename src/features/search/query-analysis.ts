@@ -5,7 +5,7 @@ import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { computeIdf, countPassages } from './term-statistics.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { TermOccurrence } from '@kardhara/core/search/text-analysis.ts'
-import type { TermFrequency } from './search-store.ts'
+import type { TermFrequency } from './posting-blocks.ts'
 
 export interface QueryTerm {
   term: string
@@ -48,7 +48,10 @@ const CONVERSATIONAL_SALIENCE = 0.4
 /** The share of a term's IDF that is measured within the searched types. */
 const LOCAL_IDF_SHARE = 0.5
 
-function contains(outer: TermOccurrence, inner: TermOccurrence): boolean {
+function containsOccurrence(
+  outer: TermOccurrence,
+  inner: TermOccurrence,
+): boolean {
   return outer.start <= inner.start && inner.end <= outer.end
 }
 
@@ -67,7 +70,7 @@ function weighOccurrence(
     return occurrence.isHint ? TERM_WEIGHTS.hint : TERM_WEIGHTS.concept
   }
   const isGlossaryWord = concepts.some(
-    (concept) => !concept.isHint && contains(concept, occurrence),
+    (concept) => !concept.isHint && containsOccurrence(concept, occurrence),
   )
   return isGlossaryWord ? TERM_WEIGHTS.glossaryWord : TERM_WEIGHTS.word
 }
@@ -105,7 +108,7 @@ export function analyzeQuery(
     )
     if (isConceptTerm(term)) continue
     const conceptTerms = concepts
-      .filter((concept) => contains(concept, occurrence))
+      .filter((concept) => containsOccurrence(concept, occurrence))
       .map((concept) => concept.term)
     unitsByStem.set(term, {
       text: query.slice(start, end),

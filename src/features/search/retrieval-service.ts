@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises'
 import { RESOURCE_TYPES } from '@kardhara/core/library/resource.ts'
 import { findStatute } from '@kardhara/core/library/statutes.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
@@ -9,15 +10,13 @@ import {
 } from './candidate-service.ts'
 import { listCitationTerms } from './citation-terms.ts'
 import { computeKeywordScores } from './keyword-scores.ts'
+import { listPostings, listTermFrequencies } from './posting-blocks.ts'
 import { EVERY_PASSAGE_TERM } from './postings.ts'
 import { analyzeQuery } from './query-analysis.ts'
 import { findQuotedPhrases } from './quoted-phrases.ts'
 import { buildMatches } from './resource-matches.ts'
-import {
-  listCandidatePassages,
-  listPostings,
-  listTermFrequencies,
-} from './search-store.ts'
+import { listCandidatePassages } from './search-store.ts'
+import { loadSearchIndex } from './segment-service.ts'
 import { correctSpelling } from './spelling-service.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
@@ -26,6 +25,7 @@ import type { Database } from '#/db/database.ts'
 import type { Dependencies } from '#/dependencies.ts'
 import type { QueryAnalysis } from './query-analysis.ts'
 import type { ResourceMatch } from './resource-matches.ts'
+import type { SearchIndex } from './segment-service.ts'
 
 export type SearchDependencies = Pick<Dependencies, 'database' | 'embedder'>
 
@@ -63,26 +63,25 @@ const CUT_OFFS = {
 
 async function readQuery(
   database: Database,
+  { postingBlocks }: SearchIndex,
   request: RetrievalRequest,
   types: ReadonlyArray<ResourceType>,
   isExact: boolean,
 ): Promise<QueryAnalysis> {
   const citationTerms = request.citations?.flatMap(listCitationTerms) ?? []
   const listFrequencies = (text: string) =>
-    listTermFrequencies(database, [
+    listTermFrequencies(postingBlocks, [
       EVERY_PASSAGE_TERM,
       ...citationTerms,
       ...extractTerms(text),
     ])
-  const typedFrequencies = await listFrequencies(request.query)
+  const typedFrequencies = listFrequencies(request.query)
   const query =
     isExact || request.correctSpelling === false
       ? request.query
       : await correctSpelling(database, request.query, typedFrequencies)
   const isCorrected = query !== request.query
-  const frequencies = isCorrected
-    ? await listFrequencies(query)
-    : typedFrequencies
+  const frequencies = isCorrected ? listFrequencies(query) : typedFrequencies
   return {
     ...analyzeQuery(query, frequencies, types, citationTerms),
     correctedQuery: isCorrected ? query : null,
@@ -100,12 +99,15 @@ function dropIrrelevant(matches: Array<ResourceMatch>): Array<ResourceMatch> {
 
 async function searchKeywords(
   database: Database,
+  { postingBlocks }: SearchIndex,
   { query, within, citations = [], isCitationOnly }: RetrievalRequest,
   types: ReadonlyArray<ResourceType>,
   { terms }: QueryAnalysis,
 ) {
-  const postingRows = await listPostings(
-    database,
+  // Lets the pool send the concurrent HNSW query first, so that PostgreSQL works during the scoring.
+  await setImmediate()
+  const postingRows = listPostings(
+    postingBlocks,
     terms.map(({ term }) => term),
     types,
   )
@@ -139,15 +141,16 @@ export async function retrieveResources(
     (type) => !within || type === findStatute(within)?.provisionType,
   )
   const isExact = isCitationOnly || findQuotedPhrases(query).length > 0
-  const analysis = await readQuery(database, request, types, isExact)
+  const index = await loadSearchIndex(database)
+  const analysis = await readQuery(database, index, request, types, isExact)
   if (types.length === 0) return { analysis, matches: [] }
 
   const queryVector =
     embedder?.embedText(analysis.correctedQuery ?? query) ?? null
   const [{ keywords, keywordIds }, nearestIds] = await Promise.all([
-    searchKeywords(database, request, types, analysis),
+    searchKeywords(database, index, request, types, analysis),
     queryVector && !isExact
-      ? selectNearestPassages(database, queryVector, types)
+      ? selectNearestPassages(database, index, queryVector, types)
       : [],
   ])
   const candidates = await listCandidatePassages(database, {

@@ -4,7 +4,6 @@ import { resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
   searchPassages,
-  searchPostings,
   searchVectors,
   searchWords,
 } from '#/db/schema/search.ts'
@@ -13,57 +12,11 @@ import {
   summaryColumns,
 } from '#/features/library/summary-store.ts'
 import { formatVector } from './index-store.ts'
-import { POSTING_BYTE_LENGTH } from './postings.ts'
-import type {
-  ResourceSummary,
-  ResourceType,
-} from '@kardhara/core/library/resource.ts'
+import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
-import type { PostingRow } from './index-store.ts'
 
 // The statements of every search are prepared, because planning them takes as long as running them.
-
-export interface TermFrequency {
-  term: string
-  type: ResourceType
-  passageCount: number
-}
-
-export function listTermFrequencies(
-  database: Database,
-  terms: Array<string>,
-): Promise<Array<TermFrequency>> {
-  return database
-    .select({
-      term: searchPostings.term,
-      type: searchPostings.type,
-      passageCount: sql<number>`(sum(length(${searchPostings.entries})) / ${POSTING_BYTE_LENGTH})::int`,
-    })
-    .from(searchPostings)
-    .where(matchAny(searchPostings.term, terms))
-    .groupBy(searchPostings.term, searchPostings.type)
-    .prepare('search_term_frequencies')
-    .execute()
-}
-
-export function listPostings(
-  database: Database,
-  terms: Array<string>,
-  types: ReadonlyArray<ResourceType>,
-): Promise<Array<PostingRow>> {
-  return database
-    .select()
-    .from(searchPostings)
-    .where(
-      and(
-        matchAny(searchPostings.term, terms),
-        matchAny(searchPostings.type, types),
-      ),
-    )
-    .prepare('search_postings')
-    .execute()
-}
 
 /** `prefix` holds only the letters a to z. */
 export function listWords(

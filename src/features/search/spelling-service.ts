@@ -2,10 +2,12 @@ import { distance } from 'fastest-levenshtein'
 import { isContentToken } from '@kardhara/core/search/text-analysis.ts'
 import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { isEnglishWord, isGlossaryWord } from './known-words.ts'
-import { listTermFrequencies, listWords } from './search-store.ts'
+import { listTermFrequencies } from './posting-blocks.ts'
+import { listWords } from './search-store.ts'
+import { loadSearchIndex } from './segment-service.ts'
 import { countPassages } from './term-statistics.ts'
 import type { Database } from '#/db/database.ts'
-import type { TermFrequency } from './search-store.ts'
+import type { TermFrequency } from './posting-blocks.ts'
 
 const MAX_CORRECTION_COUNT = 4
 const MAX_WORD_LENGTH = 24
@@ -38,8 +40,9 @@ async function sortByFrequency(
   database: Database,
   words: Array<{ word: string; term: string }>,
 ) {
-  const frequencies = await listTermFrequencies(
-    database,
+  const { postingBlocks } = await loadSearchIndex(database)
+  const frequencies = listTermFrequencies(
+    postingBlocks,
     words.map(({ term }) => term),
   )
   return words

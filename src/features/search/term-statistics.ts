@@ -1,6 +1,6 @@
 import { EVERY_PASSAGE_TERM } from './postings.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
-import type { TermFrequency } from './search-store.ts'
+import type { TermFrequency } from './posting-blocks.ts'
 
 /** Counts the passages that hold `term`, among `types` or in the whole library. */
 export function countPassages(

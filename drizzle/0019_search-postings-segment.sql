@@ -1,0 +1,1 @@
+CREATE INDEX "search_postings_segment" ON "search_postings" USING btree ("segment");

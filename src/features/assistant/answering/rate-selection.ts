@@ -3,6 +3,7 @@ import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import { namesHeading } from '#/features/rates/entry-ranking.ts'
 import { measureCoverage } from './coverage.ts'
+import { compareWithThreshold } from './rate-thresholds.ts'
 import type { RateEvidence } from '@kardhara/core/assistant/evidence.ts'
 import type { RateVersion } from '@kardhara/core/rates/rate-version.ts'
 
@@ -31,11 +32,6 @@ const SERVICE_WORDS =
 const WHOLE_HEADING = /^all goods\b/i
 const RESTRICTION =
   /\b(?:(?:listed|specified) in (?:annexure|list)|wholly made of|^(?:handmade )?imitation)/i
-const ASKED_AMOUNT =
-  /(?:rs\.?|₹|inr) ?(\d[\d,]*)|(\d[\d,]*) ?(?:cc|rupees|per)\b/i
-const THRESHOLD =
-  /\b(not exceeding|up ?to|less than or equal to|exceeding|above|more than) (?:rs\.? ?|₹ ?)?(\d[\d,]*)/i
-
 /** Many unrelated entries open with these. */
 const GENERIC_TERMS = new Set(
   extractTerms('other; services; supply; way; provided'),
@@ -49,7 +45,6 @@ const PACKAGING_TERMS = new Set(
 /** One service heading holds many unrelated entries, so an alternative must name this share of the subject. */
 const MIN_SERVICE_FIT = 0.7
 
-const parseAmount = (digits = '') => Number(digits.replaceAll(',', ''))
 const getOwnTerms = ({ description }: RateVersion) =>
   extractTerms(description.replace(EXCLUSION, ' '))
 
@@ -70,22 +65,6 @@ function excludesTerms(
   return (
     opening.length === 2 && opening.every((term) => excluded.includes(term))
   )
-}
-
-/** Returns 1 if a price or engine size in `question` meets the entry's threshold, -1 if it misses it, and otherwise 0. */
-function compareWithThreshold(
-  { description }: RateVersion,
-  question: string,
-): number {
-  const asked = ASKED_AMOUNT.exec(question)
-  const [, comparison, limit] = THRESHOLD.exec(description) ?? []
-  if (!asked || !comparison) return 0
-  const isOpenEnded = /(?:above|over|exceeding|more than) $/i.test(
-    question.slice(0, asked.index),
-  )
-  const isAbove =
-    parseAmount(asked[1] ?? asked[2]) + Number(isOpenEnded) > parseAmount(limit)
-  return isAbove === /^(?:exceeding|above|more)/i.test(comparison) ? 1 : -1
 }
 
 /** Tests for a concession, a sub-heading or another entry's exception, whose own words are not the asker's. */

@@ -81,8 +81,7 @@ export async function lookUpResources(
         ...resource,
         path: appendAnchor(resource.path, anchor),
         anchor,
-        snippet: createSnippet(clauseText || openingText, []),
-        snippetHighlights: [],
+        ...createSnippet(clauseText || openingText, []),
         titleHighlights: [],
         isCited: true,
       }

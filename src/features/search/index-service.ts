@@ -13,8 +13,8 @@ import {
   listRemovedResourceIds,
 } from './index-store.ts'
 import {
+  PostingList,
   appendPosting,
-  forEachPosting,
   getSegment,
   listDocumentSegments,
 } from './postings.ts'
@@ -81,10 +81,17 @@ async function removeFromIndex(
   )
   const remainingRows = affectedRows.flatMap((row) => {
     const bytes: Array<number> = []
-    forEachPosting(row, (firstPassageId, ordinal, impact) => {
-      if (!removedIds.has(firstPassageId))
-        appendPosting(bytes, firstPassageId, ordinal, impact)
-    })
+    const postings = new PostingList(row)
+    for (let index = 0; index < postings.length; index += 1) {
+      const firstPassageId = postings.getFirstPassageId(index)
+      if (removedIds.has(firstPassageId)) continue
+      appendPosting(
+        bytes,
+        firstPassageId,
+        postings.getOrdinal(index),
+        postings.getImpact(index),
+      )
+    }
     return bytes.length > 0 ? { ...row, entries: Buffer.from(bytes) } : []
   })
   await appendPostings(transaction, remainingRows)

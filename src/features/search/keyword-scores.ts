@@ -1,8 +1,10 @@
-import { MAX_IMPACT, forEachPosting, getPassageIdRange } from './postings.ts'
+import { MAX_IMPACT, PostingList, getPassageIdRange } from './postings.ts'
+import { acquireScoreArrays, releaseScoreArrays } from './score-arrays.ts'
 import { TopScores } from './top-scores.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
 import type { PostingRow } from './index-store.ts'
 import type { QueryTerm } from './query-analysis.ts'
+import type { ScoreArrays } from './score-arrays.ts'
 
 export interface KeywordScores {
   isScoredTerm: (term: string) => boolean
@@ -16,10 +18,59 @@ export interface KeywordScores {
     types: ReadonlyArray<ResourceType>,
     limit: number,
   ) => Array<Array<number>>
+  /** Hands the memory to a later search. No score may be read afterwards. */
+  releaseMemory: () => void
 }
 
 function saturateImpact(impactSum: number): number {
   return (MAX_IMPACT * impactSum) / (impactSum + MAX_IMPACT / 2)
+}
+
+/** Adds one term's `postings` to `arrays`, and appends newly matched resources to `matchedResources`. */
+function accumulatePostings(
+  arrays: ScoreArrays,
+  postings: PostingList,
+  { startId, bit, factor }: { startId: number; bit: number; factor: number },
+  matchedResources: Array<number>,
+): void {
+  const {
+    passageScores,
+    passageMasks,
+    resourceScores,
+    resourceMasks,
+    bestPassageScores,
+    lastOrdinals,
+  } = arrays
+  let index = 0
+  while (index < postings.length) {
+    const firstPassageId = postings.getFirstPassageId(index)
+    const resource = firstPassageId - startId
+    let bestScore = bestPassageScores[resource] ?? 0
+    let impactSum = 0
+    let ordinal: number
+    // A resource's postings are adjacent, in order of their ordinals.
+    do {
+      ordinal = postings.getOrdinal(index)
+      const impact = postings.getImpact(index)
+      const passage = resource + ordinal
+      const score = (passageScores[passage] ?? 0) + impact * factor
+      passageScores[passage] = score
+      passageMasks[passage] = (passageMasks[passage] ?? 0) | bit
+      if (score > bestScore) bestScore = score
+      impactSum += impact
+      index += 1
+    } while (
+      index < postings.length &&
+      postings.getFirstPassageId(index) === firstPassageId
+    )
+
+    if (resourceMasks[resource] === 0) matchedResources.push(resource)
+    resourceMasks[resource] = (resourceMasks[resource] ?? 0) | bit
+    resourceScores[resource] =
+      (resourceScores[resource] ?? 0) + saturateImpact(impactSum) * factor
+    bestPassageScores[resource] = bestScore
+    lastOrdinals[resource] = Math.max(lastOrdinals[resource] ?? 0, ordinal)
+  }
 }
 
 /** Sums exact BM25 scores over `postingRows`, in arrays indexed by passage id. */
@@ -30,13 +81,7 @@ export function computeKeywordScores(
   const { start, end } = getPassageIdRange(
     postingRows.map(({ segment }) => segment),
   )
-  const passageScores = new Float32Array(end - start)
-  const passageMasks = new Int32Array(end - start)
-  // A resource's values are stored at the index of its first passage.
-  const resourceScores = new Float32Array(end - start)
-  const bestPassageScores = new Float32Array(end - start)
-  const resourceMasks = new Int32Array(end - start)
-  const lastOrdinals = new Uint16Array(end - start)
+  const arrays = acquireScoreArrays(end - start)
   const resourcesByType = new Map<ResourceType, Array<number>>()
   const bitsByTerm = new Map(terms.map(({ term }, index) => [term, 1 << index]))
   const factorsByTerm = new Map(
@@ -48,39 +93,24 @@ export function computeKeywordScores(
     const factor = factorsByTerm.get(row.term) ?? 0
     const matchedResources = resourcesByType.get(row.type) ?? []
     resourcesByType.set(row.type, matchedResources)
-    let impactSum = 0
-    forEachPosting(row, (firstPassageId, ordinal, impact) => {
-      const resource = firstPassageId - start
-      const passage = resource + ordinal
-      const resourceMask = resourceMasks[resource] ?? 0
-      if (resourceMask === 0) matchedResources.push(resource)
-      // A resource's postings for one term are adjacent.
-      if ((resourceMask & bit) === 0) impactSum = 0
-      const gain =
-        saturateImpact(impactSum + impact) - saturateImpact(impactSum)
-      resourceScores[resource] = (resourceScores[resource] ?? 0) + gain * factor
-      impactSum += impact
-      const score = (passageScores[passage] ?? 0) + impact * factor
-      passageScores[passage] = score
-      passageMasks[passage] = (passageMasks[passage] ?? 0) | bit
-      resourceMasks[resource] = resourceMask | bit
-      if (score > (bestPassageScores[resource] ?? 0))
-        bestPassageScores[resource] = score
-      if (ordinal > (lastOrdinals[resource] ?? 0))
-        lastOrdinals[resource] = ordinal
-    })
+    accumulatePostings(
+      arrays,
+      new PostingList(row),
+      { startId: start, bit, factor },
+      matchedResources,
+    )
   }
 
   const getPassageScore = (passageId: number) =>
-    passageScores[passageId - start] ?? 0
+    arrays.passageScores[passageId - start] ?? 0
   const hasTerm = (masks: Int32Array) => (passageId: number, term: string) =>
     ((masks[passageId - start] ?? 0) & (bitsByTerm.get(term) ?? 0)) !== 0
 
   function listMatchingPassages(resource: number): Array<number> {
     const passageIds: Array<number> = []
-    const lastPassage = resource + (lastOrdinals[resource] ?? 0)
+    const lastPassage = resource + (arrays.lastOrdinals[resource] ?? 0)
     for (let passage = resource; passage <= lastPassage; passage += 1) {
-      if (passageMasks[passage] !== 0) passageIds.push(start + passage)
+      if (arrays.passageMasks[passage] !== 0) passageIds.push(start + passage)
     }
     return passageIds.sort(
       (left, right) => getPassageScore(right) - getPassageScore(left),
@@ -92,8 +122,8 @@ export function computeKeywordScores(
     for (const type of types) {
       for (const resource of resourcesByType.get(type) ?? []) {
         const score =
-          (bestPassageScores[resource] ?? 0) +
-          (resourceScores[resource] ?? 0) / 2
+          (arrays.bestPassageScores[resource] ?? 0) +
+          (arrays.resourceScores[resource] ?? 0) / 2
         top.addScore(resource, score)
       }
     }
@@ -104,9 +134,10 @@ export function computeKeywordScores(
     isScoredTerm: (term) => bitsByTerm.has(term),
     getPassageScore,
     getResourceScore: (firstPassageId) =>
-      resourceScores[firstPassageId - start] ?? 0,
-    hasPassageTerm: hasTerm(passageMasks),
-    hasResourceTerm: hasTerm(resourceMasks),
+      arrays.resourceScores[firstPassageId - start] ?? 0,
+    hasPassageTerm: hasTerm(arrays.passageMasks),
+    hasResourceTerm: hasTerm(arrays.resourceMasks),
     listTopResources,
+    releaseMemory: () => releaseScoreArrays(arrays),
   }
 }

@@ -38,26 +38,34 @@ export function appendPosting(
   bytes.push(offset & 0xff, offset >> 8, ordinal & 0xff, ordinal >> 8, impact)
 }
 
-export function forEachPosting(
-  { segment, entries }: { segment: number; entries: Buffer },
-  visit: (firstPassageId: number, ordinal: number, impact: number) => void,
-): void {
-  const view = new DataView(
-    entries.buffer,
-    entries.byteOffset,
-    entries.byteLength,
-  )
-  const segmentStart = segment * SEGMENT_SIZE
-  for (
-    let offset = 0;
-    offset < view.byteLength;
-    offset += POSTING_BYTE_LENGTH
-  ) {
-    visit(
-      segmentStart + view.getUint16(offset, true),
-      view.getUint16(offset + 2, true),
-      view.getUint8(offset + 4),
+/** Reads packed postings in place. */
+export class PostingList {
+  readonly length: number
+  private readonly view: DataView
+  private readonly segmentStart: number
+
+  constructor({ segment, entries }: { segment: number; entries: Buffer }) {
+    this.length = entries.byteLength / POSTING_BYTE_LENGTH
+    this.view = new DataView(
+      entries.buffer,
+      entries.byteOffset,
+      entries.byteLength,
     )
+    this.segmentStart = segment * SEGMENT_SIZE
+  }
+
+  getFirstPassageId(index: number): number {
+    return (
+      this.segmentStart + this.view.getUint16(index * POSTING_BYTE_LENGTH, true)
+    )
+  }
+
+  getOrdinal(index: number): number {
+    return this.view.getUint16(index * POSTING_BYTE_LENGTH + 2, true)
+  }
+
+  getImpact(index: number): number {
+    return this.view.getUint8(index * POSTING_BYTE_LENGTH + 4)
   }
 }
 

@@ -159,5 +159,6 @@ export async function retrieveResources(
     within,
   })
   const matches = buildMatches(candidates, keywords, analysis.units, query)
+  keywords.releaseMemory()
   return { analysis, matches: isExact ? matches : dropIrrelevant(matches) }
 }

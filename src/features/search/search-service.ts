@@ -11,7 +11,11 @@ import { findQuotedPhrases } from './quoted-phrases.ts'
 import { diversifyMatches } from './ranking.ts'
 import { retrieveResources } from './retrieval-service.ts'
 import { getPassageTexts } from './search-store.ts'
-import { createSnippet, findHighlights } from './snippets.ts'
+import {
+  createSnippet,
+  findHighlights,
+  findTitleHighlights,
+} from './snippets.ts'
 import { completeLastWord } from './spelling-service.ts'
 import type {
   SearchInput,
@@ -57,21 +61,13 @@ async function presentMatches(
     database,
     choices.map(({ passage }) => passage.passageId),
   )
-  return choices.map(({ resource, passage }) => {
-    const snippet = createSnippet(
-      textsById.get(passage.passageId) ?? '',
-      terms,
-      phrase,
-    )
-    return {
-      ...resource,
-      snippet,
-      snippetHighlights: findHighlights(snippet, terms),
-      titleHighlights: findHighlights(resource.title, terms),
-      anchor: passage.anchor,
-      isCited: false,
-    }
-  })
+  return choices.map(({ resource, passage }) => ({
+    ...resource,
+    ...createSnippet(textsById.get(passage.passageId) ?? '', terms, phrase),
+    titleHighlights: findTitleHighlights(resource.title, terms),
+    anchor: passage.anchor,
+    isCited: false,
+  }))
 }
 
 async function listGoverningResults(
@@ -93,7 +89,7 @@ async function listGoverningResults(
     .map((result) => ({
       ...result,
       snippetHighlights: findHighlights(result.snippet, terms),
-      titleHighlights: findHighlights(result.title, terms),
+      titleHighlights: findTitleHighlights(result.title, terms),
       isCited: false,
     }))
 }

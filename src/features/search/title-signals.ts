@@ -1,16 +1,13 @@
 import { isConceptTerm } from '@kardhara/core/search/concepts.ts'
 import { EXCLUSION } from '@kardhara/core/search/exclusions.ts'
-import { findTermOccurrences } from '@kardhara/core/search/text-analysis.ts'
-import { tokenizeText } from '@kardhara/core/search/tokenizer.ts'
 import { computeCoverage } from './query-analysis.ts'
+import { findTitleTerms } from './stated-terms.ts'
 import { isTariffType } from './tariff.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { QueryUnit } from './query-analysis.ts'
 
 function compareText(text: string, units: ReadonlyArray<QueryUnit>) {
-  const occurrences = findTermOccurrences(tokenizeText(text)).filter(
-    ({ isHint }) => !isHint,
-  )
+  const occurrences = findTitleTerms(text)
   const matched = occurrences.filter(({ term }) =>
     units.some(({ terms }) => terms.includes(term)),
   )

@@ -16,6 +16,8 @@ export default defineConfig<{ platform: 'website' | 'phone' }>({
     locale: 'en-IN',
     // Far from India, so that a date taken from the device's zone shows as a failure.
     timezoneId: 'America/Los_Angeles',
+    // Installing the worker fetches every asset, so only the tests that need it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

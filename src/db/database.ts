@@ -22,6 +22,24 @@ export function createUnreachableError(databaseUrl: string, cause: unknown) {
   )
 }
 
+function createDatabase(pool: pg.Pool): Database {
+  const config = { casing: 'snake_case' } as const
+  const database: Database = drizzle(pool, config)
+  // Drizzle never returns a connection to the pool if BEGIN fails, so each outage could shrink the pool.
+  database.transaction = async (action, transactionConfig) => {
+    const client = await pool.connect()
+    try {
+      return await drizzle(client, config).transaction(
+        action,
+        transactionConfig,
+      )
+    } finally {
+      client.release()
+    }
+  }
+  return database
+}
+
 export async function connectDatabase(databaseUrl: string, logger: Logger) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -42,8 +60,7 @@ export async function connectDatabase(databaseUrl: string, logger: Logger) {
     await pool.end()
     throw createUnreachableError(databaseUrl, error)
   }
-  const database: Database = drizzle(pool, { casing: 'snake_case' })
-  return { pool, database }
+  return { pool, database: createDatabase(pool) }
 }
 
 export async function pingDatabase(database: Database): Promise<void> {

@@ -1,5 +1,10 @@
 import { createEmptyResourceForm } from '@kardhara/core/editorial/resource-form.ts'
-import { expect, openPage, test } from '../support/browser-test.ts'
+import {
+  PUSH_BROWSER_OPTIONS,
+  expect,
+  openPage,
+  test,
+} from '../support/browser-test.ts'
 import { createSignedInAccount } from '../support/test-accounts.ts'
 
 const CIRCULAR = {
@@ -9,6 +14,8 @@ const CIRCULAR = {
   body: 'A refund may be claimed once the booking is cancelled.',
   issuedOn: '2026-01-05',
 }
+
+test.use(PUSH_BROWSER_OPTIONS)
 
 test.use({ permissions: ['notifications'] })
 

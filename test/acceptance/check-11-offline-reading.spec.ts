@@ -12,6 +12,8 @@ import {
 const TEXT = 'A refund is claimed in the month that follows.'
 const CIRCULAR = buildCircular(1, { title: 'Refunds to exporters', text: TEXT })
 
+test.use({ serviceWorkers: 'allow' })
+
 test('check 11: an opened item reads offline, and the Assistant says "You\'re offline"', async ({
   page,
   backend,

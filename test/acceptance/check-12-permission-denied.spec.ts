@@ -1,6 +1,13 @@
-import { expect, openPage, test } from '../support/browser-test.ts'
+import {
+  PUSH_BROWSER_OPTIONS,
+  expect,
+  openPage,
+  test,
+} from '../support/browser-test.ts'
 
 // Granting an empty list denies every permission.
+test.use(PUSH_BROWSER_OPTIONS)
+
 test.use({ permissions: [] })
 
 test('check 12: denied permission prompts to open system settings', async ({

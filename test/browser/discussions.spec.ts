@@ -1,5 +1,4 @@
 import { sessions } from '#/db/schema/account.ts'
-import { goOffline } from '../support/app-navigation.ts'
 import { expect, openPage, test } from '../support/browser-test.ts'
 import {
   confirmAction,
@@ -247,15 +246,11 @@ test('a deleted discussion with replies shows [removed]', async ({
   await expect(page.getByText('It depends.')).toBeVisible()
 })
 
-test('the list says that it is offline', async ({
-  page,
-  backend,
-  platform,
-}) => {
+test('the list says that it is offline', async ({ page, backend }) => {
   await postDiscussion(await signInMember(backend))
   await openPage(page, '/discussions')
   await expect(page.getByText('Credit on canteen bills')).toBeVisible()
-  await goOffline(page, platform)
+  await page.context().setOffline(true)
   await expect(
     page.getByRole('status').filter({ hasText: "You're offline" }),
   ).toBeVisible()

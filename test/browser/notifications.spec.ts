@@ -1,4 +1,9 @@
-import { expect, openPage, test } from '../support/browser-test.ts'
+import {
+  PUSH_BROWSER_OPTIONS,
+  expect,
+  openPage,
+  test,
+} from '../support/browser-test.ts'
 import { signIn } from '../support/sign-in.ts'
 import { signInMember } from '../support/test-accounts.ts'
 
@@ -6,6 +11,8 @@ const SETTINGS_PATH = '/settings/notifications'
 
 const getSwitch = (page, name) =>
   page.getByRole('switch', { name, exact: true })
+
+test.use(PUSH_BROWSER_OPTIONS)
 
 test.use({ permissions: ['notifications'] })
 

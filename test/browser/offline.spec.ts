@@ -11,6 +11,8 @@ const TEXT = 'A refund is claimed in the month that follows.'
 const OPENED = buildCircular(1, { title: 'Refunds to exporters', text: TEXT })
 const UNOPENED = buildCircular(2, { title: 'Refunds to embassies' })
 
+test.use({ serviceWorkers: 'allow' })
+
 test.beforeEach(async ({ page, backend }) => {
   await publishResources(backend.dependencies, [OPENED, UNOPENED])
   await openPage(page, OPENED.path)

@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises'
-import { expect, it, onTestFinished } from 'vitest'
+import { expect, it, onTestFinished, vi } from 'vitest'
+import { enqueueJob } from '#/db/job-queue.ts'
 import { saveResources } from '#/features/library/resource-save-service.ts'
 import { startJobRunner } from '#/integrations/jobs/job-runner.ts'
 import { runOnServer } from '../../dev/database-server.ts'
@@ -60,4 +61,31 @@ it('answers 503 while PostgreSQL restarts under load, then serves and runs jobs 
       { timeout: 30_000 },
     )
     .toHaveLength(1)
+})
+
+it('runs a job again when PostgreSQL stops before its result is recorded', async () => {
+  const { backend } = await startTestHttpApp({
+    environment: { LOG_LEVEL: 'silent' },
+  })
+  const run = vi.fn().mockImplementationOnce(() => setDatabaseRunning(false))
+  const jobRunner = await startJobRunner(backend.dependencies, {
+    interrupted: { run },
+  })
+  onTestFinished(jobRunner.stop)
+  onTestFinished(() => setDatabaseRunning(true))
+  const { pool } = backend.dependencies
+  await vi.waitUntil(
+    async () => (await pool.query('select from worker_heartbeats')).rowCount,
+    10_000,
+  )
+
+  await enqueueJob(backend.database, 'interrupted')
+  await vi.waitFor(() => expect(run).toHaveResolved(), 10_000)
+  await setTimeout(1000)
+  await setDatabaseRunning(true)
+  await pool.query(
+    `update worker_heartbeats set seen_at = now() - interval '1 minute'`,
+  )
+
+  await vi.waitFor(() => expect(run).toHaveBeenCalledTimes(2), 40_000)
 })

@@ -4,6 +4,7 @@ import express from 'express'
 import { loadBuiltWebsite } from '#/http/built-website.ts'
 import { createHttpApp } from '#/http/http-app.ts'
 import { startJobRunner } from '#/integrations/jobs/job-runner.ts'
+import { getChromiumOptions } from '../../dev/chromium.ts'
 import { dropDatabase } from '../../dev/database-server.ts'
 import { createLocalBackend } from '../../dev/local-backend.ts'
 import { createStandInRouter } from '../../dev/stand-ins/stand-in-router.ts'
@@ -21,6 +22,11 @@ import { startTestServer } from './test-server.ts'
 import type { Page } from '@playwright/test'
 
 export { expect } from '@playwright/test'
+
+export const PUSH_BROWSER_OPTIONS = {
+  serviceWorkers: 'allow',
+  launchOptions: getChromiumOptions({ needsNotifications: true }),
+} as const
 
 async function startBackend(databaseName: string) {
   const app = express()

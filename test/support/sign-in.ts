@@ -1,9 +1,10 @@
-import { buildSignInPath } from '@kardhara/client/account/sign-in-path.ts'
 import { expect, openPage } from './browser-test.ts'
 import { createSignedInAccount } from './test-accounts.ts'
 import type { Page } from '@playwright/test'
 import type { BrowserBackend } from './browser-test.ts'
 import type { AccountOptions } from './test-accounts.ts'
+
+const BLANK_PATH = '/blank'
 
 /** On the Sign In screen, asks for a code and returns it from the mailbox. */
 export async function requestCode(
@@ -38,7 +39,7 @@ export async function completeSignIn(
 }
 
 /**
- * Creates an account, signs `page` in through the Sign In screen and lands on `path`.
+ * Creates an account, gives `page` a session without the Sign In screen, and opens `path`.
  * The returned `caller` is a second device of the same account.
  */
 export async function signIn(
@@ -47,7 +48,18 @@ export async function signIn(
   { path = '/', ...options }: AccountOptions & { path?: string } = {},
 ) {
   const account = await createSignedInAccount(backend.dependencies, options)
-  await openPage(page, buildSignInPath(path))
-  await completeSignIn(page, backend, account.email)
+  const { token, deviceId } = await createSignedInAccount(
+    backend.dependencies,
+    { ...options, email: account.email },
+  )
+  await page.route(BLANK_PATH, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '' }),
+  )
+  await page.goto(BLANK_PATH)
+  await page.evaluate((entries) => Object.assign(localStorage, entries), {
+    'kardhara.session-token': token,
+    'kardhara.device-id': deviceId,
+  })
+  await openPage(page, path)
   return { ...account, caller: backend.createCaller(account) }
 }

@@ -61,7 +61,7 @@ export function CitationCheckScreen() {
 
   function submitText() {
     Keyboard.dismiss()
-    check.submitText()
+    check.submit()
   }
 
   const header = (
@@ -103,7 +103,7 @@ export function CitationCheckScreen() {
       }
       footer={
         <Button
-          label={t('check.submitText')}
+          label={t('check.submit')}
           isPending={check.isChecking}
           onPress={submitText}
         />

@@ -31,6 +31,23 @@ describe('a provision', () => {
       'monthly:\n\nProvided that farmers pay nothing:',
     )
 
+  it.each([
+    ['keeps', 'yearly', true],
+    ['clears', 'monthly', false],
+  ])(
+    '%s the stale mark on a clause when "%s" is reworded',
+    (_verb, word, expected) => {
+      const staleRule = {
+        ...rule,
+        blocks: [{ ...clause, hasStaleWording: true }, proviso],
+      }
+
+      expect(replaceText(staleRule, word, 'weekly').blocks[0]).toMatchObject({
+        hasStaleWording: expected,
+      })
+    },
+  )
+
   it('keeps a reworded block not in force', () => {
     expect(replaceText(rule, 'yearly', 'quarterly').blocks[1]).toMatchObject({
       text: 'Provided that exporters pay quarterly.',

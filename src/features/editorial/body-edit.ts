@@ -79,7 +79,12 @@ function inheritAttributes(
       : block
   if (!original || original.kind === 'table') return block
   if (isProvisionType(type))
-    return { ...block, isNotInForce: original.isNotInForce }
+    return {
+      ...block,
+      isNotInForce: original.isNotInForce,
+      // Rewording a clause is how an editor corrects stale wording.
+      hasStaleWording: original.hasStaleWording && original.text === block.text,
+    }
   return {
     ...original,
     text: formatBlock(block).slice(original.label?.length).trimStart(),

@@ -1,19 +1,20 @@
-import { formatBody } from '@kardhara/core/library/blocks.ts'
+import { formatBody, isStaleBlock } from '@kardhara/core/library/blocks.ts'
 import { hasPublishedText } from '#/features/library/stored-resource.ts'
 import type { StoredResource } from '#/features/library/stored-resource.ts'
 import type { ResourceChange } from '#/features/library/update-summary.ts'
 
-/** Publishing settles a review, except that lost text stays listed until someone supplies it. */
+/** Publishing settles a review, except that lost or stale text stays listed until someone corrects it. */
 export function markPublished<TResource extends StoredResource>(
   resource: TResource,
   now: Date,
 ): TResource {
-  const hasLostText =
-    (resource.content.provision?.textLoss ?? 'none') !== 'none'
+  const { provision, blocks } = resource.content
+  const hasFaultyText =
+    (provision?.textLoss ?? 'none') !== 'none' || blocks.some(isStaleBlock)
   return {
     ...resource,
     publishedAt: resource.publishedAt ?? now,
-    reviewReason: hasLostText ? resource.reviewReason : null,
+    reviewReason: hasFaultyText ? resource.reviewReason : null,
     overrides: resource.overrides && {
       ...resource.overrides,
       isUnpublished: false,

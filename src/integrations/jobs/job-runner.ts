@@ -1,87 +1,52 @@
-import { EventEmitter } from 'node:events'
-import { Logger as WorkerLogger, parseCronItems, run } from 'graphile-worker'
-import { recordHeartbeat, unlockAbandonedJobs } from './heartbeat-store.ts'
-import type { TaskList, WorkerEvents } from 'graphile-worker'
-import type { Logger } from 'pino'
+import { setTimeout } from 'node:timers/promises'
+import { startWorkerPool } from './worker-pool.ts'
 import type { Dependencies } from '#/dependencies.ts'
 import type { JobDefinitions } from './job-definitions.ts'
 
-const JOB_CONCURRENCY = 6
-const HEARTBEAT_INTERVAL_MS = 3_000
-const HEARTBEAT_TIMEOUT_SECONDS = 20
-const MISSED_SCHEDULE_WINDOW_MS = 24 * 60 * 60 * 1000
+const RESTART_DELAY_MS = 1_000
 
-function createTaskList(jobs: JobDefinitions, logger: Logger): TaskList {
-  const taskList: TaskList = {}
-  for (const [name, job] of Object.entries(jobs)) {
-    taskList[name] = async (payload) => {
-      try {
-        await job.run(payload)
-      } catch (error) {
-        logger.error({ err: error, job: name }, 'Job failed')
-        throw error
-      }
-    }
-  }
-  return taskList
-}
-
-function createCronItems(jobs: JobDefinitions) {
-  return parseCronItems(
-    Object.entries(jobs).flatMap(([name, { schedule }]) => {
-      if (!schedule) return []
-      // The key collapses the occurrences missed during downtime into one job.
-      const options = {
-        backfillPeriod: MISSED_SCHEDULE_WINDOW_MS,
-        jobKey: `schedule:${name}`,
-      }
-      return [{ task: name, match: schedule, options }]
-    }),
-  )
-}
-
+/**
+ * Runs jobs until stopped. A database outage can leave a graphile-worker pool shut down, or with a failed
+ * task lookup cached for good, so the pool is replaced. The old pool's heartbeat then lapses, which unlocks its jobs.
+ */
 export async function startJobRunner(
-  {
-    database,
-    pool,
-    logger,
-  }: Pick<Dependencies, 'database' | 'pool' | 'logger'>,
+  dependencies: Pick<Dependencies, 'database' | 'pool' | 'logger'>,
   jobs: JobDefinitions,
 ) {
-  async function sendHeartbeat(workerPoolId: string) {
-    try {
-      await recordHeartbeat(database, workerPoolId)
-      await unlockAbandonedJobs(database, HEARTBEAT_TIMEOUT_SECONDS)
-    } catch (error) {
-      logger.warn({ err: error }, 'Job heartbeat failed')
+  let isStopped = false
+  const replacements: Array<Promise<unknown>> = []
+
+  async function startReplacementPool() {
+    while (!isStopped) {
+      try {
+        workerPool = await startWorkerPool(
+          dependencies,
+          jobs,
+          replaceWorkerPool,
+        )
+        return
+      } catch (error) {
+        dependencies.logger.warn(
+          { err: error },
+          'Job workers could not restart',
+        )
+        await setTimeout(RESTART_DELAY_MS)
+      }
     }
   }
 
-  let heartbeatTimer: NodeJS.Timeout | undefined
-  const events: WorkerEvents = new EventEmitter()
-  events.on('pool:create', ({ workerPool }) => {
-    void sendHeartbeat(workerPool.id)
-    heartbeatTimer = setInterval(
-      () => void sendHeartbeat(workerPool.id),
-      HEARTBEAT_INTERVAL_MS,
-    )
-  })
+  function replaceWorkerPool() {
+    replacements.push(Promise.all([workerPool?.stop(), startReplacementPool()]))
+  }
 
-  const runner = await run({
-    pgPool: pool,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    events,
-    taskList: createTaskList(jobs, logger),
-    parsedCronItems: createCronItems(jobs),
-    // Its messages quote failed statements with their parameters, so failures are logged above instead.
-    logger: new WorkerLogger(() => () => undefined),
-  })
+  let workerPool: Awaited<ReturnType<typeof startWorkerPool>> | undefined
+  workerPool = await startWorkerPool(dependencies, jobs, replaceWorkerPool)
 
   return {
     async stop() {
-      await runner.stop()
-      clearInterval(heartbeatTimer)
+      isStopped = true
+      await Promise.all(replacements)
+      await workerPool?.stop()
     },
   }
 }

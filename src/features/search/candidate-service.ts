@@ -31,7 +31,7 @@ export function selectKeywordPassages(
   ].flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
 }
 
-/** Returns the ids of each type's nearest passages: by HNSW for case law, and by exact scan for the rest. */
+/** Returns the ids of each type's nearest passages: by HNSW for case law, and by a scan in memory for the rest. */
 export async function listNearestPassageIds(
   database: Database,
   { vectorBlocks }: SearchIndex,
@@ -52,7 +52,7 @@ export async function listNearestPassageIds(
   return passageIdsByType.flat()
 }
 
-/** The tariff holds most of the vectors that are scanned exactly, so among other types it is reached by keywords alone. */
+/** The tariff holds most of the vectors that are scanned, so among other types it is reached by keywords alone. */
 export function selectNearestPassages(
   database: Database,
   index: SearchIndex,

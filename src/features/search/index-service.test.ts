@@ -9,7 +9,8 @@ import {
 } from '../../../test/support/resource-builders.ts'
 import { createTestBackend } from '../../../test/support/test-backend.ts'
 import { indexPendingResources } from './index-service.ts'
-import { listTermFrequencies } from './search-store.ts'
+import { listTermFrequencies } from './posting-blocks.ts'
+import { loadSearchIndex } from './segment-service.ts'
 
 let backend
 beforeEach(async () => {
@@ -26,7 +27,8 @@ const saveFaqs = (count, text) =>
   )
 
 async function countPostings(term) {
-  const [frequency] = await listTermFrequencies(backend.database, [term])
+  const { postingBlocks } = await loadSearchIndex(backend.database)
+  const [frequency] = listTermFrequencies(postingBlocks, [term])
   return frequency?.passageCount ?? 0
 }
 

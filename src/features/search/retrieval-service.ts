@@ -63,14 +63,14 @@ const CUT_OFFS = {
 
 async function readQuery(
   database: Database,
-  { postingBlocks }: SearchIndex,
+  index: SearchIndex,
   request: RetrievalRequest,
   types: ReadonlyArray<ResourceType>,
   isExact: boolean,
 ): Promise<QueryAnalysis> {
   const citationTerms = request.citations?.flatMap(listCitationTerms) ?? []
   const listFrequencies = (text: string) =>
-    listTermFrequencies(postingBlocks, [
+    listTermFrequencies(index.postingBlocks, [
       EVERY_PASSAGE_TERM,
       ...citationTerms,
       ...extractTerms(text),
@@ -79,7 +79,7 @@ async function readQuery(
   const query =
     isExact || request.correctSpelling === false
       ? request.query
-      : await correctSpelling(database, request.query, typedFrequencies)
+      : await correctSpelling(database, index, request.query, typedFrequencies)
   const isCorrected = query !== request.query
   const frequencies = isCorrected ? listFrequencies(query) : typedFrequencies
   return {
@@ -99,7 +99,7 @@ function dropIrrelevant(matches: Array<ResourceMatch>): Array<ResourceMatch> {
 
 async function searchKeywords(
   database: Database,
-  { postingBlocks }: SearchIndex,
+  index: SearchIndex,
   { query, within, citations = [], isCitationOnly }: RetrievalRequest,
   types: ReadonlyArray<ResourceType>,
   { terms }: QueryAnalysis,
@@ -107,7 +107,7 @@ async function searchKeywords(
   // Lets the pool send the concurrent HNSW query first, so that PostgreSQL works during the scoring.
   await setImmediate()
   const postingRows = listPostings(
-    postingBlocks,
+    index.postingBlocks,
     terms.map(({ term }) => term),
     types,
   )

@@ -1,5 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm'
-import { matchAny } from '#/db/batches.ts'
+import { and, eq, inArray, sql } from 'drizzle-orm'
 import { resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
@@ -12,14 +11,13 @@ import {
   summaryColumns,
 } from '#/features/library/summary-store.ts'
 import { formatVector } from './index-store.ts'
+import { memoizeStatement } from './prepared-statements.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 
-// The statements of every search are prepared, because planning them takes as long as running them.
-
 /** `prefix` holds only the letters a to z. */
-export function listWords(
+export async function listWords(
   database: Database,
   {
     prefix,
@@ -27,12 +25,18 @@ export function listWords(
     maxLength,
   }: { prefix: string; minLength: number; maxLength: number },
 ) {
-  return database
-    .select()
+  // One JSON value decodes several times faster than a thousand rows.
+  const [row] = await database
+    .select({
+      words: sql<Array<
+        typeof searchWords.$inferSelect
+      > | null>`json_agg(${searchWords})`,
+    })
     .from(searchWords)
     .where(
       sql`${searchWords.word} like ${`${prefix}%`} and length(${searchWords.word}) between ${minLength} and ${maxLength}`,
     )
+  return row?.words ?? []
 }
 
 /** Keeps the passages that match every regular expression in `patterns`, in their text or their resource's title. */
@@ -58,48 +62,76 @@ export interface CandidateFilter {
   within?: StatutePath
 }
 
-/** Reads status from `resources`, so an unpublished resource disappears before it leaves the index. */
-export function listCandidatePassages(
-  database: Database,
-  { passageIds, queryVector, within }: CandidateFilter,
-) {
-  const vector = queryVector && formatVector(queryVector)
-  return database
+const isRequestedPassage = sql`${searchPassages.id} = any(${sql.placeholder('passageIds')})`
+
+const getPassagesStatement = memoizeStatement((database) =>
+  database
     .select({
       passageId: searchPassages.id,
+      resourceId: searchPassages.resourceId,
       blockStart: searchPassages.blockStart,
       blockEnd: searchPassages.blockEnd,
       anchor: searchPassages.anchor,
-      similarity: sql<number>`coalesce(-(${searchVectors.embedding} <#> ${vector}::halfvec), 0)`,
-      firstPassageId: searchDocuments.firstPassageId,
-      passageCount: searchDocuments.passageCount,
       isTopic: searchPassages.isTopic,
-      resource: summaryColumns,
+      similarity: sql<number>`coalesce(-(${searchVectors.embedding} <#> ${sql.placeholder('vector')}::halfvec), 0)`,
     })
     .from(searchPassages)
-    .innerJoin(
-      searchDocuments,
-      eq(searchDocuments.resourceId, searchPassages.resourceId),
-    )
-    .innerJoin(resources, eq(resources.id, searchPassages.resourceId))
     .leftJoin(searchVectors, eq(searchVectors.passageId, searchPassages.id))
+    .where(isRequestedPassage)
+    .prepare('search_candidate_passages'),
+)
+
+const getDocumentsStatement = memoizeStatement((database) =>
+  database
+    .select({
+      firstPassageId: searchDocuments.firstPassageId,
+      passageCount: searchDocuments.passageCount,
+      resource: summaryColumns,
+    })
+    .from(searchDocuments)
+    .innerJoin(resources, eq(resources.id, searchDocuments.resourceId))
     .where(
       and(
-        matchAny(searchPassages.id, passageIds),
+        inArray(
+          searchDocuments.resourceId,
+          database
+            .select({ id: searchPassages.resourceId })
+            .from(searchPassages)
+            .where(isRequestedPassage),
+        ),
         isPublished,
-        sql`starts_with(${resources.path}, ${`${within ?? ''}/`})`,
+        sql`starts_with(${resources.path}, ${sql.placeholder('pathPrefix')})`,
       ),
     )
-    .prepare('search_candidates')
-    .execute()
+    .prepare('search_candidate_documents'),
+)
+
+/** Reads status from `resources`, so an unpublished resource disappears before it leaves the index. */
+export async function listCandidatePassages(
+  database: Database,
+  { passageIds, queryVector, within }: CandidateFilter,
+) {
+  const [documents, passages] = await Promise.all([
+    getDocumentsStatement(database).execute({
+      passageIds,
+      pathPrefix: `${within ?? ''}/`,
+    }),
+    getPassagesStatement(database).execute({
+      passageIds,
+      vector: queryVector && formatVector(queryVector),
+    }),
+  ])
+  const documentsById = new Map(
+    documents.map((document) => [document.resource.id, document]),
+  )
+  return passages.flatMap((passage) => {
+    const document = documentsById.get(passage.resourceId)
+    return document ? Object.assign(passage, document) : []
+  })
 }
 
-/** Leaves out the text of a resource edited since it was indexed, which is no longer its wording. */
-export async function getPassageTexts(
-  database: Database,
-  passageIds: Array<number>,
-): Promise<Map<number, string>> {
-  const rows = await database
+const getTextsStatement = memoizeStatement((database) =>
+  database
     .select({ id: searchPassages.id, text: searchPassages.text })
     .from(searchPassages)
     .innerJoin(
@@ -109,12 +141,19 @@ export async function getPassageTexts(
     .innerJoin(resources, eq(resources.id, searchPassages.resourceId))
     .where(
       and(
-        matchAny(searchPassages.id, passageIds),
+        isRequestedPassage,
         eq(searchDocuments.contentHash, resources.contentHash),
       ),
     )
-    .prepare('search_passage_texts')
-    .execute()
+    .prepare('search_passage_texts'),
+)
+
+/** Leaves out the text of a resource edited since it was indexed, which is no longer its wording. */
+export async function getPassageTexts(
+  database: Database,
+  passageIds: Array<number>,
+): Promise<Map<number, string>> {
+  const rows = await getTextsStatement(database).execute({ passageIds })
   return new Map(rows.map(({ id, text }) => [id, text]))
 }
 

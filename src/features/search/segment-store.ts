@@ -6,18 +6,22 @@ import {
   searchVectors,
 } from '#/db/schema/search.ts'
 import { SEGMENT_SIZE } from './postings.ts'
+import { memoizeStatement } from './prepared-statements.ts'
 import type { Database } from '#/db/database.ts'
 
 /** pgvector's binary format is this header, then big-endian 32-bit floats. */
 const VECTOR_HEADER_BYTE_LENGTH = 4
 
-export function listSegmentVersions(database: Database) {
-  return database
+const getVersionsStatement = memoizeStatement((database) =>
+  database
     .select()
     .from(searchSegments)
     .orderBy(searchSegments.segment)
-    .prepare('search_segment_versions')
-    .execute()
+    .prepare('search_segment_versions'),
+)
+
+export function listSegmentVersions(database: Database) {
+  return getVersionsStatement(database).execute()
 }
 
 /** Gives each of `segments` a new version, or removes it when it has no passages left. */

@@ -8,6 +8,7 @@ import { loadSearchIndex } from './segment-service.ts'
 import { countPassages } from './term-statistics.ts'
 import type { Database } from '#/db/database.ts'
 import type { TermFrequency } from './posting-blocks.ts'
+import type { SearchIndex } from './segment-service.ts'
 
 const MAX_CORRECTION_COUNT = 4
 const MAX_WORD_LENGTH = 24
@@ -36,11 +37,10 @@ function collapseDoubledLetters(word: string): string {
   return word.replace(/(.)\1/g, '$1')
 }
 
-async function sortByFrequency(
-  database: Database,
+function sortByFrequency(
+  { postingBlocks }: SearchIndex,
   words: Array<{ word: string; term: string }>,
 ) {
-  const { postingBlocks } = await loadSearchIndex(database)
   const frequencies = listTermFrequencies(
     postingBlocks,
     words.map(({ term }) => term),
@@ -60,6 +60,7 @@ async function sortByFrequency(
 
 async function findCorrection(
   database: Database,
+  index: SearchIndex,
   typed: string,
   typedPassageCount: number,
 ): Promise<string | undefined> {
@@ -71,8 +72,8 @@ async function findCorrection(
   })
   // An English word is taken as meant, unless it only doubles the wrong letter: "panner" for "paneer".
   const isEnglish = isEnglishWord(typed)
-  const candidates = await sortByFrequency(
-    database,
+  const candidates = sortByFrequency(
+    index,
     words.filter(
       ({ word }) =>
         countEdits(typed, word) <= maxEditCount &&
@@ -94,6 +95,7 @@ async function findCorrection(
 /** Replaces each word that the library lacks with the commonest one that is an edit or two away. */
 export async function correctSpelling(
   database: Database,
+  index: SearchIndex,
   query: string,
   frequencies: ReadonlyArray<TermFrequency>,
 ): Promise<string> {
@@ -112,6 +114,7 @@ export async function correctSpelling(
   for (const { word, stem, start, end } of suspects.toReversed()) {
     const correction = await findCorrection(
       database,
+      index,
       word,
       countPassages(frequencies, stem),
     )
@@ -138,7 +141,7 @@ export async function completeLastWord(
     minLength: token.word.length,
     maxLength: MAX_WORD_LENGTH,
   })
-  const candidates = await sortByFrequency(database, words)
+  const candidates = sortByFrequency(await loadSearchIndex(database), words)
   const typedPassageCount =
     candidates.find(({ word }) => word === token.word)?.passageCount ?? 0
   const [commonest] = candidates

@@ -1,15 +1,20 @@
 import { setImmediate } from 'node:timers/promises'
 import { getCitationTerm } from './citation-terms.ts'
 import { PASSAGES_PER_MATCH } from './resource-matches.ts'
-import { filterPassagesByPatterns } from './search-store.ts'
+import {
+  filterPassagesByPatterns,
+  getPublishedSummaries,
+} from './search-store.ts'
 import { isTariffType } from './tariff.ts'
 import { scanVectorBlocks } from './vector-blocks.ts'
-import { listNearestCasePassageIds } from './vector-store.ts'
+import { getSimilarities, listNearestCasePassageIds } from './vector-store.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
 import type { ResourceType } from '@kardhara/core/library/resource.ts'
+import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 import type { KeywordScores } from './keyword-scores.ts'
 import type { QuotedPhrase } from './quoted-phrases.ts'
+import type { CandidatePassage } from './resource-matches.ts'
 import type { SearchIndex } from './segment-service.ts'
 
 /** Each type keeps this many candidates, however well the other types match. */
@@ -114,4 +119,33 @@ export async function selectPhrasePassages(
     .filter((passageIds) => passageIds.length > 0)
     .slice(0, MAX_PHRASE_RESOURCE_COUNT)
     .flatMap((passageIds) => passageIds.slice(0, PASSAGES_PER_MATCH))
+}
+
+interface CandidateFilter {
+  passageIds: Array<number>
+  queryVector: Float32Array | null
+  within?: StatutePath
+}
+
+/** Keeps the passages of published resources, and adds each one's resource and similarity. */
+export async function listCandidatePassages(
+  database: Database,
+  index: SearchIndex,
+  { passageIds, queryVector, within }: CandidateFilter,
+): Promise<Array<CandidatePassage>> {
+  const distinctIds = [...new Set(passageIds)]
+  const passages = distinctIds.flatMap((id) => index.findPassage(id) ?? [])
+  const resourceIds = new Set(passages.map(({ resourceId }) => resourceId))
+  const [summariesById, similaritiesById] = await Promise.all([
+    getPublishedSummaries(database, [...resourceIds]),
+    queryVector && getSimilarities(database, queryVector, distinctIds),
+  ])
+  const pathPrefix = `${within ?? ''}/`
+  return passages.flatMap((passage) => {
+    const resource = summariesById.get(passage.resourceId)
+    const similarity = similaritiesById?.get(passage.passageId) ?? 0
+    return resource?.path.startsWith(pathPrefix)
+      ? { passage, resource, similarity }
+      : []
+  })
 }

@@ -111,3 +111,23 @@ it('resumes after an interrupted run', async () => {
   expect((await indexPendingResources(backend.dependencies)).totalCount).toBe(1)
   expect(await countPostings('refund')).toBe(1001)
 })
+
+it('serves an edit from an index that was already in memory', async () => {
+  await publishResources(backend.dependencies, [
+    buildFaq('faq-0', { text: 'Refund' }),
+  ])
+  await loadSearchIndex(backend.database)
+  await publishResources(backend.dependencies, [
+    buildFaq('faq-0', { text: 'Audit' }),
+  ])
+  expect([await countPostings('refund'), await countPostings('audit')]).toEqual(
+    [0, 1],
+  )
+})
+
+it('reads an unchanged segment only once', async () => {
+  await publishResources(backend.dependencies, [buildFaq('refund')])
+  const first = await loadSearchIndex(backend.database)
+  const second = await loadSearchIndex(backend.database)
+  expect(second.postingBlocks[0].entries).toBe(first.postingBlocks[0].entries)
+})

@@ -6,11 +6,13 @@ import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
 import type { KeywordScores } from './keyword-scores.ts'
 import type { QueryUnit } from './query-analysis.ts'
 import type { RankingSignals } from './ranking.ts'
-import type { listCandidatePassages } from './search-store.ts'
+import type { IndexedPassage } from './segment-store.ts'
 
-type CandidatePassage = Awaited<
-  ReturnType<typeof listCandidatePassages>
->[number]
+export interface CandidatePassage {
+  passage: IndexedPassage
+  resource: ResourceSummary
+  similarity: number
+}
 
 export const PASSAGES_PER_MATCH = 3
 const LONG_RESOURCE_PASSAGE_COUNT = 150
@@ -47,21 +49,23 @@ export function buildMatches(
 ): Array<ResourceMatch> {
   const topPassageScore = Math.max(
     Number.EPSILON,
-    ...candidates.map(({ passageId }) => keywords.getPassageScore(passageId)),
+    ...candidates.map(({ passage }) =>
+      keywords.getPassageScore(passage.passageId),
+    ),
   )
   const topResourceScore = Math.max(
     Number.EPSILON,
-    ...candidates.map(({ firstPassageId }) =>
-      keywords.getResourceScore(firstPassageId),
+    ...candidates.map(({ passage }) =>
+      keywords.getResourceScore(passage.firstPassageId),
     ),
   )
 
   const scoredPassages = candidates
     .map((candidate) => {
       const keywordScore =
-        keywords.getPassageScore(candidate.passageId) / topPassageScore
+        keywords.getPassageScore(candidate.passage.passageId) / topPassageScore
       const coverage = computeCoverage(units, (term) =>
-        keywords.hasPassageTerm(candidate.passageId, term),
+        keywords.hasPassageTerm(candidate.passage.passageId, term),
       )
       const score =
         SIGNAL_WEIGHTS.passageScore * keywordScore +
@@ -72,7 +76,7 @@ export function buildMatches(
     .sort(
       (left, right) =>
         right.score - left.score ||
-        left.candidate.passageId - right.candidate.passageId,
+        left.candidate.passage.passageId - right.candidate.passage.passageId,
     )
 
   const groups = new Map<
@@ -81,16 +85,17 @@ export function buildMatches(
   >()
   for (const passage of scoredPassages) {
     const { candidate } = passage
-    const group = groups.get(candidate.firstPassageId) ?? {
+    const group = groups.get(candidate.passage.firstPassageId) ?? {
       best: candidate,
       passages: [],
     }
-    groups.set(candidate.firstPassageId, group)
+    groups.set(candidate.passage.firstPassageId, group)
     group.passages.push(passage)
   }
 
   const matches = [...groups.values()].map(({ best, passages }) => {
-    const { resource, firstPassageId, passageCount, isTopic } = best
+    const { resource } = best
+    const { firstPassageId, passageCount, isTopic } = best.passage
     const signals: RankingSignals = {
       passageScore: Math.max(
         ...passages.map(({ keywordScore }) => keywordScore),
@@ -122,12 +127,10 @@ export function buildMatches(
       firstPassageId,
       passages: passages
         .slice(0, PASSAGES_PER_MATCH)
-        .map(
-          ({
-            candidate: { passageId, blockStart, blockEnd, anchor },
-            score,
-          }) => ({ passageId, blockStart, blockEnd, anchor, score }),
-        ),
+        .map(({ candidate, score }) => {
+          const { passageId, blockStart, blockEnd, anchor } = candidate.passage
+          return { passageId, blockStart, blockEnd, anchor, score }
+        }),
     }
   })
   return sortByScore(matches)

@@ -4,6 +4,7 @@ import { findStatute } from '@kardhara/core/library/statutes.ts'
 import { extractTerms } from '@kardhara/core/search/text-analysis.ts'
 import {
   keepCitingPassages,
+  listCandidatePassages,
   selectKeywordPassages,
   selectNearestPassages,
   selectPhrasePassages,
@@ -15,7 +16,6 @@ import { EVERY_PASSAGE_TERM } from './postings.ts'
 import { analyzeQuery } from './query-analysis.ts'
 import { findQuotedPhrases } from './quoted-phrases.ts'
 import { buildMatches } from './resource-matches.ts'
-import { listCandidatePassages } from './search-store.ts'
 import { loadSearchIndex } from './segment-service.ts'
 import { correctSpelling } from './spelling-service.ts'
 import type { CitationCandidate } from '@kardhara/core/citations/parse-citation-query.ts'
@@ -153,7 +153,7 @@ export async function retrieveResources(
       ? selectNearestPassages(database, index, queryVector, types)
       : [],
   ])
-  const candidates = await listCandidatePassages(database, {
+  const candidates = await listCandidatePassages(database, index, {
     passageIds: [...keywordIds, ...nearestIds],
     queryVector,
     within,

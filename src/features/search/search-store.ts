@@ -1,19 +1,16 @@
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import { resources } from '#/db/schema/library.ts'
 import {
   searchDocuments,
   searchPassages,
-  searchVectors,
   searchWords,
 } from '#/db/schema/search.ts'
 import {
   isPublished,
   summaryColumns,
 } from '#/features/library/summary-store.ts'
-import { formatVector } from './index-store.ts'
 import { memoizeStatement } from './prepared-statements.ts'
 import type { ResourceSummary } from '@kardhara/core/library/resource.ts'
-import type { StatutePath } from '@kardhara/core/library/statutes.ts'
 import type { Database } from '#/db/database.ts'
 
 /** `prefix` holds only the letters a to z. */
@@ -56,78 +53,26 @@ export async function filterPassagesByPatterns(
   return rows.map(({ id }) => id)
 }
 
-export interface CandidateFilter {
-  passageIds: Array<number>
-  queryVector: Float32Array | null
-  within?: StatutePath
-}
-
-const isRequestedPassage = sql`${searchPassages.id} = any(${sql.placeholder('passageIds')})`
-
-const getPassagesStatement = memoizeStatement((database) =>
+const getSummariesStatement = memoizeStatement((database) =>
   database
-    .select({
-      passageId: searchPassages.id,
-      resourceId: searchPassages.resourceId,
-      blockStart: searchPassages.blockStart,
-      blockEnd: searchPassages.blockEnd,
-      anchor: searchPassages.anchor,
-      isTopic: searchPassages.isTopic,
-      similarity: sql<number>`coalesce(-(${searchVectors.embedding} <#> ${sql.placeholder('vector')}::halfvec), 0)`,
-    })
-    .from(searchPassages)
-    .leftJoin(searchVectors, eq(searchVectors.passageId, searchPassages.id))
-    .where(isRequestedPassage)
-    .prepare('search_candidate_passages'),
-)
-
-const getDocumentsStatement = memoizeStatement((database) =>
-  database
-    .select({
-      firstPassageId: searchDocuments.firstPassageId,
-      passageCount: searchDocuments.passageCount,
-      resource: summaryColumns,
-    })
-    .from(searchDocuments)
-    .innerJoin(resources, eq(resources.id, searchDocuments.resourceId))
+    .select(summaryColumns)
+    .from(resources)
     .where(
       and(
-        inArray(
-          searchDocuments.resourceId,
-          database
-            .select({ id: searchPassages.resourceId })
-            .from(searchPassages)
-            .where(isRequestedPassage),
-        ),
+        sql`${resources.id} = any(${sql.placeholder('resourceIds')})`,
         isPublished,
-        sql`starts_with(${resources.path}, ${sql.placeholder('pathPrefix')})`,
       ),
     )
-    .prepare('search_candidate_documents'),
+    .prepare('search_summaries'),
 )
 
 /** Reads status from `resources`, so an unpublished resource disappears before it leaves the index. */
-export async function listCandidatePassages(
+export async function getPublishedSummaries(
   database: Database,
-  { passageIds, queryVector, within }: CandidateFilter,
-) {
-  const [documents, passages] = await Promise.all([
-    getDocumentsStatement(database).execute({
-      passageIds,
-      pathPrefix: `${within ?? ''}/`,
-    }),
-    getPassagesStatement(database).execute({
-      passageIds,
-      vector: queryVector && formatVector(queryVector),
-    }),
-  ])
-  const documentsById = new Map(
-    documents.map((document) => [document.resource.id, document]),
-  )
-  return passages.flatMap((passage) => {
-    const document = documentsById.get(passage.resourceId)
-    return document ? Object.assign(passage, document) : []
-  })
+  resourceIds: Array<string>,
+): Promise<Map<string, ResourceSummary>> {
+  const rows = await getSummariesStatement(database).execute({ resourceIds })
+  return new Map(rows.map((summary) => [summary.id, summary]))
 }
 
 const getTextsStatement = memoizeStatement((database) =>
@@ -141,7 +86,7 @@ const getTextsStatement = memoizeStatement((database) =>
     .innerJoin(resources, eq(resources.id, searchPassages.resourceId))
     .where(
       and(
-        isRequestedPassage,
+        sql`${searchPassages.id} = any(${sql.placeholder('passageIds')})`,
         eq(searchDocuments.contentHash, resources.contentHash),
       ),
     )

@@ -1,13 +1,28 @@
 import { between, eq, sql } from 'drizzle-orm'
 import { matchAny } from '#/db/batches.ts'
 import {
+  searchDocuments,
+  searchPassages,
   searchPostings,
   searchSegments,
   searchVectors,
 } from '#/db/schema/search.ts'
 import { SEGMENT_SIZE } from './postings.ts'
 import { memoizeStatement } from './prepared-statements.ts'
+import type { Column } from 'drizzle-orm'
 import type { Database } from '#/db/database.ts'
+
+export interface IndexedPassage {
+  passageId: number
+  blockStart: number
+  blockEnd: number
+  anchor: string | null
+  isTopic: boolean
+  resourceId: string
+  firstPassageId: number
+  /** The number of passages of the resource. */
+  passageCount: number
+}
 
 /** pgvector's binary format is this header, then big-endian 32-bit floats. */
 const VECTOR_HEADER_BYTE_LENGTH = 4
@@ -57,10 +72,37 @@ export function listSegmentPostings(database: Database, segment: number) {
     .groupBy(type)
 }
 
+function isInSegment(passageId: Column, segment: number) {
+  const firstId = segment * SEGMENT_SIZE
+  return between(passageId, firstId, firstId + SEGMENT_SIZE - 1)
+}
+
+export function listSegmentPassages(
+  database: Database,
+  segment: number,
+): Promise<Array<IndexedPassage>> {
+  return database
+    .select({
+      passageId: searchPassages.id,
+      blockStart: searchPassages.blockStart,
+      blockEnd: searchPassages.blockEnd,
+      anchor: searchPassages.anchor,
+      isTopic: searchPassages.isTopic,
+      resourceId: searchPassages.resourceId,
+      firstPassageId: searchDocuments.firstPassageId,
+      passageCount: searchDocuments.passageCount,
+    })
+    .from(searchPassages)
+    .innerJoin(
+      searchDocuments,
+      eq(searchDocuments.resourceId, searchPassages.resourceId),
+    )
+    .where(isInSegment(searchPassages.id, segment))
+}
+
 /** Returns one row for each type but case law, in which `floats` joins the big-endian vectors of `passageIds`. */
 export function listSegmentVectors(database: Database, segment: number) {
   const { type, passageId, embedding } = searchVectors
-  const firstId = segment * SEGMENT_SIZE
   return database
     .select({
       type,
@@ -71,8 +113,6 @@ export function listSegmentVectors(database: Database, segment: number) {
         substr(vector_send(${embedding}::vector), ${VECTOR_HEADER_BYTE_LENGTH + 1}), '' order by ${passageId})`,
     })
     .from(searchVectors)
-    .where(
-      sql`${between(passageId, firstId, firstId + SEGMENT_SIZE - 1)} and ${type} <> 'case_law'`,
-    )
+    .where(sql`${isInSegment(passageId, segment)} and ${type} <> 'case_law'`)
     .groupBy(type)
 }

@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm'
+import { searchVectors } from '#/db/schema/search.ts'
 import { formatVector } from './index-store.ts'
+import { memoizeStatement } from './prepared-statements.ts'
 import type { Database } from '#/db/database.ts'
 
 /** HNSW candidates for each neighbour asked for. */
@@ -20,4 +22,32 @@ export async function listNearestCasePassageIds(
       order by embedding <#> ${formatVector(queryVector)}::halfvec limit ${limit}) nearest
     where (select set_config('hnsw.ef_search', ${String(efSearch)}, true)) is not null`)
   return rows.map((row) => row.passage_id)
+}
+
+const getSimilaritiesStatement = memoizeStatement((database) =>
+  database
+    .select({
+      passageId: searchVectors.passageId,
+      similarity: sql<number>`-(${searchVectors.embedding} <#> ${sql.placeholder('vector')}::halfvec)`,
+    })
+    .from(searchVectors)
+    .where(
+      sql`${searchVectors.passageId} = any(${sql.placeholder('passageIds')})`,
+    )
+    .prepare('search_similarities'),
+)
+
+/** Returns the cosine between `queryVector` and each of `passageIds` that has a vector. */
+export async function getSimilarities(
+  database: Database,
+  queryVector: Float32Array,
+  passageIds: Array<number>,
+): Promise<Map<number, number>> {
+  const rows = await getSimilaritiesStatement(database).execute({
+    passageIds,
+    vector: formatVector(queryVector),
+  })
+  return new Map(
+    rows.map(({ passageId, similarity }) => [passageId, similarity]),
+  )
 }

@@ -1,6 +1,6 @@
+import { describe, expect, it } from 'vitest'
 import { formatBody } from '@kardhara/core/library/blocks.ts'
 import { parseBody } from '@kardhara/core/library/parse-body.ts'
-import { describe, expect, it } from 'vitest'
 import { buildAmendmentNote } from '../../../test/support/resource-builders.ts'
 import { applyBodyEdit } from './body-edit.ts'
 

@@ -28,12 +28,10 @@ export function useTextExcerpt(
       ? `${text.slice(0, text.lastIndexOf(' ', maxLength))}…`
       : text
   return {
-    paragraphs: shownText
-      .split('\n')
-      .map((line) => ({
-        text: line.trimStart(),
-        depth: Math.min(Math.max(line.search(/\S/), 0) / 2, MAX_DEPTH),
-      })),
+    paragraphs: shownText.split('\n').map((line) => ({
+      text: line.trimStart(),
+      depth: Math.min(Math.max(line.search(/\S/), 0) / 2, MAX_DEPTH),
+    })),
     expander: isLong
       ? {
           label: t(isExpanded ? 'entry.readLess' : 'entry.readAll'),

@@ -8,9 +8,7 @@ import {
 } from '#/features/importing/source-file-store.ts'
 import { MAX_FILE_BYTES } from '@kardhara/core/editorial/upload-limits.ts'
 import { receiveUpload } from '#/features/importing/upload-service.ts'
-import { assertEditor, requireUser } from '#/integrations/trpc/procedures.ts'
-import { createRequestContext } from './request-context.ts'
-import type { Request } from 'express'
+import { createEditorGuard } from './editor-guard.ts'
 import type { Backend } from '#/create-backend.ts'
 
 const uploadQuerySchema = z.object({
@@ -27,20 +25,10 @@ export function createFileRoutes(backend: Backend) {
   const { dependencies } = backend
   const { database } = dependencies
 
-  async function requireEditor(request: Request) {
-    const user = await requireUser(createRequestContext(backend, request))
-    assertEditor(user)
-    return user
-  }
-
   const router = express.Router()
   router.post(
     '/api/uploads',
-    // Checked before the body is read, so that a stranger cannot make the server buffer a file.
-    async (request, response, next) => {
-      response.locals.editorId = (await requireEditor(request)).id
-      next()
-    },
+    createEditorGuard(backend),
     express.raw({ type: () => true, limit: MAX_FILE_BYTES }),
     async (request, response) => {
       const { name } = uploadQuerySchema.parse(request.query)

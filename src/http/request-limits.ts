@@ -1,3 +1,4 @@
+import { finished } from 'node:stream'
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import { createCommonError } from '@kardhara/core/errors/common-errors.ts'
 import { getClientAddress } from './request-context.ts'
@@ -17,7 +18,8 @@ export function createConcurrencyLimit(
       )
     }
     activeRequestCount += 1
-    response.once('close', () => (activeRequestCount -= 1))
+    // Unlike a 'close' listener, this also fires if the client has already disconnected.
+    finished(response, () => (activeRequestCount -= 1))
     next()
   }
 }

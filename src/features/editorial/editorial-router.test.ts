@@ -3,6 +3,7 @@ import {
   EMPTY_AMENDMENT_NOTE,
   createEmptyResourceForm,
 } from '@kardhara/core/editorial/resource-form.ts'
+import { runLibraryTransaction } from '#/features/library/resource-write-service.ts'
 import {
   buildCircular,
   buildSection,
@@ -236,6 +237,16 @@ describe('two editors', () => {
   })
 })
 
+it('refuses a preview while a long write holds the library lock', async () => {
+  const view = await createCircular(1)
+
+  await runLibraryTransaction(backend.dependencies, () =>
+    expect(
+      caller.editorial.preview({ target: view, form: view.form }),
+    ).rejects.toMatchObject({ code: 'SERVICE_UNAVAILABLE' }),
+  )
+})
+
 describe('history', () => {
   it('records what changed and when', async () => {
     const { changes } = await editResource(await createCircular(1), {
@@ -248,6 +259,42 @@ describe('history', () => {
       editorName: expect.any(String),
       createdAt: backend.clock.now().toISOString(),
     })
+  })
+
+  it('keeps a supersession that arrived after the restored change', async () => {
+    const created = await createCircular(1)
+    await editResource(created, { title: 'Changed' })
+    await importAndOpen(
+      buildCircular(2, {
+        links: [{ relation: 'supersedes', path: created.form.path }],
+      }),
+    )
+
+    const restored = await caller.editorial.restore({
+      ...(await caller.editorial.get(created)),
+      changeId: created.changes[0]?.id ?? 0,
+    })
+
+    expect(restored.form).toMatchObject({
+      title: 'Refund claims',
+      status: 'superseded',
+    })
+  })
+
+  it('undoes a status that an editor set after the restored change', async () => {
+    const created = await createCircular(1)
+    const successor = await createCircular(2)
+    const superseded = await editResource(created, {
+      status: 'superseded',
+      statusCauses: [{ relation: 'supersedes', path: successor.form.path }],
+    })
+
+    const restored = await caller.editorial.restore({
+      ...superseded,
+      changeId: created.changes[0]?.id ?? 0,
+    })
+
+    expect(restored.form.status).toBe('in_force')
   })
 
   it('restores the text as imported', async () => {

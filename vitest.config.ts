@@ -5,6 +5,8 @@ export default defineConfig({
     include: ['{src,packages,dev,test}/**/*.test.{ts,tsx}'],
     exclude: ['**/node_modules/**', 'dev/phone/**'],
     globalSetup: './test/support/worker-databases.ts',
+    // Loading the backend again for each file would take longer than most files' tests.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -4,6 +4,7 @@ import { connectDatabase } from '#/db/database.ts'
 import { migrateDatabase } from '#/db/migrate.ts'
 import { createPushChannel } from '#/features/alerts/push-channel-service.ts'
 import { createLibraryAnswerer } from '#/features/assistant/library-answerer.ts'
+import { loadSearchIndex } from '#/features/search/segment-service.ts'
 import { loadBuiltWebsite } from '#/http/built-website.ts'
 import { createHttpApp } from '#/http/http-app.ts'
 import { serveUntilSignal } from '#/http/serve-until-signal.ts'
@@ -28,6 +29,8 @@ await runEntryPoint(async () => {
   )
   const website = await loadBuiltWebsite()
   await migrateDatabase(pool)
+  // The first search would otherwise wait seconds for this.
+  await loadSearchIndex(database)
 
   const pushTransports = createPushTransports(settings, clock)
   const backend = createBackend({

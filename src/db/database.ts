@@ -46,7 +46,8 @@ export async function connectDatabase(databaseUrl: string, logger: Logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // JIT compilation costs more than any of our statements takes to run.
-    options: '-c jit=off',
+    // The default page cost assumes spinning disks, and prefers sorting a whole list to paging through its index.
+    options: '-c jit=off -c random_page_cost=1.1',
   })
   // Without listeners, a connection that PostgreSQL drops would end the process.
   pool.on('error', (error) =>

@@ -1,5 +1,5 @@
 import { localLink } from '@trpc/client'
-import { NodeRequest, sendNodeResponse } from 'srvx/node'
+import { NodeRequest } from 'srvx/node'
 import {
   createProcedureErrorLogger,
   getClientAddress,
@@ -33,6 +33,8 @@ export function createWebsiteHandler(
         },
       },
     )
-    await sendNodeResponse(response, page)
+    // One write: streaming through the compression middleware is slower, and leaks a listener for each chunk.
+    const body = Buffer.from(await page.arrayBuffer())
+    response.status(page.status).setHeaders(page.headers).end(body)
   }
 }

@@ -80,28 +80,26 @@ export async function listRelatedResources(
   if (!resource) return buildPage([], 0, page)
 
   const order = sql`relation_rank, related_issued_on desc nulls last, related_id`
-  // Paging before the join keeps a late page from reading every resource before it.
-  const pageRows = database
-    .select()
+  const isOwnRow = eq(relatedResources.resourceId, resource.id)
+  // Paging on the index alone keeps a late page from reading every row before it.
+  const pageIds = database
+    .select({ id: relatedResources.relatedId })
     .from(relatedResources)
-    .where(
-      and(
-        eq(relatedResources.resourceId, resource.id),
-        eq(relatedResources.relatedType, type),
-      ),
-    )
+    .where(and(isOwnRow, eq(relatedResources.relatedType, type)))
     .orderBy(order)
     .limit(PAGE_SIZE)
     .offset(getPageOffset(page))
-    .as('page_rows')
   const items = await database
     .select({
       ...summaryColumns,
-      relation: pageRows.relation,
-      direction: pageRows.direction,
+      relation: relatedResources.relation,
+      direction: relatedResources.direction,
     })
-    .from(pageRows)
-    .innerJoin(resources, eq(resources.id, pageRows.relatedId))
+    .from(relatedResources)
+    .innerJoin(resources, eq(resources.id, relatedResources.relatedId))
+    .where(
+      and(isOwnRow, sql`${relatedResources.relatedId} = any(array${pageIds})`),
+    )
     .orderBy(order)
   return buildPage(items, resource.relatedCounts[type] ?? 0, page)
 }

@@ -196,5 +196,3 @@ export async function startPushServer(
     close,
   }
 }
-
-export type PushServer = Awaited<ReturnType<typeof startPushServer>>

@@ -1,12 +1,11 @@
 import { fetchRequestHandler } from '@trpc/server/adapters/fetch'
+import { RETRY_AFTER_SECONDS } from './error-handler.ts'
 import {
   createProcedureErrorLogger,
   createRequestContext,
 } from './request-context.ts'
 import type { RequestHandler } from 'express'
 import type { Backend } from '#/create-backend.ts'
-
-const RETRY_AFTER_SECONDS = '2'
 
 /** Replies through Express instead of tRPC's own adapter, which would bypass ETags. */
 export function createApiHandler(backend: Backend): RequestHandler {

@@ -4,6 +4,8 @@ import { mapTransportError } from '#/integrations/trpc/error-mapping.ts'
 import type { ErrorRequestHandler } from 'express'
 import type { Backend } from '#/create-backend.ts'
 
+export const RETRY_AFTER_SECONDS = '2'
+
 /** Express and its body parsers mark a caller's mistake with a 4xx `status`. */
 function mapExpressError(error: unknown): unknown {
   if (
@@ -48,7 +50,10 @@ export function createErrorHandler({
     })
     const { httpStatus, params } = shape.data
     if (httpStatus === 429 || httpStatus === 503)
-      response.set('retry-after', String(params.retryAfterSeconds ?? 2))
+      response.set(
+        'retry-after',
+        String(params.retryAfterSeconds ?? RETRY_AFTER_SECONDS),
+      )
     response.status(httpStatus)
     if (request.path.startsWith('/api/')) response.json({ error: shape })
     else response.type('text').send(shape.message)

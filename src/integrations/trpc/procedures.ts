@@ -26,7 +26,6 @@ const trpc = initTRPC.context<RequestContext>().create({
 })
 
 export const createRouter = trpc.router
-export const mergeRouters = trpc.mergeRouters
 
 export const publicProcedure = trpc.procedure
   .use(async ({ next }) => {

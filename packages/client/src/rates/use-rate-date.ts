@@ -1,5 +1,5 @@
 import { getIndianDate } from '@kardhara/core/format/dates.ts'
-import { rateDateSchema } from '@kardhara/core/rates/rate-inputs.ts'
+import { isoDateSchema } from '@kardhara/core/library/library-inputs.ts'
 import { useState } from 'react'
 import { useAppClient } from '../app-context.ts'
 import type { IsoDate } from '@kardhara/core/format/dates.ts'
@@ -26,7 +26,7 @@ export function useRateDate(
   onChange: (on: IsoDate | undefined) => void,
 ): RateDate {
   const today = getIndianDate(useAppClient().clock.now())
-  const on = param === today ? undefined : rateDateSchema.safeParse(param).data
+  const on = param === today ? undefined : isoDateSchema.safeParse(param).data
   // The address follows keystrokes with a delay. Only a change that typing did not cause may replace the typed text.
   const [draft, setDraft] = useState<DateDraft>({ on, pendingDates: [] })
   if (draft.on !== on) {
@@ -43,7 +43,7 @@ export function useRateDate(
   }
 
   function setText(text: string) {
-    const isComplete = rateDateSchema.safeParse(text).success
+    const isComplete = isoDateSchema.safeParse(text).success
     const date = text === today ? undefined : text
     setDraft({
       on,

@@ -17,27 +17,21 @@ export const codeSchema = z
   .transform((text) => parseTypedCode(text) ?? '')
   .pipe(z.string().min(2, 'code must have from 2 to 8 digits'))
 
-/** PostgreSQL has no year 0, which an ISO date allows. */
-export const rateDateSchema = isoDateSchema.refine(
-  (date) => date >= '1900-01-01',
-  'date must be in 1900 or later',
-)
-
 export const rateHistoryInput = z.object({ code: codeSchema })
 
 export const rateLookupInput = rateHistoryInput.extend({
-  on: rateDateSchema.optional(),
+  on: isoDateSchema.optional(),
 })
 
 export const rateSearchInput = z.object({
   query: z.string().trim().min(1).max(300),
-  on: rateDateSchema.optional(),
+  on: isoDateSchema.optional(),
 })
 
 /** `on` defaults to today, or to the nearest day on which the table was in force. */
 export const rateTableInput = z.object({
   path: pathSchema,
-  on: rateDateSchema.optional(),
+  on: isoDateSchema.optional(),
   /** A code, a serial or words. */
   query: z.string().trim().max(300).optional(),
   page: pageSchema,
